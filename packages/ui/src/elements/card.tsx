@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { Pressable, type PressableProps, View, type ViewProps, type ViewStyle } from "react-native";
+import { useTheme } from "../theme/theme-scope";
+import { mergeClasses } from "../utils/merge-classes";
+
+const CARD = "rounded-lg border border-border bg-card px-4 py-3";
+const FAINT_SHADOW: ViewStyle = { boxShadow: "0 1px 2px rgba(0, 0, 0, 0.05)" };
+
+export function Card({ className, ...props }: ViewProps): ReactNode {
+  const { isPicture } = useTheme();
+  return (
+    <View
+      {...props}
+      className={mergeClasses(CARD, className)}
+      style={isPicture ? undefined : FAINT_SHADOW}
+    />
+  );
+}
+
+export function PressableCard({ className, ...props }: PressableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      className={mergeClasses(CARD, "active:opacity-70", className)}
+      style={FAINT_SHADOW}
+    />
+  );
+}

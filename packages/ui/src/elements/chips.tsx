@@ -1,0 +1,43 @@
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { pressOnSpace } from "../utils/space-key";
+import { Text } from "./text";
+
+export type Choice<Value> = { label: string; value: Value };
+
+type ChipsProps<Value> = {
+  label: string;
+  choices: readonly Choice<Value>[];
+  selected: Value | undefined;
+  onSelect: (value: Value) => void;
+};
+
+export function Chips<Value>({ label, choices, selected, onSelect }: ChipsProps<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {choices.map((choice) => {
+        const isSelected = choice.value === selected;
+        const select = (): void => onSelect(choice.value);
+        return (
+          <Pressable
+            key={choice.label}
+            role="radio"
+            aria-label={choice.label}
+            aria-checked={isSelected}
+            onPress={select}
+            {...pressOnSpace(select)}
+            className={clsx(
+              "min-h-11 min-w-11 grow items-center justify-center rounded-md border px-3 active:opacity-70",
+              isSelected ? "border-primary bg-tint" : "border-border",
+            )}
+          >
+            <Text strong={isSelected} color={isSelected ? "primary" : "subtle"}>
+              {choice.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

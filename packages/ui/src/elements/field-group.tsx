@@ -1,0 +1,70 @@
+import { createContext, type ReactNode, useCallback, useContext, useRef } from "react";
+import { type LayoutChangeEvent, ScrollView, View } from "react-native";
+
+const MARGIN = 8;
+
+type Scroller = { follow: (group: View | null) => void; keepInView: () => void };
+
+const ScrollerContext = createContext<Scroller | undefined>(undefined);
+const GroupContext = createContext<() => void>(() => undefined);
+
+/** Called by an input when it gains focus. */
+export function useRevealGroup(): () => void {
+  return useContext(GroupContext);
+}
+
+/** A form's body. It keeps the group being typed in on screen, as the keyboard comes and goes. */
+export function FormScroll({ children }: { children: ReactNode }): ReactNode {
+  const scrollView = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const followed = useRef<View>(null);
+  const viewport = useRef({ top: 0, height: 0 });
+
+  const scroller = useRef<Scroller>({
+    follow: (group) => {
+      followed.current = group;
+      scroller.keepInView();
+    },
+    keepInView: () => {
+      if (!content.current) return;
+      followed.current?.measureLayout(content.current, (_left, top, _width, height) => {
+        const showsBottom = top + height + MARGIN - viewport.current.height;
+        const y = Math.min(top - MARGIN, Math.max(viewport.current.top, showsBottom));
+        scrollView.current?.scrollTo({ y, animated: false });
+      });
+    },
+  }).current;
+
+  const onLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
+    viewport.current.height = nativeEvent.layout.height;
+    scroller.keepInView();
+  };
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onLayout={onLayout}
+      onScroll={({ nativeEvent }) => {
+        viewport.current.top = nativeEvent.contentOffset.y;
+      }}
+    >
+      <View ref={content} collapsable={false} className="gap-4 px-4 pt-2 pb-4">
+        <ScrollerContext value={scroller}>{children}</ScrollerContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+/** An input with what belongs beside it: its error, chips or suggestions. */
+export function FieldGroup({ children }: { children: ReactNode }): ReactNode {
+  const scroller = useContext(ScrollerContext);
+  const group = useRef<View>(null);
+  const reveal = useCallback(() => scroller?.follow(group.current), [scroller]);
+  return (
+    <View ref={group} collapsable={false} onLayout={scroller?.keepInView} className="gap-2">
+      <GroupContext value={reveal}>{children}</GroupContext>
+    </View>
+  );
+}

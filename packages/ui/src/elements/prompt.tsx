@@ -1,0 +1,86 @@
+import * as AlertDialog from "@rn-primitives/alert-dialog";
+import { createContext, type ReactNode, useCallback, useContext, useState } from "react";
+import { Keyboard, ScrollView, View } from "react-native";
+import { Button } from "./button";
+import { Heading, Text } from "./text";
+
+export type Question = {
+  title: string;
+  message: string;
+  dismissLabel?: string;
+  /** Without one, the dialog only explains. */
+  action?: { label: string; onConfirm: () => void };
+};
+
+const PromptContext = createContext<(question: Question) => void>(() => undefined);
+
+/** Opens the app's one dialog. */
+export function usePrompt(): (question: Question) => void {
+  return useContext(PromptContext);
+}
+
+export function PromptHost({ children }: { children: ReactNode }): ReactNode {
+  const [question, setQuestion] = useState<Question>();
+  const ask = useCallback((next: Question) => {
+    Keyboard.dismiss();
+    setQuestion(next);
+  }, []);
+  return (
+    <PromptContext value={ask}>
+      <View aria-hidden={question !== undefined} collapsable={false} className="flex-1">
+        {children}
+      </View>
+      {question && <PromptDialog {...question} onClose={() => setQuestion(undefined)} />}
+    </PromptContext>
+  );
+}
+
+function PromptDialog({
+  title,
+  message,
+  action,
+  dismissLabel = action ? "Cancel" : "OK",
+  onClose,
+}: Question & { onClose: () => void }): ReactNode {
+  return (
+    <View className="absolute inset-0 items-center justify-center bg-scrim px-4 py-12">
+      <AlertDialog.Root open onOpenChange={onClose} asChild>
+        <View className="max-h-full w-full max-w-dialog">
+          <AlertDialog.Content asChild>
+            <View className="shrink gap-6 rounded-lg border border-border bg-card p-6">
+              <ScrollView contentContainerClassName="gap-2">
+                <AlertDialog.Title asChild>
+                  <Heading>{title}</Heading>
+                </AlertDialog.Title>
+                <AlertDialog.Description asChild>
+                  <Text color="subtle">{message}</Text>
+                </AlertDialog.Description>
+              </ScrollView>
+              <View className="flex-row flex-wrap gap-2">
+                <AlertDialog.Cancel asChild>
+                  <Button
+                    label={dismissLabel}
+                    variant="outline"
+                    className="grow"
+                    onPress={onClose}
+                  />
+                </AlertDialog.Cancel>
+                {action && (
+                  <Button
+                    label={action.label}
+                    variant="destructive"
+                    className="grow"
+                    onPress={() => {
+                      onClose();
+                      action.onConfirm();
+                    }}
+                  />
+                )}
+              </View>
+            </View>
+          </AlertDialog.Content>
+        </View>
+      </AlertDialog.Root>
+    </View>
+  );
+}

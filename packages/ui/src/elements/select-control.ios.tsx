@@ -1,0 +1,37 @@
+import { type ReactNode, useState } from "react";
+import { Modal, Pressable, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ChevronDownIcon } from "../icons";
+import { useTheme } from "../theme/theme-scope";
+import { Button } from "./button";
+import { PickerButton } from "./picker-button";
+import { type SelectControlProps, SelectOptions } from "./select-options";
+import { Heading } from "./text";
+
+/** The wheel is 216 points tall, so it comes up in a sheet where the keyboard would be. */
+export function SelectControl(props: SelectControlProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [isOpen, setIsOpen] = useState(false);
+  const close = (): void => setIsOpen(false);
+  return (
+    <>
+      <PickerButton
+        label={props.label}
+        text={props.choices.find(({ value }) => value === props.value)?.label ?? ""}
+        icon={ChevronDownIcon}
+        onPress={() => setIsOpen(true)}
+      />
+      <Modal transparent animationType="fade" visible={isOpen} onRequestClose={close}>
+        <Pressable accessible={false} onPress={close} className="flex-1 bg-scrim" />
+        <View className="bg-card px-4 pt-2" style={{ paddingBottom: insets.bottom }}>
+          <View className="flex-row items-center justify-between">
+            <Heading>{props.label}</Heading>
+            <Button label="Done" variant="ghost" onPress={close} />
+          </View>
+          <SelectOptions {...props} itemStyle={{ color: colors.foreground }} />
+        </View>
+      </Modal>
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { type TextStyle, View } from "react-native";
+import { ChevronDownIcon } from "../icons";
+import { CONTROL_FRAME } from "./field";
+import { Icon } from "./icon";
+import { type SelectControlProps, SelectOptions } from "./select-options";
+
+const SELECT_CSS: object = {
+  appearance: "none",
+  width: "100%",
+  minHeight: 46,
+  paddingLeft: 12,
+  paddingRight: 36,
+  borderRadius: 6,
+  textOverflow: "ellipsis",
+  color: "var(--foreground)",
+  backgroundColor: "var(--background)",
+};
+
+export function SelectControl(props: SelectControlProps): ReactNode {
+  return (
+    <View className={CONTROL_FRAME}>
+      <SelectOptions {...props} style={SELECT_CSS as TextStyle} />
+      <View className="pointer-events-none absolute right-3">
+        <Icon glyph={ChevronDownIcon} color="subtle" />
+      </View>
+    </View>
+  );
+}

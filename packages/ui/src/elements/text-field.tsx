@@ -1,0 +1,141 @@
+import {
+  type ReactNode,
+  type Ref,
+  useId,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
+import { Platform, TextInput, type TextInputProps, View } from "react-native";
+import { useTheme } from "../theme/theme-scope";
+import { mergeClasses } from "../utils/merge-classes";
+import { CONTROL_FRAME, Field, type FieldProps } from "./field";
+import { useRevealGroup } from "./field-group";
+import { Text } from "./text";
+
+/** Keypads with digits, "/", "-", "+" and "*". The plain number pads have none of the signs. */
+const ARITHMETIC_KEYPAD: TextInputProps = {
+  keyboardType: Platform.select({ ios: "numbers-and-punctuation", android: "phone-pad" } as const),
+  autoCorrect: false,
+  autoCapitalize: "none",
+  selectTextOnFocus: true,
+};
+
+export type Focusable = { focus: () => void };
+
+export type TextFieldProps = FieldProps &
+  Pick<
+    TextInputProps,
+    "placeholder" | "autoFocus" | "autoCapitalize" | "enterKeyHint" | "onSubmitEditing" | "onFocus"
+  > & {
+    value: string;
+    onChangeText: (text: string) => void;
+    ref?: Ref<Focusable>;
+    hideLabel?: boolean;
+    numeric?: boolean;
+    /** Just wide enough for a short number, which is centred. */
+    digitsWide?: boolean;
+    prefix?: string;
+    suffix?: string;
+    /** A button that stands to the right of the input. */
+    beside?: ReactNode;
+  };
+
+/**
+ * The native input owns its text, because echoing each keystroke back breaks Japanese composition
+ * on iOS. Only a `value` that the user did not type is put into it.
+ */
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  className,
+  value,
+  onChangeText,
+  ref,
+  numeric,
+  digitsWide,
+  prefix,
+  suffix,
+  beside,
+  autoFocus,
+  onFocus,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { colors } = useTheme();
+  const errorId = useId();
+  const revealGroup = useRevealGroup();
+  const input = useRef<TextInput>(null);
+  const shown = useRef(value);
+  const [seed, setSeed] = useState({ key: 0, text: value, autoFocus });
+  const [isFocused, setIsFocused] = useState(false);
+
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
+  useLayoutEffect(() => {
+    if (value === shown.current) return;
+    shown.current = value;
+    const hasFocus = input.current?.isFocused();
+    if (value === "") input.current?.clear();
+    else setSeed(({ key }) => ({ key: key + 1, text: value, autoFocus: hasFocus }));
+  }, [value]);
+
+  return (
+    <Field
+      label={label}
+      hideLabel={hideLabel}
+      error={error}
+      errorId={errorId}
+      beside={beside}
+      className={className}
+    >
+      <View
+        className={mergeClasses(
+          CONTROL_FRAME,
+          isFocused && "border-primary web:ring-1 web:ring-primary",
+          error !== undefined && "border-error web:ring-error",
+        )}
+      >
+        {prefix !== undefined && (
+          <Text aria-hidden color="subtle" className="-mr-2 pl-3">
+            {prefix}
+          </Text>
+        )}
+        <TextInput
+          key={seed.key}
+          ref={input}
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          aria-describedby={error === undefined ? undefined : errorId}
+          defaultValue={seed.text}
+          autoFocus={seed.autoFocus}
+          autoComplete="off"
+          // A field that acts on the return key keeps the keyboard up; any other dismisses it.
+          blurOnSubmit={!inputProps.onSubmitEditing}
+          placeholderTextColor={colors.subtle}
+          {...(numeric && ARITHMETIC_KEYPAD)}
+          {...inputProps}
+          onChangeText={(text) => {
+            shown.current = text;
+            onChangeText(text);
+          }}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+            revealGroup();
+          }}
+          onBlur={() => setIsFocused(false)}
+          className={mergeClasses(
+            "min-h-11 w-0 grow self-stretch px-3 py-1 font-sans text-[1rem] text-foreground",
+            digitsWide && "w-[3rem] px-0 text-center font-semibold",
+          )}
+        />
+        {suffix !== undefined && suffix !== "" && (
+          <Text color="subtle" numberOfLines={1} className="max-w-[40%] pr-3">
+            {suffix}
+          </Text>
+        )}
+      </View>
+    </Field>
+  );
+}

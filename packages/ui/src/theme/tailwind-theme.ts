@@ -1,0 +1,22 @@
+import { FONT_FAMILY, PALETTES, TYPE_SCALE } from "./tokens";
+
+const rem = (pixels: number): string => `${pixels / 16}rem`;
+const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 3, 4, 6, 8, 11, 12, 14, 16, 20, 24, 28, 32];
+
+// Type is in rem and all else in px, so a browser's text size acts as a phone's does.
+export const tailwindTheme = {
+  colors: Object.fromEntries(Object.keys(PALETTES.light).map((name) => [name, `var(--${name})`])),
+  spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
+  fontSize: Object.fromEntries(
+    Object.entries(TYPE_SCALE).map(([name, { fontSize, lineHeight }]) => [
+      name,
+      [rem(fontSize), rem(lineHeight)],
+    ]),
+  ),
+  borderRadius: { sm: "4px", md: "6px", lg: "8px", full: "9999px" },
+  extend: {
+    fontFamily: { sans: [FONT_FAMILY, "system-ui", "sans-serif"] },
+    letterSpacing: { tight: "-0.4px" },
+    maxWidth: { phone: "480px", dialog: "400px" },
+  },
+};

@@ -1,0 +1,53 @@
+const light = {
+  background: "hsl(0, 0%, 100%)",
+  card: "hsl(0, 0%, 100%)",
+  foreground: "hsl(334, 55%, 1%)",
+  primary: "hsl(192, 70%, 32%)",
+  "on-primary": "hsl(0, 0%, 100%)",
+  tint: "hsl(192, 55%, 95%)",
+  destructive: "hsl(32, 100%, 32%)",
+  error: "hsl(0, 84%, 46%)",
+  secondary: "hsl(334, 11%, 90%)",
+  "on-secondary": "hsl(334, 11%, 30%)",
+  muted: "hsl(334, 35%, 95%)",
+  subtle: "hsl(334, 9%, 37%)",
+  border: "hsl(334, 8%, 88%)",
+  input: "hsl(334, 5%, 55%)",
+  ring: "hsl(199, 64%, 47%)",
+  scrim: "rgba(0, 0, 0, 0.7)",
+};
+
+export type ColorName = keyof typeof light;
+export type Palette = Record<ColorName, string>;
+
+const dark: Palette = {
+  background: "hsl(217, 9%, 17%)",
+  card: "hsl(210, 9%, 13%)",
+  foreground: "hsl(334, 34%, 98%)",
+  primary: "hsl(192, 70%, 44%)",
+  "on-primary": "hsl(210, 9%, 13%)",
+  tint: "hsl(192, 45%, 13%)",
+  destructive: "hsl(32, 100%, 49%)",
+  error: "hsl(0, 84%, 67%)",
+  secondary: "hsl(214, 5%, 27%)",
+  "on-secondary": "hsl(0, 0%, 100%)",
+  muted: "hsl(210, 9%, 13%)",
+  subtle: "hsl(0, 0%, 70%)",
+  border: "hsl(214, 5%, 27%)",
+  input: "hsl(214, 5%, 46%)",
+  ring: "hsl(217, 9%, 47%)",
+  scrim: "rgba(0, 0, 0, 0.7)",
+};
+
+export const PALETTES = { light, dark };
+export type Scheme = keyof typeof PALETTES;
+
+export const FONT_FAMILY = "Inter";
+
+export const TYPE_SCALE = {
+  sm: { fontSize: 14, lineHeight: 20 },
+  base: { fontSize: 16, lineHeight: 24 },
+  lg: { fontSize: 18, lineHeight: 26 },
+  xl: { fontSize: 22, lineHeight: 28 },
+  "2xl": { fontSize: 30, lineHeight: 38 },
+};

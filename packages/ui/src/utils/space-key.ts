@@ -1,0 +1,4 @@
+/** Phones activate every role by themselves. */
+export function pressOnSpace(_onPress: () => void): object {
+  return {};
+}
