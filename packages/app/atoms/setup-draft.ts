@@ -1,0 +1,47 @@
+import type { RoundingUnit } from "@splitter/core";
+import { type Atom, atom } from "jotai";
+import type { Action } from "./stored/write-action";
+
+/** The choices on Calculation setup. They last while the app runs, so leaving loses none. */
+export type SetupDraft = {
+  dishIds: ReadonlySet<string>;
+  /** People who share the cost whether or not they bought anything. */
+  addedIds: ReadonlySet<string>;
+  /** As typed, by participant id. */
+  ratioTexts: Readonly<Record<string, string>>;
+  roundingUnit?: RoundingUnit;
+  newName: string;
+  isSaved: boolean;
+};
+
+export const BLANK_DRAFT: SetupDraft = {
+  dishIds: new Set(),
+  addedIds: new Set(),
+  ratioTexts: {},
+  newName: "",
+  isSaved: false,
+};
+
+const stateAtom = atom(BLANK_DRAFT);
+
+export const draftAtom: Atom<SetupDraft> = stateAtom;
+
+export const editDraftAtom: Action<[(draft: SetupDraft) => Partial<SetupDraft>]> = atom(
+  null,
+  (_get, set, edit) => set(stateAtom, (draft) => ({ ...draft, isSaved: false, ...edit(draft) })),
+);
+
+/** The next party starts blank once the last one has been saved. */
+export const beginSetupAtom: Action<[]> = atom(null, (get, set) => {
+  if (get(stateAtom).isSaved) set(stateAtom, BLANK_DRAFT);
+});
+
+/** The part of a draft that lists exactly these people, at these ratios. */
+export function peopleAt(
+  ratios: ReadonlyMap<string, number>,
+): Pick<SetupDraft, "addedIds" | "ratioTexts"> {
+  return {
+    addedIds: new Set(ratios.keys()),
+    ratioTexts: Object.fromEntries([...ratios].map(([id, ratio]) => [id, String(ratio)])),
+  };
+}

@@ -1,0 +1,43 @@
+import { captureRef } from "react-native-view-shot";
+import { type Photos, PICTURE_PIXELS, PICTURE_POINTS, type Picture } from "./types";
+
+const PNG = { type: "image/png" };
+
+function toFile({ uri, name }: Picture): File {
+  const binary = atob(uri.slice(uri.indexOf(",") + 1));
+  const bytes = new Uint8Array(binary.length).map((_, index) => binary.charCodeAt(index));
+  return new File([bytes], `${name}.png`, PNG);
+}
+
+export const photos: Photos = {
+  layoutWidth: PICTURE_POINTS,
+  canShare: navigator.canShare?.({ files: [new File([], "picture.png", PNG)] }) ?? false,
+
+  async capture(view, name) {
+    const element = view as unknown as HTMLElement;
+    // view-shot draws at the screen's density and offers no scale, so the element is enlarged.
+    const scale = PICTURE_PIXELS / (PICTURE_POINTS * window.devicePixelRatio);
+    element.style.transformOrigin = "0 0";
+    element.style.transform = `scale(${Math.ceil(scale)})`;
+    await document.fonts.ready;
+    return { uri: await captureRef(view, { format: "png", result: "data-uri" }), name };
+  },
+
+  requestPermission: async () => "granted",
+
+  async save({ uri, name }) {
+    Object.assign(document.createElement("a"), { href: uri, download: `${name}.png` }).click();
+  },
+
+  async share(picture) {
+    try {
+      await navigator.share({ files: [toFile(picture)] });
+    } catch (error) {
+      const wasCancelled = error instanceof DOMException && error.name === "AbortError";
+      if (!wasCancelled) throw error;
+    }
+  },
+
+  // A data URI holds nothing but memory.
+  release: () => undefined,
+};

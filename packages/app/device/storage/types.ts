@@ -1,0 +1,6 @@
+/** Text under keys. Any call may throw; `set` must throw if it did not store. */
+export type DeviceStorage = {
+  get(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+};
