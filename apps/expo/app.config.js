@@ -1,0 +1,64 @@
+const FONTS = [
+  {
+    weight: 400,
+    path: require.resolve("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf"),
+  },
+  {
+    weight: 600,
+    path: require.resolve("@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf"),
+  },
+];
+const APP_ID = "app.cookingparty.splitter";
+const TEAL = "#18748b";
+const PHOTO_PURPOSE =
+  "Saves the picture of who pays whom to your photos. Your photos are never read.";
+
+module.exports = {
+  name: "Cost Splitter",
+  slug: "cooking-party-cost-splitter",
+  scheme: "costsplitter",
+  version: require("./package.json").version,
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark.png",
+      monochromeImage: "./assets/mark.png",
+      backgroundColor: TEAL,
+    },
+    // Debug builds get INTERNET back from plugins/with-debug-internet.js.
+    blockedPermissions: [
+      "android.permission.INTERNET",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.VIBRATE",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
+    ],
+  },
+  web: { output: "single", favicon: "./assets/favicon.png" },
+  experiments: { typedRoutes: true },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    [
+      "expo-font",
+      {
+        ios: { fonts: FONTS.map(({ path }) => path) },
+        android: { fonts: [{ fontFamily: "Inter", fontDefinitions: FONTS }] },
+      },
+    ],
+    ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 240, backgroundColor: TEAL }],
+    [
+      "expo-media-library",
+      {
+        photosPermission: PHOTO_PURPOSE,
+        savePhotosPermission: PHOTO_PURPOSE,
+        granularPermissions: [],
+      },
+    ],
+    "./plugins/with-debug-internet",
+  ],
+};

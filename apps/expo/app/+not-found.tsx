@@ -1,0 +1,1 @@
+export { NotFoundScreen as default } from "@splitter/app/features/not-found/screen";

@@ -1,0 +1,1 @@
+export { CalculationSetupScreen as default } from "@splitter/app/features/calculation-setup/screen";

@@ -1,0 +1,1 @@
+export { AllDishesScreen as default } from "@splitter/app/features/calculation-setup/all-dishes-screen";

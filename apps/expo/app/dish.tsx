@@ -1,0 +1,1 @@
+export { DishDetailScreen as default } from "@splitter/app/features/dish-detail/screen";

@@ -1,0 +1,1 @@
+export { DishEditScreen as default } from "@splitter/app/features/dish-edit/screen";

@@ -1,0 +1,1 @@
+export { DishListScreen as default } from "@splitter/app/features/dish-list/screen";

@@ -1,0 +1,1 @@
+export { IngredientEditScreen as default } from "@splitter/app/features/ingredient-edit/screen";

@@ -1,0 +1,1 @@
+export { ParticipantsScreen as default } from "@splitter/app/features/participants/screen";

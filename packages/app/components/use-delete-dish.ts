@@ -1,0 +1,16 @@
+import { deleteDishAtom } from "@splitter/app/atoms/dishes";
+import type { Dish } from "@splitter/core";
+import { useSetAtom } from "jotai";
+import { useConfirmDelete } from "./use-confirm-delete";
+
+export function useDeleteDish(): (dish: Dish, onDeleted?: () => void) => void {
+  const confirmDelete = useConfirmDelete();
+  const deleteDish = useSetAtom(deleteDishAtom);
+  return (dish, onDeleted) =>
+    confirmDelete({
+      name: `“${dish.name}”`,
+      consequence: "Its ingredients go with it. Saved calculations keep their figures.",
+      remove: () => deleteDish(dish.id),
+      onDeleted,
+    });
+}

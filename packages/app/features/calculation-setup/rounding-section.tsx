@@ -1,0 +1,69 @@
+import { rememberRoundingUnitAtom } from "@splitter/app/atoms/settings";
+import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
+import { describeShift, roundingUnitLabel } from "@splitter/app/components/rounding-words";
+import { trySaving } from "@splitter/app/components/try-saving";
+import {
+  findGentlerUnit,
+  formatYen,
+  largestShift,
+  ROUNDING_UNITS,
+  type RoundingUnit,
+} from "@splitter/core";
+import { Button, Caption, type Choice, Notice, Select } from "@splitter/ui";
+import { useAtomValue, useSetAtom } from "jotai";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { previewAtom, roundingUnitAtom, settleAtAtom } from "./setup-atoms";
+
+const UNIT_CHOICES: Choice<string>[] = ROUNDING_UNITS.map((unit) => ({
+  value: String(unit),
+  label: roundingUnitLabel(unit),
+}));
+
+export function RoundingSection(): ReactNode {
+  const unit = useAtomValue(roundingUnitAtom);
+  const editDraft = useSetAtom(editDraftAtom);
+  const remember = useSetAtom(rememberRoundingUnitAtom);
+
+  function choose(roundingUnit: RoundingUnit): void {
+    editDraft(() => ({ roundingUnit }));
+    trySaving(() => remember(roundingUnit));
+  }
+
+  return (
+    <View className="mt-2 gap-2">
+      <Select
+        label="Rounding unit"
+        choices={UNIT_CHOICES}
+        value={String(unit)}
+        onChange={(value) => choose(Number(value) as RoundingUnit)}
+      />
+      <RoundingEffect unit={unit} onChoose={choose} />
+    </View>
+  );
+}
+
+type RoundingEffectProps = { unit: RoundingUnit; onChoose: (unit: RoundingUnit) => void };
+
+function RoundingEffect({ unit, onChoose }: RoundingEffectProps): ReactNode {
+  const preview = useAtomValue(previewAtom);
+  const settleAt = useAtomValue(settleAtAtom);
+  if (!preview || !settleAt) return null;
+
+  const { name, shiftYen } = largestShift(preview);
+  if (shiftYen === 0) return <Caption>Rounding moves nobody by as much as a yen.</Caption>;
+  const effect = `Rounding moves ${name} most: ${describeShift(shiftYen)}.`;
+  const gentler = findGentlerUnit(unit, settleAt);
+  if (!gentler) return <Caption>{effect}</Caption>;
+
+  const most = formatYen(Math.abs(gentler.shiftYen));
+  return (
+    <Notice message={`${effect} At ${formatYen(gentler.unit)}, the most is ${most}.`}>
+      <Button
+        label={`Round to ${formatYen(gentler.unit)} instead`}
+        variant="secondary"
+        onPress={() => onChoose(gentler.unit)}
+      />
+    </Notice>
+  );
+}

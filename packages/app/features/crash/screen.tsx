@@ -1,0 +1,23 @@
+import { DeadEnd } from "@splitter/app/components/dead-end";
+import { links } from "@splitter/app/navigation/links";
+import { Appearance } from "@splitter/app/provider/appearance";
+import { type ErrorBoundaryProps, router } from "expo-router";
+import type { ReactNode } from "react";
+
+/** Stands in for the whole layout, so it brings its own theme. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const restart = async (): Promise<void> => {
+    await retry();
+    router.replace(links.dishes);
+  };
+  return (
+    <Appearance>
+      <DeadEnd
+        pageTitle="Sorry"
+        title="Something went wrong"
+        message="Everything you saved is still on this device."
+        wayBack={{ label: "Back to dishes", onPress: restart }}
+      />
+    </Appearance>
+  );
+}

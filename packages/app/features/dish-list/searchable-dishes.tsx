@@ -1,0 +1,71 @@
+import { dishesAtom, lastAddedDishIdAtom } from "@splitter/app/atoms/dishes";
+import { StorageNotice } from "@splitter/app/components/storage-notice";
+import { type Dish, foldForSearch } from "@splitter/core";
+import { EmptyState, List, type ListHandle, PotIcon, TextField } from "@splitter/ui";
+import { useIsFocused } from "expo-router";
+import { useAtomValue } from "jotai";
+import { type ReactNode, useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { DishRow } from "./dish-row";
+
+const ROW_HEIGHT = 78;
+const BARS_HEIGHT = 200;
+
+export function SearchableDishes(): ReactNode {
+  const dishes = useAtomValue(dishesAtom);
+  const { height, fontScale } = useWindowDimensions();
+  const [query, setQuery] = useState("");
+  const [offeredId, setOfferedId] = useState<string>();
+  const list = useRef<ListHandle<Dish>>(null);
+
+  const search = foldForSearch(useDeferredValue(query));
+  const shown = useMemo(
+    () => (search ? dishes.filter(({ name }) => foldForSearch(name).includes(search)) : dishes),
+    [dishes, search],
+  );
+
+  // A dish added with an earlier date sorts far down, and a search could hide it altogether.
+  const isFocused = useIsFocused();
+  const lastAddedId = useAtomValue(lastAddedDishIdAtom);
+  const seenIds = useRef(new Set(dishes.map(({ id }) => id)));
+  useEffect(() => {
+    if (!isFocused || !lastAddedId || seenIds.current.has(lastAddedId)) return;
+    if (search) return setQuery("");
+    for (const { id } of dishes) seenIds.current.add(id);
+    const index = dishes.findIndex(({ id }) => id === lastAddedId);
+    list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }, [isFocused, lastAddedId, dishes, search]);
+
+  const isLong = dishes.length * ROW_HEIGHT * fontScale > height - BARS_HEIGHT;
+  return (
+    <>
+      {(isLong || query !== "") && (
+        <TextField
+          label="Search dishes"
+          hideLabel
+          placeholder="Search dishes"
+          enterKeyHint="search"
+          className="px-4 pb-2"
+          value={query}
+          onChangeText={(text) => {
+            setQuery(text);
+            list.current?.scrollToOffset({ offset: 0, animated: false });
+          }}
+        />
+      )}
+      <List
+        ref={list}
+        data={shown}
+        extraData={offeredId}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <DishRow dish={item} offersDelete={item.id === offeredId} onOfferDelete={setOfferedId} />
+        )}
+        ListHeaderComponent={<StorageNotice className="mb-4" />}
+        ListEmptyComponent={
+          <EmptyState icon={PotIcon} title="No dish has that name" message="Try fewer letters." />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { FormTextField } from "@splitter/app/components/form-text-field";
+import { findByName } from "@splitter/core";
+import { FieldGroup, Select, WrapRow } from "@splitter/ui";
+import { type ReactNode, useMemo } from "react";
+import { useController, useWatch } from "react-hook-form";
+import type { IngredientForm } from "./use-ingredient-form";
+
+export function BuyerFields({
+  form,
+  onDone,
+}: {
+  form: IngredientForm;
+  onDone: () => void;
+}): ReactNode {
+  const { control, surroundings } = form;
+  const { roster } = surroundings;
+  const { field, fieldState } = useController({ control, name: "buyerId" });
+  const typed = useWatch({ control, name: "newBuyer" }).trim();
+  const isTyped = typed !== "";
+  const buyer = isTyped ? findByName(roster, typed) : roster.find(({ id }) => id === field.value);
+
+  const choices = useMemo(
+    () => [
+      { value: "", label: isTyped ? "New person" : "Choose…" },
+      ...roster.map(({ id, name }) => ({ value: id, label: name })),
+    ],
+    [roster, isTyped],
+  );
+
+  return (
+    <FieldGroup>
+      <WrapRow>
+        {roster.length > 0 && (
+          <Select
+            label="Buyer"
+            choices={choices}
+            value={buyer?.id ?? ""}
+            error={fieldState.error?.message}
+            className="shrink grow basis-32"
+            // Android's picker also reports a selection that the app made.
+            onChange={(buyerId) =>
+              buyerId !== (buyer?.id ?? "") && form.fill({ buyerId, newBuyer: "" })
+            }
+          />
+        )}
+        <FormTextField
+          {...form.wire("newBuyer")}
+          label={roster.length > 0 ? "Or type a name" : "Buyer"}
+          autoCapitalize="words"
+          enterKeyHint="done"
+          className="shrink grow basis-32"
+          onSubmitEditing={onDone}
+          onTyped={() => form.fill({})}
+        />
+      </WrapRow>
+    </FieldGroup>
+  );
+}

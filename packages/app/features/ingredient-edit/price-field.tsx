@@ -1,0 +1,43 @@
+import { FormTextField } from "@splitter/app/components/form-text-field";
+import { formatYen, TAX_PERCENTS, type TaxPercent } from "@splitter/core";
+import { Chips, type Choice, FieldGroup } from "@splitter/ui";
+import type { ReactNode } from "react";
+import { type IngredientForm, useReading } from "./use-ingredient-form";
+
+const TAX_CHOICES: Choice<TaxPercent>[] = TAX_PERCENTS.map((value) => ({
+  value,
+  label: value === 0 ? "Tax included" : `+${value}%`,
+}));
+
+export function PriceField({
+  form,
+  onFocus,
+}: {
+  form: IngredientForm;
+  onFocus: () => void;
+}): ReactNode {
+  const { values, reading } = useReading(form);
+  const { price, tax } = reading;
+  // Typing a sum or adding tax gives a price that the user has not seen yet.
+  const isWorkedOut =
+    price.ok && (tax > 0 || /\d\D*[-+*×x/]\D*\d/.test(values.price.normalize("NFKC")));
+  return (
+    <FieldGroup>
+      <FormTextField
+        {...form.wire("price")}
+        label="Price paid"
+        numeric
+        prefix="¥"
+        suffix={isWorkedOut ? `= ${formatYen(price.value)}` : undefined}
+        onFocus={onFocus}
+        onTyped={() => form.setValue("priceIsStored", false)}
+      />
+      <Chips
+        label="Tax"
+        choices={TAX_CHOICES}
+        selected={tax}
+        onSelect={(taxChoice) => form.fill({ taxChoice })}
+      />
+    </FieldGroup>
+  );
+}

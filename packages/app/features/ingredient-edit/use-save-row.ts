@@ -1,0 +1,72 @@
+import { dishByIdAtom } from "@splitter/app/atoms/dishes";
+import { saveIngredientAtom } from "@splitter/app/atoms/ingredients";
+import { rosterAtom } from "@splitter/app/atoms/participants";
+import { newId } from "@splitter/app/atoms/stored/write-action";
+import { trySaving } from "@splitter/app/components/try-saving";
+import { useSingleFlight } from "@splitter/app/components/use-single-flight";
+import { toast } from "@splitter/app/provider/toasts";
+import { findByName, foldName, formatYen, type Ingredient, usedCostYen } from "@splitter/core";
+import { useStore } from "jotai";
+import { useRef, useState } from "react";
+import type { FormOutput } from "./form-schema";
+import { blankValues } from "./form-values";
+import { type IngredientForm, TEXT_FIELDS, taxByBuyerAtom } from "./use-ingredient-form";
+
+type RowSaver = { save: () => void; saveAndAddAnother: () => void; justAdded?: string };
+
+export function useSaveRow(
+  form: IngredientForm,
+  row: Ingredient | undefined,
+  close: () => void,
+): RowSaver {
+  const store = useStore();
+  const runAlone = useSingleFlight();
+  const [justAdded, setJustAdded] = useState<string>();
+  // Kept until the form is cleared, so that a retry or a second tap writes the same row.
+  const rowId = useRef(row?.id);
+
+  function write(entry: FormOutput): void {
+    rowId.current ??= newId();
+    store.set(saveIngredientAtom, { id: rowId.current, ...entry });
+    const tax = form.getValues("taxChoice");
+    if (!row && tax !== null) {
+      store.set(taxByBuyerAtom, (taxes) => new Map(taxes).set(foldName(entry.buyerName), tax));
+    }
+  }
+
+  function submit(onSaved: (entry: FormOutput) => void): void {
+    runAlone(
+      form.handleSubmit(
+        (entry) => {
+          if (trySaving(() => write(entry))) onSaved(entry);
+        },
+        (errors) => form.focus(TEXT_FIELDS.find((name) => errors[name]) ?? "newBuyer"),
+      ),
+    );
+  }
+
+  function finish({ dishId }: FormOutput): void {
+    if (row && row.dishId !== dishId) {
+      toast.success(`Moved to ${store.get(dishByIdAtom).get(dishId)?.name}`);
+    }
+    close();
+  }
+
+  function startNextRow(entry: FormOutput): void {
+    rowId.current = undefined;
+    const buyerId = findByName(store.get(rosterAtom), entry.buyerName)?.id ?? "";
+    form.reset(blankValues(entry.dishId, buyerId));
+    form.focus("name");
+    setJustAdded(`Added ${entry.name}, ${formatYen(usedCostYen([entry]))}`);
+  }
+
+  // After "Save and add another" the blank form is no mistake: the receipt has ended.
+  const isBetweenRows = (): boolean =>
+    justAdded !== undefined && form.getValues([...TEXT_FIELDS]).every((text) => text === "");
+
+  return {
+    justAdded,
+    save: () => (isBetweenRows() ? close() : submit(finish)),
+    saveAndAddAnother: () => (isBetweenRows() ? form.focus("name") : submit(startNextRow)),
+  };
+}
