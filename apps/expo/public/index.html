@@ -24,6 +24,10 @@
         outline: 2px solid var(--ring);
         outline-offset: -2px;
       }
+      /* A text field's frame shows its focus. */
+      #root input[dir]:focus-visible {
+        outline: none;
+      }
       /* html2canvas finds the text baseline with an inline image, which Tailwind makes a block. */
       body > div > img {
         display: inline;

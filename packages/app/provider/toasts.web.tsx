@@ -4,14 +4,15 @@ import { Toaster } from "sonner";
 
 export { toast } from "sonner";
 
-const BELOW_HEADER = { top: 52 };
+// Over the header, where it hides no figure or field. Taps pass through it.
+const OVER_HEADER = { top: 4 };
 const LOOK: CSSProperties = {
   fontFamily: "Inter, system-ui, sans-serif",
   fontSize: "0.875rem",
   fontWeight: 600,
   color: "var(--background)",
   background: "var(--foreground)",
-  border: "none",
+  border: "none", padding: "12px 16px",
   pointerEvents: "none",
 };
 
@@ -24,8 +25,8 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
         position="top-center"
         theme={scheme}
         duration={3000}
-        offset={BELOW_HEADER}
-        mobileOffset={BELOW_HEADER}
+        visibleToasts={1} offset={OVER_HEADER}
+        mobileOffset={OVER_HEADER}
         toastOptions={{ style: LOOK }}
       />
     </>

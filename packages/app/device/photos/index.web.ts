@@ -9,6 +9,16 @@ function toFile({ uri, name }: Picture): File {
   return new File([bytes], `${name}.png`, PNG);
 }
 
+const SKIP = "data-html2canvas-ignore";
+
+/** The capture copies the whole page first, which is most of its cost unless the rest is skipped. */
+function elementsBeside(element: Element): Element[] {
+  const parent = element.parentElement;
+  if (!parent || element === document.body) return [];
+  const siblings = [...parent.children].filter((other) => other !== element && other.tagName !== "STYLE");
+  return [...siblings, ...elementsBeside(parent)];
+}
+
 export const photos: Photos = {
   layoutWidth: PICTURE_POINTS,
   canShare: navigator.canShare?.({ files: [new File([], "picture.png", PNG)] }) ?? false,
@@ -20,6 +30,8 @@ export const photos: Photos = {
     element.style.transformOrigin = "0 0";
     element.style.transform = `scale(${Math.ceil(scale)})`;
     await document.fonts.ready;
+for (const other of elementsBeside(element)) other.setAttribute(SKIP, "");
+
     return { uri: await captureRef(view, { format: "png", result: "data-uri" }), name };
   },
 

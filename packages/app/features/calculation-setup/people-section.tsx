@@ -42,14 +42,14 @@ export function PeopleSection(): ReactNode {
           />
         )}
       </View>
-      <Caption>
-        A ratio is portions: a couple with a child might be one name at 2.5, and 0 means “didn't
+      <Absentees />
+<Caption>A ratio is portions: a couple with a child might be one name at 2.5, and 0 means “didn't
         eat”.
       </Caption>
       {members.map((member) => (
         <MemberRow key={member.id} {...member} />
       ))}
-      <Absentees />
+      
       <NewPerson />
     </View>
   );

@@ -74,7 +74,7 @@ export function CostPreview({ form, earlier, justAdded }: CostPreviewProps): Rea
   const rest =
     used.value === bought.value
       ? buyerName && `bought by ${buyerName}`
-      : `${formatYen(leftYen)} stays with ${buyerName ?? "the buyer"}`;
+      : `${formatYen(leftYen)} stays with ${buyerName ?? "the buyer"}${otherUses.length > 0 ? " after other dishes" : ""}`;
 
   return (
     <View testID="cost-preview" className="min-h-11 justify-center">

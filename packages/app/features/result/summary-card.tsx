@@ -6,7 +6,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { datesOf, NAMED_DISHES, verdictOf } from "./words";
 
-export function SummaryCard({ report }: { report: Report }): ReactNode {
+type SummaryCardProps = { report: Report; /** A button beside the verdict. */ action?: ReactNode };
+
+export function SummaryCard({ report, action }: SummaryCardProps): ReactNode {
   const dishNames = useDishNames(report.dishes, NAMED_DISHES);
   const verdict = verdictOf(report);
   return (
@@ -26,11 +28,11 @@ export function SummaryCard({ report }: { report: Report }): ReactNode {
           <Caption>Rounding unit</Caption>
         </FigureRow>
       </View>
-      <View className="border-border border-t pt-3">
+      <View className="flex-row flex-wrap items-center border-border border-t pt-3"><View className="shrink grow basis-32">
         <Text strong color="primary">
           {verdict.title}
         </Text>
-        <Caption>{verdict.detail}</Caption>
+        <Caption>{verdict.detail}</Caption></View>{action}
       </View>
     </Card>
   );

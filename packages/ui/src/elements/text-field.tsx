@@ -19,7 +19,7 @@ const ARITHMETIC_KEYPAD: TextInputProps = {
   keyboardType: Platform.select({ ios: "numbers-and-punctuation", android: "phone-pad" } as const),
   autoCorrect: false,
   autoCapitalize: "none",
-  selectTextOnFocus: true,
+  
 };
 
 export type Focusable = { focus: () => void };
@@ -114,6 +114,7 @@ export function TextField({
           blurOnSubmit={!inputProps.onSubmitEditing}
           placeholderTextColor={colors.subtle}
           {...(numeric && ARITHMETIC_KEYPAD)}
+selectTextOnFocus={numeric && value !== ""}
           {...inputProps}
           onChangeText={(text) => {
             shown.current = text;
