@@ -9,6 +9,7 @@ const UNCOMPILED_PACKAGES = [
   "@shopify",
   "@paralleldrive",
   "@noble",
+  "lucide-react-native",
   "nativewind",
   "sonner-native",
   "standard-navigation",
@@ -20,7 +21,12 @@ const phone = (platform) => ({
   testMatch: ["<rootDir>/test/app/**/*.test.js"],
   resolver: "react-native-worklets/jest/resolver.js",
   setupFilesAfterEnv: ["<rootDir>/test/app/support/setup.js"],
-  transform: { "\\.m?[jt]sx?$": [BABEL[0], { ...BABEL[1], caller: { name: "metro", bundler: "metro", platform } }] },
+  transform: {
+    "\\.m?[jt]sx?$": [
+      BABEL[0],
+      { ...BABEL[1], caller: { name: "metro", bundler: "metro", platform } },
+    ],
+  },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`],
   moduleNameMapper: {
     "\\.css$": "<rootDir>/test/app/support/empty.js",

@@ -2,14 +2,23 @@
 // In each, the rows' common denominator is far beyond the 65,536 bits of a BigInt on Hermes.
 
 const ids = Array.from({ length: 30 }, (_, index) => `p${index}`);
-const row = (buyerId, priceYen, usedQty, purchasedQty) => ({ buyerId, priceYen, usedQty, purchasedQty });
+const row = (buyerId, priceYen, usedQty, purchasedQty) => ({
+  buyerId,
+  priceYen,
+  usedQty,
+  purchasedQty,
+});
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index)).flat();
 
 /** p0 and p1 eat; the rest have a ratio of 0 and buy nothing. */
 function caseOf(name, ingredients, totalYen, amountYen) {
   const participants = ids.map((id, index) => ({ id, name: id, ratio: index < 2 ? 1 : 0 }));
   const transfers = [{ fromId: "p1", toId: "p0", amountYen }];
-  return { name, input: { ingredients, participants, roundingUnit: 1 }, expected: { totalYen, transfers } };
+  return {
+    name,
+    input: { ingredients, participants, roundingUnit: 1 },
+    expected: { totalYen, transfers },
+  };
 }
 
 // k/(2k+1) + 1/(4k+2) is a half, from two different amounts bought: ¥6,250 in all.
@@ -29,7 +38,9 @@ function hairFromWhole(side) {
     while ((others * used) % modulus !== (modulus + side) % modulus) used += 1;
     return row("p0", 1, used, modulus);
   });
-  const whole = Math.round(rows.reduce((sum, { usedQty, purchasedQty }) => sum + usedQty / purchasedQty, 0));
+  const whole = Math.round(
+    rows.reduce((sum, { usedQty, purchasedQty }) => sum + usedQty / purchasedQty, 0),
+  );
   return [...rows, row("p0", 3 - whole, 1, 1)];
 }
 

@@ -27,7 +27,11 @@ for (const [a, b] of typed.sameName) check(a, foldName(a), foldName(b));
 
 const { ingredients } = sampleStore({ dishCount: 500, rowsPerDish: 50, peopleCount: 30 });
 const stored = listCodec(ingredientSchema).decode(JSON.stringify([...ingredients, { id: 1 }]));
-check("a full store with one bad record", [stored.value.length, stored.unread.recordCount], [25_000, 1]);
+check(
+  "a full store with one bad record",
+  [stored.value.length, stored.unread.recordCount],
+  [25_000, 1],
+);
 
 console.log(`hermes: ${passed} passed, ${failed} failed`);
 if (failed > 0) throw new Error("Some cases fail on Hermes");

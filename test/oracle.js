@@ -12,8 +12,11 @@ function nearest(fraction, unit) {
 
 /** Quantities are [numerator, denominator] pairs, so nothing here guesses them from a double. */
 export function settleByFractions({ ingredients, participants, roundingUnit: unit }) {
-  const cost = (row) => new Fraction(...row.used).div(new Fraction(...row.bought)).mul(row.priceYen);
-  const paid = participants.map(({ id }) => sum(ingredients.filter((row) => row.buyerId === id).map(cost)));
+  const cost = (row) =>
+    new Fraction(...row.used).div(new Fraction(...row.bought)).mul(row.priceYen);
+  const paid = participants.map(({ id }) =>
+    sum(ingredients.filter((row) => row.buyerId === id).map(cost)),
+  );
   const total = sum(paid);
   const ratios = sum(participants.map(({ ratio }) => new Fraction(ratio * 2, 2)));
 

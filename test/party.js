@@ -1,5 +1,5 @@
-import party from "./cases/party.json";
-import settlementCases from "./cases/settlement.json";
+import party from "./cases/party.json" with { type: "json" };
+import settlementCases from "./cases/settlement.json" with { type: "json" };
 
 const STAMP = "2026-03-14T09:00:00.000Z";
 
@@ -46,7 +46,10 @@ export function storeOfSpending(spending) {
   return storeOf(Object.keys(spending), [{ name: "Curry", ingredients }]);
 }
 
-export const partyStore = storeOf(party.people.map(({ name }) => name), party.dishes);
+export const partyStore = storeOf(
+  party.people.map(({ name }) => name),
+  party.dishes,
+);
 
 /** The link to a Result for all of a store's dishes and people. */
 export function resultPath({ dishes, participants }, unit, ratios = participants.map(() => 1)) {
@@ -54,4 +57,8 @@ export function resultPath({ dishes, participants }, unit, ratios = participants
   return `/result?dishes=${ids(dishes)}&people=${ids(participants)}&ratios=${ratios}&unit=${unit}`;
 }
 
-export const partyResultPath = resultPath(partyStore, 100, party.people.map(({ ratio }) => ratio));
+export const partyResultPath = resultPath(
+  partyStore,
+  100,
+  party.people.map(({ ratio }) => ratio),
+);

@@ -28,6 +28,16 @@
       #root input[dir]:focus-visible {
         outline: none;
       }
+      #root :placeholder-shown,
+      #root ::placeholder {
+        color: var(--subtle);
+      }
+      /* The router takes covered screens out of the layout, which loses a list's place. */
+      #root [aria-hidden="true"][style*="display: none"] {
+        /* biome-ignore lint/complexity/noImportantStyles: it overrides an inline style. */
+        display: flex !important;
+        visibility: hidden;
+      }
       /* html2canvas finds the text baseline with an inline image, which Tailwind makes a block. */
       body > div > img {
         display: inline;

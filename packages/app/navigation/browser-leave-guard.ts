@@ -1,2 +1,5 @@
-/** A phone has no tab to close or reload. */
-export function useBrowserLeaveGuard(_hasChanges: boolean): void {}
+/** A phone has no tab to close and no history of its own. */
+export function useBrowserLeaveGuard(
+  _hasChanges: boolean,
+  _askToLeave: (leave: () => void) => void,
+): void {}

@@ -1,11 +1,33 @@
 import { useEffect } from "react";
 
-/** Has the browser ask before a reload or a closed tab. */
-export function useBrowserLeaveGuard(hasChanges: boolean): void {
+let guardHistory: ((event: PopStateEvent) => void) | undefined;
+
+// Listeners run in the order they were added, and this one must come before the router's.
+window.addEventListener("popstate", (event) => guardHistory?.(event));
+
+/** Covers the ways out that the router cannot stop: reload, closing, and the browser's Back. */
+export function useBrowserLeaveGuard(
+  hasChanges: boolean,
+  askToLeave: (leave: () => void) => void,
+): void {
   useEffect(() => {
     if (!hasChanges) return;
-    const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
-    window.addEventListener("beforeunload", ask);
-    return () => window.removeEventListener("beforeunload", ask);
-  }, [hasChanges]);
+    const here = { state: history.state, url: location.href };
+    const guardUnload = (event: BeforeUnloadEvent): void => event.preventDefault();
+    const standDown = (): void => {
+      guardHistory = undefined;
+      window.removeEventListener("beforeunload", guardUnload);
+    };
+
+    window.addEventListener("beforeunload", guardUnload);
+    guardHistory = (event) => {
+      event.stopImmediatePropagation();
+      history.pushState(here.state, "", here.url);
+      askToLeave(() => {
+        standDown();
+        history.back();
+      });
+    };
+    return standDown;
+  }, [hasChanges, askToLeave]);
 }

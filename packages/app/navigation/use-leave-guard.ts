@@ -1,7 +1,7 @@
 import { usePrompt } from "@splitter/ui";
 import { type Href, router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useRef } from "react";
+import { useCallback, useRef } from "react";
 import { useBrowserLeaveGuard } from "./browser-leave-guard";
 
 /** Asks before a changed form is left. Returns the way out for after a save or delete. */
@@ -10,17 +10,26 @@ export function useLeaveGuard(hasChanges: boolean): (destination: Href) => void 
   const navigation = useNavigation();
   const isFinished = useRef(false);
 
-  useBrowserLeaveGuard(hasChanges);
-  usePreventRemove(hasChanges, ({ data }) => {
-    const leave = (): void => navigation.dispatch(data.action);
-    if (isFinished.current) return leave();
-    ask({
-      title: "Discard changes?",
-      message: "What you typed here has not been saved.",
-      dismissLabel: "Keep editing",
-      action: { label: "Discard", onConfirm: leave },
-    });
-  });
+  const askToLeave = useCallback(
+    (leave: () => void): void => {
+      const discard = (): void => {
+        isFinished.current = true;
+        leave();
+      };
+      if (isFinished.current) leave();
+      else {
+        ask({
+          title: "Discard changes?",
+          message: "What you typed here has not been saved.",
+          dismissLabel: "Keep editing",
+          action: { label: "Discard", onConfirm: discard },
+        });
+      }
+    },
+    [ask],
+  );
+  useBrowserLeaveGuard(hasChanges, askToLeave);
+  usePreventRemove(hasChanges, ({ data }) => askToLeave(() => navigation.dispatch(data.action)));
 
   return (destination) => {
     isFinished.current = true;

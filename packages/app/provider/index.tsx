@@ -1,18 +1,22 @@
+// Loaded with the layout, so that it hears the browser's Back before the router does.
+import "@splitter/app/navigation/browser-leave-guard";
 import { PromptHost } from "@splitter/ui";
 import type { ReactNode } from "react";
 import { Appearance } from "./appearance";
-import { StoreHost } from "./store";
+import { useStoreSync } from "./store";
 import { ToastHost } from "./toasts";
 
-/** The safe area's provider is not here: expo-router puts one above every layout. */
+/**
+ * expo-router puts the safe area's provider above every layout. Atoms live in Jotai's default
+ * store, which outlasts the remounting of a layout.
+ */
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
+  useStoreSync();
   return (
-    <StoreHost>
-      <Appearance>
-        <ToastHost>
-          <PromptHost>{children}</PromptHost>
-        </ToastHost>
-      </Appearance>
-    </StoreHost>
+    <Appearance>
+      <ToastHost>
+        <PromptHost>{children}</PromptHost>
+      </ToastHost>
+    </Appearance>
   );
 }

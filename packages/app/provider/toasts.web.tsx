@@ -12,7 +12,8 @@ const LOOK: CSSProperties = {
   fontWeight: 600,
   color: "var(--background)",
   background: "var(--foreground)",
-  border: "none", padding: "12px 16px",
+  border: "none",
+  padding: "12px 16px",
   pointerEvents: "none",
 };
 
@@ -25,7 +26,8 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
         position="top-center"
         theme={scheme}
         duration={3000}
-        visibleToasts={1} offset={OVER_HEADER}
+        visibleToasts={1}
+        offset={OVER_HEADER}
         mobileOffset={OVER_HEADER}
         toastOptions={{ style: LOOK }}
       />

@@ -12,7 +12,12 @@ test.each([
   expect(usedCostYen(rows)).toBe(yen);
 });
 
-test.each([[198, 8, 213], [100, 10, 110], [225, 8, 243], [99, 0, 99]])("¥%d + %d%% is ¥%d", (price, percent, taxed) => {
+test.each([
+  [198, 8, 213],
+  [100, 10, 110],
+  [225, 8, 243],
+  [99, 0, 99],
+])("¥%d + %d%% is ¥%d", (price, percent, taxed) => {
   expect(addTax(price, percent)).toBe(taxed);
 });
 

@@ -1,0 +1,27 @@
+import "react-native-gesture-handler/jestSetup";
+
+// Every test gets new in-memory devices from ./devices, through these two modules.
+jest.mock("@splitter/app/device/storage/mmkv", () => ({
+  mmkvStorage: new Proxy({}, { get: (_, call) => require("./devices").devices.storage[call] }),
+}));
+jest.mock("@splitter/app/device/photos", () => ({
+  photos: new Proxy({}, { get: (_, call) => require("./devices").devices.photos[call] }),
+}));
+
+// The date picker looks its Android modules up on import.
+for (const name of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"]) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({}));
+}
+
+// Jest lays nothing out, so the list is told that it has room for thirty rows.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(30),
+  };
+});
+
+beforeEach(() => require("./devices").resetDevices());

@@ -12,7 +12,9 @@ function fileUrlOf({ uri }: Picture): string {
 }
 
 export const photos: Photos = {
-  layoutWidth: Math.max(PICTURE_POINTS, Math.ceil(PICTURE_PIXELS / PixelRatio.get())),
+  get layoutWidth() {
+    return Math.max(PICTURE_POINTS, Math.ceil(PICTURE_PIXELS / PixelRatio.get()));
+  },
   canShare: true,
 
   async capture(view, name) {

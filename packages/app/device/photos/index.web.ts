@@ -15,7 +15,9 @@ const SKIP = "data-html2canvas-ignore";
 function elementsBeside(element: Element): Element[] {
   const parent = element.parentElement;
   if (!parent || element === document.body) return [];
-  const siblings = [...parent.children].filter((other) => other !== element && other.tagName !== "STYLE");
+  const siblings = Array.from(parent.children).filter(
+    (other) => other !== element && other.tagName !== "STYLE",
+  );
   return [...siblings, ...elementsBeside(parent)];
 }
 
@@ -30,7 +32,7 @@ export const photos: Photos = {
     element.style.transformOrigin = "0 0";
     element.style.transform = `scale(${Math.ceil(scale)})`;
     await document.fonts.ready;
-for (const other of elementsBeside(element)) other.setAttribute(SKIP, "");
+    for (const other of elementsBeside(element)) other.setAttribute(SKIP, "");
 
     return { uri: await captureRef(view, { format: "png", result: "data-uri" }), name };
   },

@@ -43,13 +43,14 @@ export function PeopleSection(): ReactNode {
         )}
       </View>
       <Absentees />
-<Caption>A ratio is portions: a couple with a child might be one name at 2.5, and 0 means “didn't
+      <Caption>
+        A ratio is portions: a couple with a child might be one name at 2.5, and 0 means “didn't
         eat”.
       </Caption>
       {members.map((member) => (
         <MemberRow key={member.id} {...member} />
       ))}
-      
+
       <NewPerson />
     </View>
   );

@@ -17,7 +17,7 @@ export function TotalsCard({ rows }: { rows: readonly Ingredient[] }): ReactNode
     buyers.reduce((sum, { yen }) => sum + yen, 0) === totalYen;
 
   return (
-    <Card className="gap-3">
+    <Card testID="dish-totals" className="gap-3">
       <FigureRow figure={formatYen(totalYen)} size="2xl">
         <Text color="subtle">Dish total</Text>
       </FigureRow>

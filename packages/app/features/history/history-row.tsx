@@ -25,7 +25,7 @@ export function HistoryRow({ entry }: { entry: Calculation }): ReactNode {
         onPress={() => router.navigate(links.saved(entry.id))}
         className="flex-1 py-3 pr-2 pl-4 active:opacity-70"
       >
-        <FigureRow figure={formatYen(entry.totalYen)} size="lg">
+        <FigureRow figure={formatYen(entry.totalYen)}>
           <Text strong>{date}</Text>
         </FigureRow>
         <Caption>{dishNames}</Caption>

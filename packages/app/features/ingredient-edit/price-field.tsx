@@ -28,7 +28,7 @@ export function PriceField({
         label="Price paid"
         numeric
         prefix="¥"
-        suffix={isWorkedOut ? `= ${formatYen(price.value)}` : undefined}
+        note={isWorkedOut ? `= ${formatYen(price.value)}` : undefined}
         onFocus={onFocus}
         onTyped={() => form.setValue("priceIsStored", false)}
       />

@@ -14,15 +14,31 @@ type ResultPageProps = { report: Report; isFresh: boolean; back: Href; extraActi
 export function ResultPage({ report, isFresh, back, extraAction }: ResultPageProps): ReactNode {
   const scrollView = useRef<ScrollView>(null);
 
-return (
+  return (
     <Page title={isFresh ? "Result" : "Saved result"} onBack={() => router.dismissTo(back)}>
       {/* A saved result holds no control, so a keyboard needs the view itself to scroll it. */}
-      <ScrollView ref={scrollView}
+      <ScrollView
+        ref={scrollView}
         tabIndex={isFresh ? undefined : 0}
         contentContainerClassName="gap-4 px-4 pt-2 pb-4"
       >
         {isFresh && <StorageNotice />}
-        <SummaryCard report={report} action={report.transfers.length > 0 && <Button label="Show" spokenLabel="Show who pays whom" icon={ChevronDownIcon} variant="ghost" compact className="-mr-2" onPress={() => scrollView.current?.scrollToEnd()} />} />
+        <SummaryCard
+          report={report}
+          action={
+            report.transfers.length > 0 && (
+              <Button
+                label="Show"
+                spokenLabel="Show who pays whom"
+                icon={ChevronDownIcon}
+                variant="ghost"
+                compact
+                className="-mr-2"
+                onPress={() => scrollView.current?.scrollToEnd()}
+              />
+            )
+          }
+        />
         <PeopleCard report={report} isTraceable={isFresh} />
         <TransfersCard report={report} />
       </ScrollView>

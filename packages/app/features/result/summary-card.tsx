@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { datesOf, NAMED_DISHES, verdictOf } from "./words";
 
-type SummaryCardProps = { report: Report; /** A button beside the verdict. */ action?: ReactNode };
+type SummaryCardProps = { report: Report /** A button beside the verdict. */; action?: ReactNode };
 
 export function SummaryCard({ report, action }: SummaryCardProps): ReactNode {
   const dishNames = useDishNames(report.dishes, NAMED_DISHES);
@@ -28,11 +28,14 @@ export function SummaryCard({ report, action }: SummaryCardProps): ReactNode {
           <Caption>Rounding unit</Caption>
         </FigureRow>
       </View>
-      <View className="flex-row flex-wrap items-center border-border border-t pt-3"><View className="shrink grow basis-32">
-        <Text strong color="primary">
-          {verdict.title}
-        </Text>
-        <Caption>{verdict.detail}</Caption></View>{action}
+      <View className="flex-row flex-wrap items-center border-border border-t pt-3">
+        <View className="shrink grow basis-32">
+          <Text strong color="primary">
+            {verdict.title}
+          </Text>
+          <Caption>{verdict.detail}</Caption>
+        </View>
+        {action}
       </View>
     </Card>
   );

@@ -1,6 +1,13 @@
 import fc from "fast-check";
 import typed from "../../../../test/cases/typed-input.json";
-import { formatQuantity, formatYen, parsePrice, parseQuantity, parseRatio, portionOf } from "../index";
+import {
+  formatQuantity,
+  formatYen,
+  parsePrice,
+  parseQuantity,
+  parseRatio,
+  portionOf,
+} from "../index";
 
 const SEEDED = { seed: 20260314, numRuns: 2000 };
 
@@ -62,12 +69,18 @@ test.each([
   expect(parse(text).message).toMatch(cause);
 });
 
-test.each([["2.5", 2.5], ["２，５", 2.5], ["½", 0.5], ["0", 0], ["99", 99], ["99.5", null], ["0.3", null], ["", null]])(
-  "ratio %j is %j",
-  (text, value) => {
-    expect(parseRatio(text)).toEqual(readingOf(value));
-  },
-);
+test.each([
+  ["2.5", 2.5],
+  ["２，５", 2.5],
+  ["½", 0.5],
+  ["0", 0],
+  ["99", 99],
+  ["99.5", null],
+  ["0.3", null],
+  ["", null],
+])("ratio %j is %j", (text, value) => {
+  expect(parseRatio(text)).toEqual(readingOf(value));
+});
 
 test.each([
   [parsePrice, formatYen, 9_999_999],

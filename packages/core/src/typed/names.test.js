@@ -13,13 +13,14 @@ test("a search finds katakana from hiragana", () => {
   expect(foldForSearch("ﾀﾏネギ")).toBe("たまねぎ");
 });
 
-test.each([[parsePersonName, 30], [parseFoodName, 50], [parseUnit, 10]])(
-  "%p trims, and allows %d code points",
-  (parse, limit) => {
-    expect(parse(` ${"🍛".repeat(limit)}　`)).toEqual({ ok: true, value: "🍛".repeat(limit) });
-    expect(parse("a".repeat(limit + 1)).message).toContain(`${limit} characters`);
-  },
-);
+test.each([
+  [parsePersonName, 30],
+  [parseFoodName, 50],
+  [parseUnit, 10],
+])("%p trims, and allows %d code points", (parse, limit) => {
+  expect(parse(` ${"🍛".repeat(limit)}　`)).toEqual({ ok: true, value: "🍛".repeat(limit) });
+  expect(parse("a".repeat(limit + 1)).message).toContain(`${limit} characters`);
+});
 
 test.each(["", "　 ", "\u200b"])("%j is no name", (text) => {
   expect(parsePersonName(text)).toEqual({ ok: false, message: "Enter a name" });

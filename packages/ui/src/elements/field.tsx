@@ -12,6 +12,7 @@ export type FieldProps = { label: string; error?: string; className?: string };
 
 type LabelledProps = FieldProps & {
   hideLabel?: boolean;
+  note?: string;
   errorId?: string;
   beside?: ReactNode;
   children: ReactNode;
@@ -22,6 +23,7 @@ export function Field({
   label,
   hideLabel,
   error,
+  note,
   errorId,
   beside,
   className,
@@ -30,9 +32,16 @@ export function Field({
   return (
     <View className={mergeClasses("gap-1", className)}>
       {!hideLabel && (
-        <Text aria-hidden size="sm" strong color="primary">
-          {label}
-        </Text>
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Text aria-hidden size="sm" strong color="primary">
+            {label}
+          </Text>
+          {note !== undefined && (
+            <Text size="sm" strong tabular>
+              {note}
+            </Text>
+          )}
+        </View>
       )}
       <View className="flex-row gap-2">
         <View className="shrink grow">{children}</View>

@@ -1,6 +1,7 @@
 import * as AlertDialog from "@rn-primitives/alert-dialog";
 import { createContext, type ReactNode, useCallback, useContext, useState } from "react";
 import { Keyboard, ScrollView, View } from "react-native";
+import { OUT_OF_REACH, rememberFocus } from "../utils/background";
 import { Button } from "./button";
 import { Heading, Text } from "./text";
 
@@ -20,17 +21,21 @@ export function usePrompt(): (question: Question) => void {
 }
 
 export function PromptHost({ children }: { children: ReactNode }): ReactNode {
-  const [question, setQuestion] = useState<Question>();
+  const [question, setQuestion] = useState<Question & { restoreFocus: () => void }>();
   const ask = useCallback((next: Question) => {
+    setQuestion({ ...next, restoreFocus: rememberFocus() });
     Keyboard.dismiss();
-    setQuestion(next);
   }, []);
+  const close = (): void => {
+    setQuestion(undefined);
+    question?.restoreFocus();
+  };
   return (
     <PromptContext value={ask}>
-      <View aria-hidden={question !== undefined} collapsable={false} className="flex-1">
+      <View {...(question && OUT_OF_REACH)} collapsable={false} className="flex-1">
         {children}
       </View>
-      {question && <PromptDialog {...question} onClose={() => setQuestion(undefined)} />}
+      {question && <PromptDialog {...question} onClose={close} />}
     </PromptContext>
   );
 }
@@ -47,7 +52,7 @@ function PromptDialog({
       <AlertDialog.Root open onOpenChange={onClose} asChild>
         <View className="max-h-full w-full max-w-dialog">
           <AlertDialog.Content asChild>
-            <View className="shrink gap-6 rounded-lg border border-border bg-card p-6">
+            <View aria-modal className="shrink gap-6 rounded-lg border border-border bg-card p-6">
               <ScrollView contentContainerClassName="gap-2">
                 <AlertDialog.Title asChild>
                   <Heading>{title}</Heading>

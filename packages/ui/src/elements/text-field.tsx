@@ -19,7 +19,6 @@ const ARITHMETIC_KEYPAD: TextInputProps = {
   keyboardType: Platform.select({ ios: "numbers-and-punctuation", android: "phone-pad" } as const),
   autoCorrect: false,
   autoCapitalize: "none",
-  
 };
 
 export type Focusable = { focus: () => void };
@@ -36,6 +35,8 @@ export type TextFieldProps = FieldProps &
     numeric?: boolean;
     /** Just wide enough for a short number, which is centred. */
     digitsWide?: boolean;
+    /** Stands opposite the label. */
+    note?: string;
     prefix?: string;
     suffix?: string;
     /** A button that stands to the right of the input. */
@@ -56,6 +57,7 @@ export function TextField({
   ref,
   numeric,
   digitsWide,
+  note,
   prefix,
   suffix,
   beside,
@@ -85,6 +87,7 @@ export function TextField({
       label={label}
       hideLabel={hideLabel}
       error={error}
+      note={note}
       errorId={errorId}
       beside={beside}
       className={className}
@@ -114,7 +117,7 @@ export function TextField({
           blurOnSubmit={!inputProps.onSubmitEditing}
           placeholderTextColor={colors.subtle}
           {...(numeric && ARITHMETIC_KEYPAD)}
-selectTextOnFocus={numeric && value !== ""}
+          selectTextOnFocus={numeric && value !== ""}
           {...inputProps}
           onChangeText={(text) => {
             shown.current = text;

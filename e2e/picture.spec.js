@@ -1,0 +1,178 @@
+import { readFileSync } from "node:fs";
+import { PNG } from "pngjs";
+import { partyResultPath, partyStore, resultPath, storeOfSpending } from "../test/party";
+import { sampleStore } from "../test/sample-store";
+import { expect, test } from "./support/app";
+import { findClipped } from "./support/clipping";
+import { hardStore } from "./support/hard-names";
+
+/** Saves the image, and notes where things stood on the sheet while it was captured. */
+async function savePicture(page, app, file) {
+  await page.evaluate(`window.findClipped = ${findClipped}`);
+  await page.evaluate(() => {
+    new MutationObserver((_, observer) => {
+      const sheet = document.querySelector("[data-testid=picture]");
+      if (!sheet) return;
+      observer.disconnect();
+      const frame = sheet.getBoundingClientRect();
+      const lastOf = (selector) => {
+        const box = [...sheet.querySelectorAll(selector)].at(-1)?.getBoundingClientRect();
+        return (
+          box && { x: box.x - frame.x, y: box.y - frame.y, width: box.width, height: box.height }
+        );
+      };
+      window.sheet = {
+        width: frame.width,
+        height: frame.height,
+        text: sheet.textContent,
+        clipped: window.findClipped(sheet),
+        lastAmount: lastOf("[role=listitem] > :last-child > :last-child"),
+        lastPerson: lastOf("[data-testid=person]"),
+      };
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  const download = await app.saveImage();
+  await expect(app.text("Image saved")).toBeVisible();
+  await download.saveAs(test.info().outputPath(file));
+  const png = PNG.sync.read(readFileSync(await download.path()));
+  return {
+    png,
+    name: download.suggestedFilename(),
+    sheet: await page.evaluate(() => window.sheet),
+  };
+}
+
+function partThatIs(isColor, png, box, scale) {
+  let matches = 0;
+  let count = 0;
+  for (let y = Math.ceil(box.y * scale); y < (box.y + box.height) * scale; y += 1) {
+    for (let x = Math.ceil(box.x * scale); x < (box.x + box.width) * scale; x += 1) {
+      count += 1;
+      if (isColor(png.data.subarray((y * png.width + x) * 4))) matches += 1;
+    }
+  }
+  return matches / count;
+}
+
+const isWhite = ([red, green, blue]) => Math.min(red, green, blue) > 245;
+const isTeal = ([red, green, blue]) => red < 40 && green > 100 && blue > 125;
+const isInk = ([red, green, blue]) => Math.max(red, green, blue) < 110;
+
+const MANY_DISHES = sampleStore({ dishCount: 500, rowsPerDish: 4, peopleCount: 8 });
+const SIZES = [
+  { name: "1 person", store: storeOfSpending({ Aki: 1000 }), text: "Only one participant" },
+  { name: "2 people", store: hardStore(2), text: "¥79,999,972" },
+  {
+    name: "8 people",
+    store: partyStore,
+    link: partyResultPath,
+    text: "Sum of ratios7Rounding unit¥100",
+  },
+  { name: "30 people", store: hardStore(30), text: "It takes 29 transfers" },
+  { name: "500 dishes", store: MANY_DISHES, text: "Dish 8 and 492 more" },
+];
+
+for (const { name, store, link = resultPath(store, 100), text } of SIZES) {
+  test(`the image for ${name} is sharp, opaque and whole`, async ({ page, app }) => {
+    await app.open(link, store);
+    const { png, sheet, name: fileName } = await savePicture(page, app, "picture.png");
+
+    expect(fileName).toBe(`cost-split-${store.dishes.at(-1).date}.png`);
+    expect(sheet.text).toContain(text);
+    expect(sheet.clipped).toEqual([]);
+
+    const scale = png.width / sheet.width;
+    expect(png.width).toBeGreaterThanOrEqual(1080);
+    expect(Math.abs(png.height - sheet.height * scale)).toBeLessThanOrEqual(scale);
+    expect(png.data.some((value, index) => index % 4 === 3 && value !== 255)).toBe(false);
+
+    expect(partThatIs(isInk, png, sheet.lastPerson, scale)).toBeGreaterThan(0.01);
+    expect(Boolean(sheet.lastAmount)).toBe(store.participants.length > 1);
+    if (!sheet.lastAmount) return;
+    expect(partThatIs(isTeal, png, sheet.lastAmount, scale)).toBeGreaterThan(0.5);
+    expect(partThatIs(isWhite, png, sheet.lastAmount, scale)).toBeGreaterThan(0.08);
+  });
+}
+
+for (const deviceScaleFactor of [1, 2.625, 3]) {
+  test.describe(`at density ${deviceScaleFactor}`, () => {
+    test.use({ deviceScaleFactor });
+    test("the image is 1,080 px wide or more", async ({ page, app }) => {
+      await app.open(partyResultPath, partyStore);
+      const { png } = await savePicture(page, app, "picture.png");
+      expect(png.width).toBeGreaterThanOrEqual(1080);
+      expect(png.data.some((value, index) => index % 4 === 3 && value !== 255)).toBe(false);
+    });
+  });
+}
+
+test("theme, text size, scrolling, open rows and slow fonts change no pixel", async ({
+  page,
+  app,
+}) => {
+  await app.open(partyResultPath, partyStore);
+  const plain = await savePicture(page, app, "plain.png");
+
+  await page.route("**/*.ttf", async (route) => {
+    await new Promise((resolve) => setTimeout(resolve, 2000));
+    await route.continue();
+  });
+  await page.emulateMedia({ colorScheme: "dark" });
+  await page.reload({ waitUntil: "domcontentloaded" });
+  await page.addStyleTag({ content: "html { font-size: 200% }" });
+  await app.tap(/^Emma Carter/);
+  await app.tap("Save calculation");
+  const disturbed = await savePicture(page, app, "disturbed.png");
+  expect(disturbed.png.data.equals(plain.png.data)).toBe(true);
+});
+
+test("a History entry's image marks deleted dishes", async ({ page, app }) => {
+  await app.open(partyResultPath, partyStore);
+  await app.tap("Save calculation");
+  await app.open("/history", { dishes: partyStore.dishes.slice(1) });
+  await app.tap(/¥11,006/);
+  const { png, sheet } = await savePicture(page, app, "picture.png");
+  expect(sheet.text).toContain("餃子 (deleted), チキンカレー");
+  expect(partThatIs(isWhite, png, sheet.lastAmount, png.width / sheet.width)).toBeGreaterThan(0.08);
+});
+
+test("Share is not offered where the browser cannot share a file", async ({ page, app }) => {
+  await page.addInitScript(() => Object.assign(navigator, { canShare: () => false }));
+  await app.open(partyResultPath, partyStore);
+  await expect(app.button("Save image")).toBeVisible();
+  await expect(app.button("Share")).toHaveCount(0);
+});
+
+test("Share passes the file; a cancel says nothing, and a failure says so", async ({
+  page,
+  app,
+}) => {
+  await page.addInitScript(() => {
+    const outcomes = ["AbortError", "NotAllowedError"];
+    window.shared = [];
+    navigator.canShare = () => true;
+    navigator.share = async ({ files: [file] }) => {
+      window.shared.push([file.name, file.type, (await createImageBitmap(file)).width >= 1080]);
+      throw new DOMException("", outcomes.shift());
+    };
+  });
+  await app.open(partyResultPath, partyStore);
+  await app.tap("Share");
+  await expect
+    .poll(() => page.evaluate(() => window.shared))
+    .toEqual([["cost-split-2026-03-14.png", "image/png", true]]);
+  await expect(app.button("Share")).toHaveAttribute("aria-busy", "false");
+  await expect(page.locator("[data-sonner-toast]")).toHaveCount(0);
+  await app.tap("Share");
+  await expect(app.text("Couldn't share the image, try again")).toBeVisible();
+});
+
+test("Copy as text fills the clipboard", async ({ page, context, app }) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await app.open(partyResultPath, partyStore);
+  await app.tap("Copy as text");
+  await expect(app.text("Copied")).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
+    "Total ¥11,006\n\n佐藤 健太 pays Emma Carter ¥1,600\n",
+  );
+});

@@ -1,0 +1,7 @@
+/** Takes what lies behind a dialog out of reach of screen readers. */
+export const OUT_OF_REACH: object = { "aria-hidden": true };
+
+/** Phones return focus by themselves. */
+export function rememberFocus(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,7 @@
+export const OUT_OF_REACH: object = { inert: true };
+
+/** Returns the way to give focus back to whatever opened a dialog. */
+export function rememberFocus(): () => void {
+  const opener = document.activeElement as HTMLElement | null;
+  return () => void requestAnimationFrame(() => opener?.focus());
+}

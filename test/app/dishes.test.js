@@ -1,0 +1,84 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { storeOf } from "../party";
+import {
+  button,
+  doubleTap,
+  expectNoText,
+  expectText,
+  openApp,
+  settleDown,
+  tap,
+  type,
+} from "./support/app";
+import { devices, stored } from "./support/devices";
+
+const third = { buyer: "Aki", priceYen: 100, purchasedQty: 3, usedQty: 1 };
+
+test("dishes are listed by date, then by when they were made", async () => {
+  const dishes = [{ name: "Dish B" }, { name: "Dish C", date: "2026-01-01" }, { name: "Dish A" }];
+  await openApp("/", storeOf([], dishes));
+  expect(screen.getAllByText(/^Dish /).map(({ props }) => props.children)).toEqual([
+    "Dish A",
+    "Dish B",
+    "Dish C",
+  ]);
+  expect(screen.queryByLabelText("Search dishes")).toBeNull();
+});
+
+test("a row shows usage, price, buyer and used cost, under subtotals by buyer", async () => {
+  const ingredients = [
+    { name: "Onion", buyer: "Aki", priceYen: 300, purchasedQty: 3, usedQty: 2, unit: "pcs" },
+    { buyer: "Ben", priceYen: 500 },
+  ];
+  await openApp("/dish?id=d0", storeOf(["Aki", "Ben"], [{ name: "Curry", ingredients }]));
+  expect(button(/Onion/)).toHaveTextContent("Onion¥2002 of 3 pcs · ¥300 paid by Aki");
+  expect(screen.getByTestId("dish-totals")).toHaveTextContent("Dish total¥700Ben¥500Aki¥200");
+});
+
+test("a note says why three rows of ¥33 make ¥100", async () => {
+  await openApp(
+    "/dish?id=d0",
+    storeOf(["Aki"], [{ name: "Curry", ingredients: [third, third, third] }]),
+  );
+  expectText("¥33", "¥100", /the total counts the fractions too/);
+});
+
+test("a dish needs a name, survives a failed write, and is saved once", async () => {
+  await openApp("/edit-dish");
+  await tap("Save");
+  expectText("Enter a name");
+  await type({ "Dish name": "Curry" });
+  devices.storage.failNextWrite();
+  await tap("Save");
+  expectText("Couldn't save, try again");
+  await doubleTap("Save");
+  expect(stored("dishes")).toMatchObject([
+    { name: "Curry", id: expect.stringMatching(/^\w{12}$/) },
+  ]);
+});
+
+test("the system's date picker changes the date, in local time", async () => {
+  const open =
+    Platform.OS === "android" && jest.spyOn(DateTimePickerAndroid, "open").mockReturnValue();
+  await openApp("/dish?id=d0", storeOf([], [{ name: "Curry" }]));
+  await tap("Edit dish");
+  if (open) await tap("Date");
+  const picker = open ? open.mock.calls[0][0] : screen.UNSAFE_getByType(DateTimePicker).props;
+  expect(picker.value).toEqual(new Date(2026, 2, 14));
+  act(() => picker.onValueChange({}, new Date(2026, 3, 1, 0, 30)));
+  await settleDown();
+  await tap("Save");
+  expectText("Apr 1, 2026");
+  expect(stored("dishes")).toMatchObject([{ id: "d0", date: "2026-04-01" }]);
+});
+
+test("Delete dish asks first, and needs no long press", async () => {
+  await openApp("/dish?id=d0", storeOf(["Aki"], [{ name: "Curry", ingredients: [third] }]));
+  await tap("Delete dish");
+  expectText("Delete “Curry”?");
+  await tap("Delete");
+  expectText("No dishes yet");
+  expectNoText("Curry");
+});

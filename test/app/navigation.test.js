@@ -1,0 +1,82 @@
+import * as core from "@splitter/core";
+import { act } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
+import { storeOfSpending } from "../party";
+import { expectNoText, expectText, openApp, settleDown, tap, type } from "./support/app";
+
+jest.mock("@splitter/core", () => {
+  const actual = jest.requireActual("@splitter/core");
+  return { ...actual, formatUsage: jest.fn(actual.formatUsage) };
+});
+
+const STORE = storeOfSpending({ Aki: 1000, Ben: null });
+
+test.each([
+  ["/dish?id=gone", "This dish is gone"],
+  ["/edit-dish?id=gone", "This dish is gone"],
+  ["/ingredient?id=gone", "This ingredient is gone"],
+  ["/ingredient?dishId=gone", "This dish is gone"],
+  ["/saved?id=gone", "This calculation is gone"],
+  ["/nowhere", "There is no such page"],
+])("%s shows a way back", async (link, message) => {
+  await openApp(link, STORE);
+  expectText(message);
+  await tap("Back to dishes");
+  expectText("Dishes", "Curry");
+});
+
+test.each([
+  "",
+  "?dishes=gone&people=p0&ratios=1&unit=1",
+  "?dishes=d0&people=p1&ratios=1&unit=1",
+  "?dishes=d0&people=p0,gone&ratios=1,1&unit=1",
+  "?dishes=d0&people=p0&ratios=0&unit=1",
+  "?dishes=d0&people=p0&ratios=x&unit=1",
+  "?dishes=d0&people=p0&ratios=1&unit=7",
+])("/result%s gives no figures", async (query) => {
+  await openApp(`/result${query}`, STORE);
+  expectText("This result is out of date");
+  await tap("Back to setup");
+  expectText("Calculation setup");
+});
+
+test("a crash shows a way back", async () => {
+  const quiet = jest.spyOn(console, "error").mockReturnValue();
+  await core.formatUsage.withImplementation(
+    () => {
+      throw new Error("A fault in a screen");
+    },
+    async () => {
+      await openApp("/dish?id=d0", STORE);
+      expectText("Something went wrong");
+      await tap("Back to dishes");
+      expectText("Dishes", "Curry");
+    },
+  );
+  quiet.mockRestore();
+});
+
+if (Platform.OS === "android") {
+  test("the Back button asks about a changed form, closes the dialog, and leaves a clean one", async () => {
+    const listeners = new Set();
+    jest.spyOn(BackHandler, "addEventListener").mockImplementation((_, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+    const pressBack = async () => {
+      act(() => void [...listeners].reverse().some((listener) => listener()));
+      await settleDown();
+    };
+
+    await openApp("/", STORE);
+    await tap("Add dish");
+    await type({ "Dish name": "Soup" });
+    await pressBack();
+    expectText("Discard changes?");
+    await pressBack();
+    expectNoText("Discard changes?");
+    await type({ "Dish name": "" });
+    await pressBack();
+    expectText("Dishes");
+  });
+}
