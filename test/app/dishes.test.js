@@ -67,7 +67,7 @@ test("the system's date picker changes the date, in local time", async () => {
   if (open) await tap("Date");
   const picker = open ? open.mock.calls[0][0] : screen.UNSAFE_getByType(DateTimePicker).props;
   expect(picker.value).toEqual(new Date(2026, 2, 14));
-  act(() => picker.onValueChange({}, new Date(2026, 3, 1, 0, 30)));
+  act(() => void picker.onValueChange({}, new Date(2026, 3, 1, 0, 30)));
   await settleDown();
   await tap("Save");
   expectText("Apr 1, 2026");

@@ -1,6 +1,6 @@
 // The real adapter on the installed libraries' JavaScript. Only the native modules beneath are
 // stand-ins, and they enforce the rules in those libraries' Swift, Objective-C and Kotlin sources.
-import { PixelRatio, Platform } from "react-native";
+import { NativeModules, PixelRatio, Platform } from "react-native";
 
 const mockPhone = {};
 
@@ -32,17 +32,14 @@ jest.mock("../../node_modules/expo-sharing/build/SharingNativeModule", () => ({
   },
 }));
 
-jest.mock("../../node_modules/react-native-view-shot/src/RNViewShot", () => ({
-  __esModule: true,
-  default: {
-    captureRef: async (_tag, options) => {
-      mockPhone.captures.push(options);
-      mockPhone.files.add("/tmp/shot.png");
-      return mockPhone.captureUri;
-    },
-    releaseCapture: (uri) => uri === mockPhone.captureUri && mockPhone.files.clear(),
+Object.assign(NativeModules.RNViewShot, {
+  captureRef: async (_tag, options) => {
+    mockPhone.captures.push(options);
+    mockPhone.files.add("/tmp/shot.png");
+    return mockPhone.captureUri;
   },
-}));
+  releaseCapture: (uri) => uri === mockPhone.captureUri && mockPhone.files.clear(),
+});
 
 const { photos } = jest.requireActual("@splitter/app/device/photos");
 const VIEW_TAG = 1;

@@ -13,6 +13,12 @@ for (const name of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialT
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({}));
 }
 
+// The router's test helper swaps in Reanimated's mock, which lacks a hook that toasts use.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => true,
+}));
+
 // Jest lays nothing out, so the list is told that it has room for thirty rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
