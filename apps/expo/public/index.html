@@ -37,6 +37,7 @@
         /* biome-ignore lint/complexity/noImportantStyles: it overrides an inline style. */
         display: flex !important;
         visibility: hidden;
+        contain: strict;
       }
       /* html2canvas finds the text baseline with an inline image, which Tailwind makes a block. */
       body > div > img {
@@ -47,5 +48,11 @@
   <body>
     <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
+    <script>
+      // The first touch of the store loads all of it. Here that overlaps the app's own download.
+      try {
+        localStorage.length;
+      } catch {}
+    </script>
   </body>
 </html>

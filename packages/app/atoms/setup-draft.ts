@@ -14,6 +14,8 @@ export type SetupDraft = {
   isSaved: boolean;
 };
 
+export const DEFAULT_RATIO_TEXT = "1";
+
 export const BLANK_DRAFT: SetupDraft = {
   dishIds: new Set(),
   addedIds: new Set(),

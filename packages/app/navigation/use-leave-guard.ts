@@ -2,6 +2,7 @@ import { usePrompt } from "@splitter/ui";
 import { type Href, router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useCallback, useRef } from "react";
+import { Platform } from "react-native";
 import { useBrowserLeaveGuard } from "./browser-leave-guard";
 
 /** Asks before a changed form is left. Returns the way out for after a save or delete. */
@@ -16,7 +17,7 @@ export function useLeaveGuard(hasChanges: boolean): (destination: Href) => void 
         isFinished.current = true;
         leave();
       };
-      if (isFinished.current) leave();
+      if (isFinished.current || !hasChanges) leave();
       else {
         ask({
           title: "Discard changes?",
@@ -26,10 +27,14 @@ export function useLeaveGuard(hasChanges: boolean): (destination: Href) => void 
         });
       }
     },
-    [ask],
+    [ask, hasChanges],
   );
   useBrowserLeaveGuard(hasChanges, askToLeave);
-  usePreventRemove(hasChanges, ({ data }) => askToLeave(() => navigation.dispatch(data.action)));
+  // Switching this on renders the whole navigator, which a first keystroke would wait for. Only iOS
+  // needs it off meanwhile, to keep its swipe back.
+  usePreventRemove(hasChanges || Platform.OS !== "ios", ({ data }) =>
+    askToLeave(() => navigation.dispatch(data.action)),
+  );
 
   return (destination) => {
     isFinished.current = true;

@@ -1,87 +1,37 @@
 import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
-import {
-  formatPercent,
-  formatYen,
-  MAX_RATIO,
-  parseRatio,
-  RATIO_STEP,
-  sumOfRatios,
-} from "@splitter/core";
-import {
-  Button,
-  Caption,
-  Card,
-  CloseIcon,
-  FieldGroup,
-  LiveText,
-  MinusIcon,
-  PlusIcon,
-  Text,
-  TextField,
-} from "@splitter/ui";
+import { formatPercent, formatYen, sumOfRatios } from "@splitter/core";
+import { Button, Caption, Card, CloseIcon, FieldGroup, Text } from "@splitter/ui";
 import { atom, useAtomValue, useSetAtom } from "jotai";
-import { memo, type ReactNode, useMemo } from "react";
+import { createContext, memo, type ReactNode, useContext, useDeferredValue } from "react";
 import { View } from "react-native";
-import { includePeople, setRatioText } from "./draft-edits";
-import { type Member, previewAtom, ratioTextAtom } from "./setup-atoms";
+import { includePeople } from "./draft-edits";
+import { RatioError, RatioStepper } from "./ratio-stepper";
+import { type Member, previewAtom } from "./setup-atoms";
 
 export const MemberRow = memo(function MemberRow({ id, name, isBuyer }: Member): ReactNode {
   const editDraft = useSetAtom(editDraftAtom);
-  const text = useAtomValue(useMemo(() => ratioTextAtom(id), [id]));
-  const ratio = parseRatio(text);
-  const step = (change: number): void =>
-    editDraft(setRatioText(id, String(ratio.ok ? ratio.value + change : 1)));
-
   return (
     <FieldGroup>
-      <Card className="px-3 py-2">
-        <View className="flex-row flex-wrap items-center gap-2">
-          <View className="shrink grow basis-28 flex-row items-center">
-            <View className="flex-1">
-              <Text strong>{name}</Text>
-              <Share personId={id} />
-            </View>
-            {!isBuyer && (
-              <Button
-                label={`Remove ${name}`}
-                icon={CloseIcon}
-                iconOnly
-                variant="ghost"
-                color="subtle"
-                className="-mr-2"
-                onPress={() => editDraft(includePeople([id], false))}
-              />
-            )}
-          </View>
-          <View className="ml-auto flex-row items-center gap-1">
-            <Button
-              label={`Lower ratio for ${name}`}
-              icon={MinusIcon}
-              iconOnly
-              variant="secondary"
-              disabled={ratio.ok && ratio.value === 0}
-              onPress={() => step(-RATIO_STEP)}
-            />
-            <TextField
-              label={`Ratio for ${name}`}
-              hideLabel
-              numeric
-              digitsWide
-              enterKeyHint="done"
-              value={text}
-              onChangeText={(typed) => editDraft(setRatioText(id, typed))}
-            />
-            <Button
-              label={`Raise ratio for ${name}`}
-              icon={PlusIcon}
-              iconOnly
-              variant="secondary"
-              disabled={ratio.ok && ratio.value === MAX_RATIO}
-              onPress={() => step(RATIO_STEP)}
-            />
-          </View>
+      <Card className="flex-row flex-wrap items-center gap-x-2 px-3 py-2">
+        <View className="shrink grow basis-24">
+          <Text strong>{name}</Text>
+          <Share personId={id} />
         </View>
-        {!ratio.ok && <LiveText color="error">{ratio.message}</LiveText>}
+        <View className="ml-auto flex-row items-center gap-1">
+          {!isBuyer && (
+            <Button
+              label={`Remove ${name}`}
+              icon={CloseIcon}
+              iconOnly
+              variant="ghost"
+              color="subtle"
+              className="-mr-1"
+              onPress={() => editDraft(includePeople([id], false))}
+            />
+          )}
+          <RatioStepper id={id} name={name} />
+        </View>
+        <RatioError personId={id} />
       </Card>
     </FieldGroup>
   );
@@ -98,7 +48,14 @@ const shareTextsAtom = atom((get) => {
   );
 });
 
-/** Apart from its row, because one person's step changes everyone's share. */
+const ShareTextsContext = createContext<ReadonlyMap<string, string>>(new Map());
+
+/** One person's step changes everyone's share. The step is drawn first, and the shares just after. */
+export function LiveShares({ children }: { children: ReactNode }): ReactNode {
+  const shareTexts = useDeferredValue(useAtomValue(shareTextsAtom));
+  return <ShareTextsContext value={shareTexts}>{children}</ShareTextsContext>;
+}
+
 function Share({ personId }: { personId: string }): ReactNode {
-  return <Caption tabular>{useAtomValue(shareTextsAtom).get(personId) ?? "–"}</Caption>;
+  return <Caption tabular>{useContext(ShareTextsContext).get(personId) ?? "–"}</Caption>;
 }

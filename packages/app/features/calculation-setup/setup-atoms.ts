@@ -2,7 +2,7 @@ import { dishesAtom } from "@splitter/app/atoms/dishes";
 import { rowsOfDishAtom } from "@splitter/app/atoms/ingredients";
 import { inRosterOrderAtom, type Person, rosterAtom } from "@splitter/app/atoms/participants";
 import { lastRoundingUnitAtom } from "@splitter/app/atoms/settings";
-import { draftAtom } from "@splitter/app/atoms/setup-draft";
+import { DEFAULT_RATIO_TEXT, draftAtom } from "@splitter/app/atoms/setup-draft";
 import type { ResultRequest } from "@splitter/app/navigation/result-request";
 import {
   accept,
@@ -58,14 +58,14 @@ export const absenteesAtom: Atom<readonly Person[]> = atom((get) => {
 });
 
 export function ratioTextAtom(personId: string): Atom<string> {
-  return atom((get) => get(ratioTextsAtom)[personId] ?? "1");
+  return atom((get) => get(ratioTextsAtom)[personId] ?? DEFAULT_RATIO_TEXT);
 }
 
 export const sharersAtom: Atom<Parsed<Sharer[]>> = atom((get) => {
   const texts = get(ratioTextsAtom);
   const sharers: Sharer[] = [];
   for (const { id, name } of get(membersAtom)) {
-    const ratio = parseRatio(texts[id] ?? "1");
+    const ratio = parseRatio(texts[id] ?? DEFAULT_RATIO_TEXT);
     if (!ratio.ok) return refuse(`Check the ratio for ${name}`);
     sharers.push({ id, name, ratio: ratio.value });
   }

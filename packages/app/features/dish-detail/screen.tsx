@@ -19,7 +19,7 @@ import {
 } from "@splitter/ui";
 import { router, useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { IngredientRow } from "./ingredient-row";
 import { TotalsCard } from "./totals-card";
@@ -30,6 +30,11 @@ function backToDishes(): void {
 
 export function DishDetailScreen(): ReactNode {
   const { id = "" } = useLocalSearchParams<{ id?: string }>();
+  return <DishDetail id={id} />;
+}
+
+// The router renders covered screens again on its own changes, and a list then measures every row.
+const DishDetail = memo(function DishDetail({ id }: { id: string }): ReactNode {
   const dish = useAtomValue(dishByIdAtom).get(id);
   const rows = useAtomValue(rowsOfDishAtom)(id);
   const deleteDish = useDeleteDish();
@@ -88,4 +93,4 @@ export function DishDetailScreen(): ReactNode {
       </PageFooter>
     </Page>
   );
-}
+});

@@ -1,17 +1,18 @@
-import { dishesAtom, lastAddedDishIdAtom } from "@splitter/app/atoms/dishes";
+import { dishesAtom } from "@splitter/app/atoms/dishes";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { type Dish, foldForSearch } from "@splitter/core";
 import { EmptyState, List, type ListHandle, PotIcon, TextField } from "@splitter/ui";
-import { useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
-import { type ReactNode, useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
+import { memo, type ReactNode, useDeferredValue, useMemo, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { DishRow } from "./dish-row";
+import { RevealNewDish } from "./reveal-new-dish";
 
 const ROW_HEIGHT = 78;
 const BARS_HEIGHT = 200;
 
-export function SearchableDishes(): ReactNode {
+// The router renders covered screens again on its own changes, and a list then measures every row.
+export const SearchableDishes = memo(function SearchableDishes(): ReactNode {
   const dishes = useAtomValue(dishesAtom);
   const { height, fontScale } = useWindowDimensions();
   const [query, setQuery] = useState("");
@@ -23,18 +24,6 @@ export function SearchableDishes(): ReactNode {
     () => (search ? dishes.filter(({ name }) => foldForSearch(name).includes(search)) : dishes),
     [dishes, search],
   );
-
-  // A dish added with an earlier date sorts far down, and a search could hide it altogether.
-  const isFocused = useIsFocused();
-  const lastAddedId = useAtomValue(lastAddedDishIdAtom);
-  const seenIds = useRef(new Set(dishes.map(({ id }) => id)));
-  useEffect(() => {
-    if (!isFocused || !lastAddedId || seenIds.current.has(lastAddedId)) return;
-    if (search) return setQuery("");
-    for (const { id } of dishes) seenIds.current.add(id);
-    const index = dishes.findIndex(({ id }) => id === lastAddedId);
-    list.current?.scrollToIndex({ index, viewPosition: 0.5 });
-  }, [isFocused, lastAddedId, dishes, search]);
 
   const isLong = dishes.length * ROW_HEIGHT * fontScale > height - BARS_HEIGHT;
   return (
@@ -53,6 +42,7 @@ export function SearchableDishes(): ReactNode {
           }}
         />
       )}
+      <RevealNewDish shown={shown} list={list} onHidden={() => setQuery("")} />
       <List
         ref={list}
         data={shown}
@@ -68,4 +58,4 @@ export function SearchableDishes(): ReactNode {
       />
     </>
   );
-}
+});

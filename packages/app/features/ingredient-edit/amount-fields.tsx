@@ -46,7 +46,7 @@ export function AmountFields({
 }
 
 function PortionChips({ form }: { form: IngredientForm }): ReactNode {
-  const { bought, used } = useReading(form).reading;
+  const { bought, used } = useReading(form, ["bought", "used"]).reading;
   const selected =
     bought.ok && used.ok
       ? PORTIONS.find(({ value }) => portionOf(bought.value, value) === used.value)

@@ -42,6 +42,21 @@ function isSamePurchase(a: PurchaseKey, b: PurchaseKey): boolean {
   );
 }
 
+/** Newest first, each with its folded name. */
+function latestOfEachName(
+  rows: readonly Ingredient[],
+  isWanted: (row: Ingredient) => boolean,
+): { name: string; row: Ingredient }[] {
+  const seen = new Set<string>();
+  const latest: { name: string; row: Ingredient }[] = [];
+  for (const row of rows.slice().reverse()) {
+    if (seen.has(row.name) || !isWanted(row)) continue;
+    seen.add(row.name);
+    latest.push({ name: fold(row.name), row });
+  }
+  return latest;
+}
+
 export function earlierPurchasesAtom(dishId: string, ownId?: string): Atom<EarlierPurchases> {
   return atom((get) => {
     const dishById = get(dishByIdAtom);
@@ -61,42 +76,32 @@ export function earlierPurchasesAtom(dishId: string, ownId?: string): Atom<Earli
       return { row, shared: { dishName: dishById.get(row.dishId)?.name ?? "", left } };
     }
 
+    const sharedRows = dayRows.filter((row) => row.dishId !== dishId).reverse();
+    const latestRows = latestOfEachName(
+      rows,
+      (row) => row.id !== ownId && dishById.has(row.dishId),
+    );
+
     function suggest(typed: string): Suggestion[] {
       const search = foldForSearch(typed);
       const found: Suggestion[] = [];
-      const collectLatest = (
-        from: readonly Ingredient[],
-        isWanted: (row: Ingredient) => boolean,
-        toSuggestion: (row: Ingredient) => Suggestion,
-      ): void => {
-        for (
-          let index = from.length - 1;
-          index >= 0 && found.length < MAX_SUGGESTIONS;
-          index -= 1
-        ) {
-          const row = from[index];
-          if (row && isWanted(row)) found.push(toSuggestion(row));
-        }
-      };
       if (search === "") return found;
 
-      const isNewPurchase = (row: Ingredient): boolean =>
-        row.dishId !== dishId && !found.some((other) => isSamePurchase(other.row, row));
-      const isNewName = (row: Ingredient): boolean =>
-        row.id !== ownId &&
-        dishById.has(row.dishId) &&
-        !found.some((other) => fold(other.row.name) === fold(row.name));
-
       for (const matches of [
-        (row: Ingredient) => fold(row.name).startsWith(search),
-        (row: Ingredient) => fold(row.name).includes(search),
+        (name: string) => name.startsWith(search),
+        (name: string) => name.includes(search),
       ]) {
-        collectLatest(dayRows, (row) => matches(row) && isNewPurchase(row), asShared);
-        collectLatest(
-          rows,
-          (row) => matches(row) && isNewName(row),
-          (row) => ({ row }),
-        );
+        for (const row of sharedRows) {
+          if (found.length === MAX_SUGGESTIONS) return found;
+          if (!matches(fold(row.name)) || found.some((other) => isSamePurchase(other.row, row)))
+            continue;
+          found.push(asShared(row));
+        }
+        for (const { name, row } of latestRows) {
+          if (found.length === MAX_SUGGESTIONS) return found;
+          if (matches(name) && !found.some((other) => fold(other.row.name) === name))
+            found.push({ row });
+        }
       }
       return found;
     }

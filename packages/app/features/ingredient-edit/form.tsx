@@ -1,19 +1,20 @@
-import { deleteIngredientAtom, ingredientsAtom } from "@splitter/app/atoms/ingredients";
+import { ingredientsAtom } from "@splitter/app/atoms/ingredients";
 import { FormTextField } from "@splitter/app/components/form-text-field";
-import { useConfirmDelete } from "@splitter/app/components/use-confirm-delete";
 import { links } from "@splitter/app/navigation/links";
-import { useLeaveGuard } from "@splitter/app/navigation/use-leave-guard";
+
 import type { Ingredient } from "@splitter/core";
-import { Button, FieldGroup, FormScroll, Page, PageFooter, TrashIcon, WrapRow } from "@splitter/ui";
+import { FieldGroup, FormScroll, Page, PageFooter, WrapRow } from "@splitter/ui";
 import { router } from "expo-router";
-import { useAtomValue, useStore } from "jotai";
-import { type ReactNode, useMemo, useState } from "react";
+import { atom, useAtomValue, useStore } from "jotai";
+import { type ReactNode, useMemo, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { AmountFields } from "./amount-fields";
 import { BuyerFields } from "./buyer-fields";
 import { CostPreview } from "./cost-preview";
 import { DishPicker } from "./dish-picker";
 import { earlierPurchasesAtom } from "./earlier-purchases";
+import { DeleteButton, SaveButton } from "./form-buttons";
+import { FormGuard, type FormGuardHandle } from "./form-guard";
 import { blankValues, valuesOf } from "./form-values";
 import { NameField } from "./name-field";
 import { PriceField } from "./price-field";
@@ -22,36 +23,29 @@ import { useSaveRow } from "./use-save-row";
 
 export function IngredientEditor({ dishId, row }: { dishId: string; row?: Ingredient }): ReactNode {
   const store = useStore();
-  const confirmDelete = useConfirmDelete();
   const [initialValues] = useState(() =>
     row ? valuesOf(row) : blankValues(dishId, store.get(ingredientsAtom).at(-1)?.buyerId ?? ""),
   );
   const form = useIngredientForm(initialValues);
-  const { isDirty, errors } = form.formState;
-  const finish = useLeaveGuard(isDirty);
-  const close = (): void => finish(links.dish(dishId));
+  const guard = useRef<FormGuardHandle>(null);
+  const close = (): void => guard.current?.finish(links.dish(dishId));
   const { save, saveAndAddAnother, justAdded } = useSaveRow(form, row, close);
 
   const chosenDishId = useWatch({ control: form.control, name: "dishId" });
   const earlier = useAtomValue(
     useMemo(() => earlierPurchasesAtom(chosenDishId, row?.id), [chosenDishId, row]),
   );
-  const [isSuggesting, setIsSuggesting] = useState(false);
-  const stopSuggesting = (): void => setIsSuggesting(false);
-  const showsError = Object.keys(errors).length > 0;
+  const [suggestingAtom] = useState(() => atom(false));
+  const stopSuggesting = (): void => store.set(suggestingAtom, false);
 
   return (
     <Page
       title={row ? "Edit ingredient" : "New ingredient"}
       onBack={() => router.dismissTo(links.dish(dishId))}
     >
+      <FormGuard ref={guard} control={form.control} />
       <FormScroll>
-        <NameField
-          form={form}
-          earlier={earlier}
-          isSuggesting={isSuggesting}
-          onSuggestingChange={setIsSuggesting}
-        />
+        <NameField form={form} earlier={earlier} suggestingAtom={suggestingAtom} />
         <PriceField form={form} onFocus={stopSuggesting} />
         <AmountFields form={form} onFocus={stopSuggesting} />
         <FieldGroup>
@@ -68,34 +62,18 @@ export function IngredientEditor({ dishId, row }: { dishId: string; row?: Ingred
       <PageFooter>
         <CostPreview form={form} earlier={earlier} justAdded={justAdded} />
         <WrapRow>
-          {row && (
-            <Button
-              label="Delete"
-              icon={TrashIcon}
-              variant="outline"
-              color="destructive"
-              onPress={() =>
-                confirmDelete({
-                  name: `“${row.name}”`,
-                  consequence: "It will no longer count towards this dish.",
-                  remove: () => store.set(deleteIngredientAtom, row.id),
-                  onDeleted: close,
-                })
-              }
-            />
-          )}
-          <Button
+          {row && <DeleteButton row={row} onDeleted={close} />}
+          <SaveButton
+            control={form.control}
             label="Save"
-            variant={row ? "solid" : "outline"}
-            disabled={showsError}
-            className="grow"
+            isPrimary={row !== undefined}
             onPress={save}
           />
           {!row && (
-            <Button
+            <SaveButton
+              control={form.control}
               label="Save and add another"
-              disabled={showsError}
-              className="grow"
+              isPrimary
               onPress={saveAndAddAnother}
             />
           )}

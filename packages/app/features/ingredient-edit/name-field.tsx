@@ -2,8 +2,8 @@ import { nameOfAtom } from "@splitter/app/atoms/participants";
 import { FormTextField } from "@splitter/app/components/form-text-field";
 import { formatQuantity, formatYen, withUnit } from "@splitter/core";
 import { Caption, FieldGroup, FigureRow, PressableCard, Text } from "@splitter/ui";
-import { useAtomValue } from "jotai";
-import { type ReactNode, useMemo } from "react";
+import { type PrimitiveAtom, useAtomValue, useSetAtom } from "jotai";
+import { type ReactNode, useDeferredValue, useMemo } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import type { EarlierPurchases, Suggestion } from "./earlier-purchases";
@@ -13,8 +13,8 @@ import type { IngredientForm } from "./use-ingredient-form";
 type NameFieldProps = {
   form: IngredientForm;
   earlier: EarlierPurchases;
-  isSuggesting: boolean;
-  onSuggestingChange: (isSuggesting: boolean) => void;
+  /** On from a keystroke here until a later field takes over. */
+  suggestingAtom: PrimitiveAtom<boolean>;
 };
 
 function valuesFrom({ row, shared }: Suggestion): Partial<FormValues> {
@@ -30,14 +30,10 @@ function valuesFrom({ row, shared }: Suggestion): Partial<FormValues> {
   };
 }
 
-export function NameField({
-  form,
-  earlier,
-  isSuggesting,
-  onSuggestingChange,
-}: NameFieldProps): ReactNode {
+export function NameField({ form, earlier, suggestingAtom }: NameFieldProps): ReactNode {
+  const setIsSuggesting = useSetAtom(suggestingAtom);
   const pick = (suggestion: Suggestion): void => {
-    onSuggestingChange(false);
+    setIsSuggesting(false);
     form.focus("used");
     form.fill(valuesFrom(suggestion));
   };
@@ -47,22 +43,25 @@ export function NameField({
         {...form.wire("name")}
         label="Ingredient"
         autoFocus
-        onTyped={() => onSuggestingChange(true)}
+        onTyped={() => setIsSuggesting(true)}
       />
-      {isSuggesting && <Suggestions form={form} earlier={earlier} onPick={pick} />}
+      <Suggestions form={form} earlier={earlier} suggestingAtom={suggestingAtom} onPick={pick} />
     </FieldGroup>
   );
 }
 
-type SuggestionsProps = Pick<NameFieldProps, "form" | "earlier"> & {
+type SuggestionsProps = NameFieldProps & {
   onPick: (suggestion: Suggestion) => void;
 };
 
-function Suggestions({ form, earlier, onPick }: SuggestionsProps): ReactNode {
+function Suggestions({ form, earlier, suggestingAtom, onPick }: SuggestionsProps): ReactNode {
   const nameOf = useAtomValue(nameOfAtom);
   const typed = useWatch({ control: form.control, name: "name" });
-  const suggestions = useMemo(() => earlier.suggest(typed), [earlier, typed]);
-  if (suggestions.length === 0) return null;
+  const isSuggesting = useAtomValue(suggestingAtom);
+  // The letter is drawn first, and its suggestions in the frame after.
+  const search = useDeferredValue(isSuggesting ? typed : "");
+  const suggestions = useMemo(() => earlier.suggest(search), [earlier, search]);
+  if (!isSuggesting || suggestions.length === 0) return null;
 
   const describe = ({ row, shared }: Suggestion): string => {
     if (!shared) return `Last time: ${withUnit(row.purchasedQty, row.unit)}`;
@@ -71,9 +70,10 @@ function Suggestions({ form, earlier, onPick }: SuggestionsProps): ReactNode {
   };
   return (
     <View role="group" aria-label="Suggestions" className="gap-1">
-      {suggestions.map((suggestion) => (
+      {suggestions.map((suggestion, place) => (
         <PressableCard
-          key={suggestion.row.id}
+          // By place, so that a keystroke rewrites the cards instead of replacing them.
+          key={place}
           className="px-3 py-1"
           onPress={() => onPick(suggestion)}
         >

@@ -2,7 +2,7 @@ import { FormTextField } from "@splitter/app/components/form-text-field";
 import { formatYen, TAX_PERCENTS, type TaxPercent } from "@splitter/core";
 import { Chips, type Choice, FieldGroup } from "@splitter/ui";
 import type { ReactNode } from "react";
-import { type IngredientForm, useReading } from "./use-ingredient-form";
+import { type IngredientForm, PRICE_VALUES, useReading } from "./use-ingredient-form";
 
 const TAX_CHOICES: Choice<TaxPercent>[] = TAX_PERCENTS.map((value) => ({
   value,
@@ -16,7 +16,7 @@ export function PriceField({
   form: IngredientForm;
   onFocus: () => void;
 }): ReactNode {
-  const { values, reading } = useReading(form);
+  const { values, reading } = useReading(form, PRICE_VALUES);
   const { price, tax } = reading;
   // Typing a sum or adding tax gives a price that the user has not seen yet.
   const isWorkedOut =

@@ -22,6 +22,7 @@ export const taxByBuyerAtom: PrimitiveAtom<ReadonlyMap<string, TaxPercent>> = at
 
 /** In the order that the keyboard's next key walks them. */
 export const TEXT_FIELDS = ["name", "price", "bought", "used", "unit", "newBuyer"] as const;
+export const PRICE_VALUES = ["price", "priceIsStored", "taxChoice", "buyerId", "newBuyer"] as const;
 export type TextFieldName = (typeof TEXT_FIELDS)[number];
 
 type Wiring = Pick<TextFieldProps, "ref" | "enterKeyHint" | "onSubmitEditing"> & {
@@ -85,8 +86,12 @@ export function useIngredientForm(defaultValues: FormValues): IngredientForm {
   };
 }
 
-/** Follows every keystroke, so it belongs in the small parts that show the outcome. */
-export function useReading(form: IngredientForm): { values: FormValues; reading: Reading } {
-  const values = useWatch({ control: form.control }) as FormValues;
+/** Renders again when one of the named values changes, so it belongs in the small parts. */
+export function useReading(
+  form: IngredientForm,
+  watched: readonly (keyof FormValues)[],
+): { values: FormValues; reading: Reading } {
+  useWatch({ control: form.control, name: watched });
+  const values = form.getValues();
   return { values, reading: readForm(values, form.surroundings) };
 }

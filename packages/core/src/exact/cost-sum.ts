@@ -1,5 +1,5 @@
 import type { Purchase } from "../model";
-import { divide, type Fraction, fraction, fromQuantity, multiply } from "./fraction";
+import { type Fraction, fromQuantity } from "./fraction";
 
 /**
  * The used costs of some purchases, added up. A double answers nearly every question about the
@@ -51,11 +51,16 @@ function toExactTerms(purchases: readonly Purchase[]): Fraction[] {
     prices.set(purchasedQty, byUsed.set(usedQty, (byUsed.get(usedQty) ?? 0) + priceYen));
   }
 
-  const terms = [fraction(BigInt(fullyUsedYen))];
+  // The terms are left unreduced, which their sum does not mind.
+  const terms = [fromQuantity(fullyUsedYen)];
   for (const [purchasedQty, byUsed] of prices) {
     const purchased = fromQuantity(purchasedQty);
     for (const [usedQty, priceYen] of byUsed) {
-      terms.push(divide(multiply(fromQuantity(priceYen), fromQuantity(usedQty)), purchased));
+      const used = fromQuantity(usedQty);
+      terms.push({
+        top: BigInt(priceYen) * used.top * purchased.bottom,
+        bottom: used.bottom * purchased.top,
+      });
     }
   }
   return terms;

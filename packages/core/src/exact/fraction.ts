@@ -1,4 +1,4 @@
-/** An exact number in lowest terms, with a positive denominator. */
+/** An exact number with a positive denominator. The functions here return lowest terms. */
 export type Fraction = { readonly top: bigint; readonly bottom: bigint };
 
 export function fraction(top: bigint, bottom: bigint = 1n): Fraction {
@@ -55,6 +55,9 @@ export function isShortDecimal(value: number): boolean {
 /** The fraction that a stored quantity stands for: 0.7 is 7/10, 0.3333333333333333 is 1/3. */
 export function fromQuantity(value: number): Fraction {
   if (Number.isInteger(value)) return { top: BigInt(value), bottom: 1n };
+  // Most quantities have a few decimals, and need no trip through text.
+  const thousandths = Math.round(value * 1000);
+  if (thousandths / 1000 === value) return fraction(BigInt(thousandths), 1000n);
   const written = fromDecimal(String(value));
   if (isShortDecimal(value)) return written;
 

@@ -2,8 +2,8 @@ import type { Fraction } from "./fraction";
 
 export type Sign = -1 | 0 | 1;
 
-const STEP_BITS = 64;
-const STEPS_BEFORE_FACTORING = 2;
+const STEP_BITS = 32;
+const STEPS_BEFORE_FACTORING = 1;
 
 /**
  * The exact sign of a sum of fractions, given as denominator → numerator.

@@ -10,6 +10,7 @@ import {
 import { Platform, TextInput, type TextInputProps, View } from "react-native";
 import { useTheme } from "../theme/theme-scope";
 import { mergeClasses } from "../utils/merge-classes";
+import { writeText } from "../utils/write-text";
 import { CONTROL_FRAME, Field, type FieldProps } from "./field";
 import { useRevealGroup } from "./field-group";
 import { Text } from "./text";
@@ -45,7 +46,8 @@ export type TextFieldProps = FieldProps &
 
 /**
  * The native input owns its text, because echoing each keystroke back breaks Japanese composition
- * on iOS. Only a `value` that the user did not type is put into it.
+ * on iOS. Only a `value` that the user did not type is put into it, by
+ * mounting it afresh where it cannot be written to.
  */
 export function TextField({
   label,
@@ -77,9 +79,9 @@ export function TextField({
   useLayoutEffect(() => {
     if (value === shown.current) return;
     shown.current = value;
-    const hasFocus = input.current?.isFocused();
-    if (value === "") input.current?.clear();
-    else setSeed(({ key }) => ({ key: key + 1, text: value, autoFocus: hasFocus }));
+    if (!input.current || writeText(input.current, value)) return;
+    const hasFocus = input.current.isFocused();
+    setSeed(({ key }) => ({ key: key + 1, text: value, autoFocus: hasFocus }));
   }, [value]);
 
   return (
