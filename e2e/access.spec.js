@@ -113,6 +113,19 @@ for (const textSize of ["100%", "200%"]) {
   });
 }
 
+test("at 200% text the preview leaves the field, the cost and Save in view", async ({
+  page,
+  app,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open("/ingredient?id=i0-1", hardStore(4));
+  await page.addStyleTag({ content: "html { font-size: 200% }" });
+  await app.field("Price paid").focus();
+  for (const part of [app.field("Price paid"), app.text("¥9,999,994"), app.button("Save")]) {
+    await expect(part).toBeInViewport({ ratio: 0.99 });
+  }
+});
+
 test("a party is recorded, settled and deleted by keyboard alone", async ({ page, app }) => {
   async function press(control, key = "Enter") {
     await control.waitFor();

@@ -78,7 +78,12 @@ export function CostPreview({ form, earlier, justAdded }: CostPreviewProps): Rea
 
   return (
     <View testID="cost-preview" className="min-h-11 justify-center">
-      <FigureRow figure={formatYen(costYen)} color="primary" size="lg">
+      <FigureRow
+        figure={formatYen(costYen)}
+        color="primary"
+        size="lg"
+        className="flex-wrap-reverse"
+      >
         <Text size="sm">
           {`Used cost = ${formatYen(price.value)} × ${operand(used.value)} ÷ ${operand(bought.value)}`}
         </Text>

@@ -8,6 +8,7 @@ import { router } from "expo-router";
 import { atom, useAtomValue, useStore } from "jotai";
 import { type ReactNode, useMemo, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
+import { ScrollView } from "react-native";
 import { AmountFields } from "./amount-fields";
 import { BuyerFields } from "./buyer-fields";
 import { CostPreview } from "./cost-preview";
@@ -60,7 +61,10 @@ export function IngredientEditor({ dishId, row }: { dishId: string; row?: Ingred
         {row && <DishPicker control={form.control} />}
       </FormScroll>
       <PageFooter>
-        <CostPreview form={form} earlier={earlier} justAdded={justAdded} />
+        {/* Capped, so that at a large text size it leaves room for the fields and buttons. */}
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" className="max-h-28 grow-0">
+          <CostPreview form={form} earlier={earlier} justAdded={justAdded} />
+        </ScrollView>
         <WrapRow>
           {row && <DeleteButton row={row} onDeleted={close} />}
           <SaveButton

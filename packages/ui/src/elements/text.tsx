@@ -37,8 +37,8 @@ export function Text({
 }: TextProps): ReactNode {
   const { colors, isPicture } = useTheme();
   const step = size ?? "base";
-  // The largest size is already twice the body's; doubled again, a total would leave the screen.
-  const isFixed = isPicture || step === "2xl";
+  // Page titles and totals are large already. Doubled, they would crowd a small screen out.
+  const isFixed = isPicture || step === "xl" || step === "2xl";
   return (
     <NativeText
       {...props}
