@@ -50,10 +50,11 @@ function RoundingEffect({ unit, onChoose }: RoundingEffectProps): ReactNode {
   const settleAt = useAtomValue(settleAtAtom);
   if (!preview || !settleAt) return null;
 
-  const { name, shiftYen } = largestShift(preview);
+  const shift = largestShift(preview);
+  const { name, shiftYen } = shift;
   if (shiftYen === 0) return <Caption>Rounding moves nobody by as much as a yen.</Caption>;
   const effect = `Rounding moves ${name} most: ${describeShift(shiftYen)}.`;
-  const gentler = findGentlerUnit(unit, settleAt);
+  const gentler = findGentlerUnit(unit, shift, settleAt);
   if (!gentler) return <Caption>{effect}</Caption>;
 
   const most = formatYen(Math.abs(gentler.shiftYen));

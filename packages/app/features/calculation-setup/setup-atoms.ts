@@ -61,7 +61,7 @@ export function ratioTextAtom(personId: string): Atom<string> {
   return atom((get) => get(ratioTextsAtom)[personId] ?? DEFAULT_RATIO_TEXT);
 }
 
-export const sharersAtom: Atom<Parsed<Sharer[]>> = atom((get) => {
+const sharersAtom: Atom<Parsed<Sharer[]>> = atom((get) => {
   const texts = get(ratioTextsAtom);
   const sharers: Sharer[] = [];
   for (const { id, name } of get(membersAtom)) {

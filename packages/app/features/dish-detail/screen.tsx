@@ -33,7 +33,7 @@ export function DishDetailScreen(): ReactNode {
   return <DishDetail id={id} />;
 }
 
-// The router renders covered screens again on its own changes, and a list then measures every row.
+// The router renders covered screens again on its own changes; the list need not follow.
 const DishDetail = memo(function DishDetail({ id }: { id: string }): ReactNode {
   const dish = useAtomValue(dishByIdAtom).get(id);
   const rows = useAtomValue(rowsOfDishAtom)(id);

@@ -11,7 +11,7 @@ import { RevealNewDish } from "./reveal-new-dish";
 const ROW_HEIGHT = 78;
 const BARS_HEIGHT = 200;
 
-// The router renders covered screens again on its own changes, and a list then measures every row.
+// The router renders covered screens again on its own changes; the list need not follow.
 export const SearchableDishes = memo(function SearchableDishes(): ReactNode {
   const dishes = useAtomValue(dishesAtom);
   const { height, fontScale } = useWindowDimensions();

@@ -1,8 +1,8 @@
 import { FormTextField } from "@splitter/app/components/form-text-field";
-import { findByName } from "@splitter/core";
 import { FieldGroup, Select, WrapRow } from "@splitter/ui";
 import { type ReactNode, useMemo } from "react";
 import { useController, useWatch } from "react-hook-form";
+import { findBuyer, isBuyerTyped } from "./form-values";
 import type { IngredientForm } from "./use-ingredient-form";
 
 export function BuyerFields({
@@ -15,9 +15,9 @@ export function BuyerFields({
   const { control, surroundings } = form;
   const { roster } = surroundings;
   const { field, fieldState } = useController({ control, name: "buyerId" });
-  const typed = useWatch({ control, name: "newBuyer" }).trim();
-  const isTyped = typed !== "";
-  const buyer = isTyped ? findByName(roster, typed) : roster.find(({ id }) => id === field.value);
+  const values = { buyerId: field.value, newBuyer: useWatch({ control, name: "newBuyer" }) };
+  const isTyped = isBuyerTyped(values);
+  const buyer = findBuyer(values, roster);
 
   const choices = useMemo(
     () => [

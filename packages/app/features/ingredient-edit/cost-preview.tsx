@@ -1,5 +1,4 @@
 import {
-  findByName,
   formatPercent,
   formatQuantity,
   formatUsage,
@@ -12,6 +11,7 @@ import { Caption, FigureRow, LiveText, Text } from "@splitter/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { EarlierPurchases } from "./earlier-purchases";
+import { findBuyer } from "./form-values";
 import { type IngredientForm, PRICE_VALUES, TEXT_FIELDS, useReading } from "./use-ingredient-form";
 
 type CostPreviewProps = {
@@ -63,7 +63,7 @@ export function CostPreview({ form, earlier, justAdded }: CostPreviewProps): Rea
 
   const purchase = { priceYen: price.value, purchasedQty: bought.value, usedQty: used.value };
   const costYen = usedCostYen([purchase]);
-  const buyerId = findByName(form.surroundings.roster, buyerName ?? "")?.id ?? "";
+  const buyerId = findBuyer(values, form.surroundings.roster)?.id ?? "";
   const otherUses = earlier.usesOf({ ...purchase, name: values.name, buyerId });
   const doubt = findDoubt(
     purchase,

@@ -1,7 +1,7 @@
 import type { IngredientEntry } from "@splitter/app/atoms/ingredients";
 import { fieldReader } from "@splitter/app/components/parsed-field";
 import * as z from "zod/mini";
-import { type FormSurroundings, type FormValues, readForm } from "./form-values";
+import { type FormSurroundings, type FormValues, isBuyerTyped, readForm } from "./form-values";
 
 export type FormOutput = Omit<IngredientEntry, "id">;
 
@@ -11,7 +11,8 @@ export function ingredientFormSchema(
   return z.transform((values: FormValues, context) => {
     const read = fieldReader(context);
     const reading = readForm(values, surroundings);
-    const isBuyerTyped = surroundings.roster.length === 0 || values.newBuyer.trim() !== "";
+    const buyerField =
+      surroundings.roster.length === 0 || isBuyerTyped(values) ? "newBuyer" : "buyerId";
     return {
       dishId: values.dishId,
       name: read("name", reading.name),
@@ -19,7 +20,7 @@ export function ingredientFormSchema(
       purchasedQty: read("bought", reading.bought),
       usedQty: read("used", reading.used),
       unit: read("unit", reading.unit),
-      buyerName: read(isBuyerTyped ? "newBuyer" : "buyerId", reading.buyer),
+      buyerName: read(buyerField, reading.buyer),
     };
   });
 }

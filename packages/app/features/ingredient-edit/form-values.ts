@@ -86,11 +86,23 @@ function readPrice(text: string, tax: TaxPercent): Parsed<number> {
   return taxed > MAX_PRICE_YEN ? refuse(`${PRICE_TOO_HIGH_MESSAGE} with tax`) : accept(taxed);
 }
 
-function readBuyer({ buyerId, newBuyer }: FormValues, roster: readonly Person[]): Parsed<string> {
-  const isTyped = newBuyer.trim() !== "";
-  const known = isTyped ? findByName(roster, newBuyer) : roster.find(({ id }) => id === buyerId);
+type BuyerValues = Pick<FormValues, "buyerId" | "newBuyer">;
+
+export function isBuyerTyped({ newBuyer }: BuyerValues): boolean {
+  return newBuyer.trim() !== "";
+}
+
+/** The buyer, if they are on the roster. A typed name outranks the picker. */
+export function findBuyer(values: BuyerValues, roster: readonly Person[]): Person | undefined {
+  return isBuyerTyped(values)
+    ? findByName(roster, values.newBuyer)
+    : roster.find(({ id }) => id === values.buyerId);
+}
+
+function readBuyer(values: BuyerValues, roster: readonly Person[]): Parsed<string> {
+  const known = findBuyer(values, roster);
   if (known) return accept(known.name);
-  return isTyped ? parsePersonName(newBuyer) : refuse("Say who bought it");
+  return isBuyerTyped(values) ? parsePersonName(values.newBuyer) : refuse("Say who bought it");
 }
 
 type TextReadings = Record<"name" | "unit" | "buyer", Parsed<string>>;

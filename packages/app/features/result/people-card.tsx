@@ -26,7 +26,7 @@ export function PeopleCard({ report, isTraceable = false }: PeopleCardProps): Re
   const barMax = Math.max(...report.lines.flatMap((line) => [line.paidYen, line.shareYen]));
 
   return (
-    <Card testID="people" className="pb-0">
+    <Card className="pb-0">
       <Heading>Each person</Heading>
       <Caption className="pb-2">
         Paid counts only what was used. The bar is what they paid; the mark is their fair share.

@@ -6,7 +6,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { datesOf, NAMED_DISHES, verdictOf } from "./words";
 
-type SummaryCardProps = { report: Report /** A button beside the verdict. */; action?: ReactNode };
+type SummaryCardProps = {
+  report: Report;
+  /** A button beside the verdict. */
+  action?: ReactNode;
+};
 
 export function SummaryCard({ report, action }: SummaryCardProps): ReactNode {
   const dishNames = useDishNames(report.dishes, NAMED_DISHES);

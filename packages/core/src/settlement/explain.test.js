@@ -12,6 +12,8 @@ const settleAt = (paid) => (roundingUnit) =>
     })),
   });
 
+const gentlerThan = (unit, party) => findGentlerUnit(unit, largestShift(party(unit)), party);
+
 test.each([
   [[0, 0], 1, "nothing-to-settle"],
   [[500], 100, "one-person"],
@@ -25,10 +27,10 @@ test.each([
 test("a unit that costs someone a whole unit or more comes with a gentler one", () => {
   const party = settleAt([3200, 0, 0, 0, 0, 0, 0, 0]);
   expect(largestShift(party(1000))).toEqual({ name: "p0", shiftYen: -2800 });
-  expect(findGentlerUnit(1000, party)).toEqual({ unit: 500, name: "p7", shiftYen: 400 });
+  expect(gentlerThan(1000, party)).toEqual({ unit: 500, name: "p7", shiftYen: 400 });
 });
 
 test("no gentler unit is offered for a small shift, or below one yen", () => {
-  expect(findGentlerUnit(50, settleAt([1000, 0, 0]))).toBeUndefined();
-  expect(findGentlerUnit(1, settleAt([3, 0, 0, 0, 0, 0, 0, 0]))).toBeUndefined();
+  expect(gentlerThan(50, settleAt([1000, 0, 0]))).toBeUndefined();
+  expect(gentlerThan(1, settleAt([3, 0, 0, 0, 0, 0, 0, 0]))).toBeUndefined();
 });

@@ -41,9 +41,10 @@ export type GentlerUnit = LargestShift & { unit: RoundingUnit };
 /** When someone is moved by a whole unit or more: the largest smaller unit that moves less. */
 export function findGentlerUnit(
   unit: RoundingUnit,
+  { shiftYen }: LargestShift,
   settleAt: (unit: RoundingUnit) => Settlement,
 ): GentlerUnit | undefined {
-  const worst = Math.abs(largestShift(settleAt(unit)).shiftYen);
+  const worst = Math.abs(shiftYen);
   if (worst < unit) return undefined;
   for (const smaller of ROUNDING_UNITS.filter((candidate) => candidate < unit).reverse()) {
     const shift = largestShift(settleAt(smaller));

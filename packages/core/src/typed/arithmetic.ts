@@ -1,4 +1,12 @@
-import { add, divide, type Fraction, fraction, fromDecimal, multiply } from "../exact/fraction";
+import {
+  add,
+  divide,
+  type Fraction,
+  fraction,
+  fromDecimal,
+  multiply,
+  subtract,
+} from "../exact/fraction";
 import { accept, INVISIBLE_MARKS, type Parsed, refuse } from "./parsed";
 
 const MAX_LENGTH = 200;
@@ -56,7 +64,7 @@ export function evaluate(plain: string, strayMessage: string): Parsed<Fraction> 
   for (const part of `+${plain}`.match(/[-+][^-+]*/g) ?? []) {
     const term = readProduct(part.slice(1));
     if (!term.ok) return term;
-    sum = add(sum, multiply(term.value, fraction(part[0] === "-" ? -1n : 1n)));
+    sum = (part[0] === "-" ? subtract : add)(sum, term.value);
   }
   return sum.top < 0n ? refuse("That comes to less than 0") : accept(sum);
 }

@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-type BarProps = { value: number; max: number /** A level to compare with. */; mark?: number };
+type BarProps = {
+  value: number;
+  max: number;
+  /** A level to compare with. */
+  mark?: number;
+};
 
 /** Illustrates figures that stand beside it in words, so screen readers skip it. */
 export function Bar({ value, max, mark }: BarProps): ReactNode {

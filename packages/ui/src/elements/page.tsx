@@ -45,14 +45,18 @@ export function Page({ title, onBack, headerActions, children }: PageProps): Rea
   );
 }
 
-type SlotProps = { children: ReactNode; className?: string };
-
 /** Holds a page's main actions within thumb reach. */
-export function PageFooter({ children }: SlotProps): ReactNode {
+export function PageFooter({ children }: { children: ReactNode }): ReactNode {
   return <View className="gap-2 border-border border-t bg-background px-4 py-2">{children}</View>;
 }
 
 /** Sets controls side by side, and stacks them when they no longer fit. */
-export function WrapRow({ children, className }: SlotProps): ReactNode {
+export function WrapRow({
+  children,
+  className,
+}: {
+  children: ReactNode;
+  className?: string;
+}): ReactNode {
   return <View className={mergeClasses("flex-row flex-wrap gap-2", className)}>{children}</View>;
 }

@@ -3,6 +3,7 @@ import { createContext, type ReactNode, useCallback, useContext, useState } from
 import { Keyboard, ScrollView, View } from "react-native";
 import { OUT_OF_REACH, rememberFocus } from "../utils/background";
 import { Button } from "./button";
+import { WrapRow } from "./page";
 import { Heading, Text } from "./text";
 
 export type Question = {
@@ -61,7 +62,7 @@ function PromptDialog({
                   <Text color="subtle">{message}</Text>
                 </AlertDialog.Description>
               </ScrollView>
-              <View className="flex-row flex-wrap gap-2">
+              <WrapRow>
                 <AlertDialog.Cancel asChild>
                   <Button
                     label={dismissLabel}
@@ -81,7 +82,7 @@ function PromptDialog({
                     }}
                   />
                 )}
-              </View>
+              </WrapRow>
             </View>
           </AlertDialog.Content>
         </View>
