@@ -55,6 +55,15 @@ test("blank amounts mean all of one, from the last buyer", async () => {
   ]);
 });
 
+test.each(["698−140", "６９８ー１４０", "279X2", "1116÷2"])(
+  "the price %s shows what it comes to",
+  async (price) => {
+    await openNewRow();
+    await type({ "Price paid": price });
+    expectText("= ¥558");
+  },
+);
+
 test("Save and add another keeps the buyer and says what was added", async () => {
   await openNewRow();
   await type({ Ingredient: "Tofu", "Price paid": "100", "Or type a name": "Chie" });

@@ -1,5 +1,5 @@
 import { FormTextField } from "@splitter/app/components/form-text-field";
-import { formatYen, TAX_PERCENTS, type TaxPercent } from "@splitter/core";
+import { formatYen, hasOperator, TAX_PERCENTS, type TaxPercent } from "@splitter/core";
 import { Chips, type Choice, FieldGroup } from "@splitter/ui";
 import type { ReactNode } from "react";
 import { type IngredientForm, PRICE_VALUES, useReading } from "./use-ingredient-form";
@@ -19,8 +19,7 @@ export function PriceField({
   const { values, reading } = useReading(form, PRICE_VALUES);
   const { price, tax } = reading;
   // Typing a sum or adding tax gives a price that the user has not seen yet.
-  const isWorkedOut =
-    price.ok && (tax > 0 || /\d\D*[-+*×x/]\D*\d/.test(values.price.normalize("NFKC")));
+  const isWorkedOut = price.ok && (tax > 0 || hasOperator(values.price));
   return (
     <FieldGroup>
       <FormTextField

@@ -16,6 +16,11 @@ function hasUnclearSeparator(number: string): boolean {
   return /[1-9]\d*\.\d{3}/.test(number) || (number.includes(",") && !GROUPED_NUMBER.test(number));
 }
 
+/** Whether the text is a sum or product, in any of the signs that the parsers read. */
+export function hasOperator(text: string): boolean {
+  return /[-+*/]/.test(toPlainArithmetic(text));
+}
+
 export function parsePrice(text: string): Parsed<number> {
   const plain = toPlainArithmetic(text).replace(CURRENCY_BEFORE, "$1").replace(CURRENCY_AFTER, "");
   if (plain === "") return refuse("Enter the price");
