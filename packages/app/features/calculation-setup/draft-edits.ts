@@ -1,5 +1,5 @@
-import { DEFAULT_RATIO_TEXT, type SetupDraft } from "@splitter/app/atoms/setup-draft";
-import { isRatio, parseRatio } from "@splitter/core";
+import { DEFAULT_RATIO, type SetupDraft, toTypedRatio } from "@splitter/app/atoms/setup-draft";
+import { isRatio } from "@splitter/core";
 
 type Edit = (draft: SetupDraft) => Partial<SetupDraft>;
 
@@ -25,14 +25,14 @@ export function includePeople(ids: readonly string[], isIncluded: boolean): Edit
 }
 
 export function setRatioText(personId: string, text: string): Edit {
-  return ({ ratioTexts }) => ({ ratioTexts: { ...ratioTexts, [personId]: text } });
+  return ({ ratios }) => ({ ratios: { ...ratios, [personId]: toTypedRatio(text) } });
 }
 
 /** Text that is no ratio steps back to the default. */
 export function stepRatio(personId: string, change: number): Edit {
   return (draft) => {
-    const ratio = parseRatio(draft.ratioTexts[personId] ?? DEFAULT_RATIO_TEXT);
-    if (!ratio.ok) return setRatioText(personId, DEFAULT_RATIO_TEXT)(draft);
+    const { ratio } = draft.ratios[personId] ?? DEFAULT_RATIO;
+    if (!ratio.ok) return setRatioText(personId, DEFAULT_RATIO.text)(draft);
     const stepped = ratio.value + change;
     return isRatio(stepped) ? setRatioText(personId, String(stepped))(draft) : draft;
   };

@@ -16,7 +16,7 @@ import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { includePeople } from "./draft-edits";
-import { LiveShares, MemberRow } from "./member-row";
+import { MemberRow } from "./member-row";
 import { absenteesAtom, membersAtom, newNameAtom } from "./setup-atoms";
 
 export function PeopleSection(): ReactNode {
@@ -47,11 +47,10 @@ export function PeopleSection(): ReactNode {
         A ratio is portions: a couple with a child might be one name at 2.5, and 0 means “didn't
         eat”.
       </Caption>
-      <LiveShares>
-        {members.map((member) => (
-          <MemberRow key={member.id} {...member} />
-        ))}
-      </LiveShares>
+
+      {members.map((member) => (
+        <MemberRow key={member.id} {...member} />
+      ))}
 
       <NewPerson />
     </View>

@@ -1,33 +1,43 @@
 import type { Person } from "@splitter/app/atoms/participants";
 import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
-import { MAX_RATIO, parseRatio, RATIO_STEP } from "@splitter/core";
+import { MAX_RATIO, RATIO_STEP } from "@splitter/core";
 import { Button, LiveText, MinusIcon, PlusIcon, TextField } from "@splitter/ui";
 import { useAtomValue, useSetAtom } from "jotai";
 import { memo, type ReactNode, useMemo } from "react";
+import { View } from "react-native";
 import { setRatioText, stepRatio } from "./draft-edits";
-import { ratioTextAtom } from "./setup-atoms";
+import { typedRatioAtom } from "./setup-atoms";
 
-function useRatioText(personId: string): string {
-  return useAtomValue(useMemo(() => ratioTextAtom(personId), [personId]));
-}
+type RatioStepperProps = Person & {
+  /** A button that stands to the left of the stepper. */
+  before?: ReactNode;
+};
 
-export function RatioStepper({ id, name }: Person): ReactNode {
+/** For a wrapping row: the controls keep to its right, and an error takes a line of its own. */
+export function RatioStepper({ id, name, before }: RatioStepperProps): ReactNode {
   const editDraft = useSetAtom(editDraftAtom);
-  const text = useRatioText(id);
-  const ratio = parseRatio(text);
+  const { text, ratio } = useAtomValue(useMemo(() => typedRatioAtom(id), [id]));
   return (
     <>
-      <StepButton id={id} name={name} raises={false} disabled={ratio.ok && ratio.value === 0} />
-      <TextField
-        label={`Ratio for ${name}`}
-        hideLabel
-        numeric
-        digitsWide
-        enterKeyHint="done"
-        value={text}
-        onChangeText={(typed) => editDraft(setRatioText(id, typed))}
-      />
-      <StepButton id={id} name={name} raises disabled={ratio.ok && ratio.value === MAX_RATIO} />
+      <View className="ml-auto flex-row items-center gap-1">
+        {before}
+        <StepButton id={id} name={name} raises={false} disabled={ratio.ok && ratio.value === 0} />
+        <TextField
+          label={`Ratio for ${name}`}
+          hideLabel
+          numeric
+          digitsWide
+          enterKeyHint="done"
+          value={text}
+          onChangeText={(typed) => editDraft(setRatioText(id, typed))}
+        />
+        <StepButton id={id} name={name} raises disabled={ratio.ok && ratio.value === MAX_RATIO} />
+      </View>
+      {!ratio.ok && (
+        <LiveText color="error" className="w-full">
+          {ratio.message}
+        </LiveText>
+      )}
     </>
   );
 }
@@ -52,13 +62,3 @@ const StepButton = memo(function StepButton({
     />
   );
 });
-
-export function RatioError({ personId }: { personId: string }): ReactNode {
-  const ratio = parseRatio(useRatioText(personId));
-  if (ratio.ok) return null;
-  return (
-    <LiveText color="error" className="w-full">
-      {ratio.message}
-    </LiveText>
-  );
-}

@@ -13,7 +13,8 @@ import { Button, Caption, type Choice, Notice, Select } from "@splitter/ui";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { previewAtom, roundingUnitAtom, settleAtAtom } from "./setup-atoms";
+import { usePreview } from "./preview";
+import { roundingUnitAtom } from "./setup-atoms";
 
 const UNIT_CHOICES: Choice<string>[] = ROUNDING_UNITS.map((unit) => ({
   value: String(unit),
@@ -38,19 +39,17 @@ export function RoundingSection(): ReactNode {
         value={String(unit)}
         onChange={(value) => choose(Number(value) as RoundingUnit)}
       />
-      <RoundingEffect unit={unit} onChoose={choose} />
+      <RoundingEffect onChoose={choose} />
     </View>
   );
 }
 
-type RoundingEffectProps = { unit: RoundingUnit; onChoose: (unit: RoundingUnit) => void };
+function RoundingEffect({ onChoose }: { onChoose: (unit: RoundingUnit) => void }): ReactNode {
+  const preview = usePreview();
+  if (!preview) return null;
 
-function RoundingEffect({ unit, onChoose }: RoundingEffectProps): ReactNode {
-  const preview = useAtomValue(previewAtom);
-  const settleAt = useAtomValue(settleAtAtom);
-  if (!preview || !settleAt) return null;
-
-  const shift = largestShift(preview);
+  const { unit, settlement, settleAt } = preview;
+  const shift = largestShift(settlement);
   const { name, shiftYen } = shift;
   if (shiftYen === 0) return <Caption>Rounding moves nobody by as much as a yen.</Caption>;
   const effect = `Rounding moves ${name} most: ${describeShift(shiftYen)}.`;

@@ -5,6 +5,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { CalculateFooter } from "./calculate-footer";
 import { PeopleSection } from "./people-section";
+import { PreviewProvider } from "./preview";
 import { RecentDishes } from "./recent-dishes";
 import { RoundingSection } from "./rounding-section";
 
@@ -14,8 +15,10 @@ export function CalculationSetupScreen(): ReactNode {
       <FormScroll>
         <StorageNotice />
         <RecentDishes />
-        <PeopleSection />
-        <RoundingSection />
+        <PreviewProvider>
+          <PeopleSection />
+          <RoundingSection />
+        </PreviewProvider>
       </FormScroll>
       <CalculateFooter />
     </Page>

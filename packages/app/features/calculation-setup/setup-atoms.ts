@@ -2,20 +2,17 @@ import { dishesAtom } from "@splitter/app/atoms/dishes";
 import { rowsOfDishAtom } from "@splitter/app/atoms/ingredients";
 import { inRosterOrderAtom, type Person, rosterAtom } from "@splitter/app/atoms/participants";
 import { lastRoundingUnitAtom } from "@splitter/app/atoms/settings";
-import { DEFAULT_RATIO_TEXT, draftAtom } from "@splitter/app/atoms/setup-draft";
+import { DEFAULT_RATIO, draftAtom, type TypedRatio } from "@splitter/app/atoms/setup-draft";
 import type { ResultRequest } from "@splitter/app/navigation/result-request";
 import {
   accept,
   type Dish,
   NO_SHARE_MESSAGE,
   type Parsed,
-  parseRatio,
   type RoundingUnit,
   refuse,
-  type Settlement,
   type Sharer,
   type Spending,
-  settleSpending,
   tallySpending,
 } from "@splitter/core";
 import { type Atom, atom } from "jotai";
@@ -23,7 +20,7 @@ import { type Atom, atom } from "jotai";
 // Each choice has an atom of its own, so that a ratio step never adds the ingredients up again.
 export const tickedIdsAtom: Atom<ReadonlySet<string>> = atom((get) => get(draftAtom).dishIds);
 const addedIdsAtom = atom((get) => get(draftAtom).addedIds);
-const ratioTextsAtom = atom((get) => get(draftAtom).ratioTexts);
+const ratiosAtom = atom((get) => get(draftAtom).ratios);
 export const newNameAtom: Atom<string> = atom((get) => get(draftAtom).newName);
 
 export const roundingUnitAtom: Atom<RoundingUnit> = atom(
@@ -57,31 +54,20 @@ export const absenteesAtom: Atom<readonly Person[]> = atom((get) => {
   return get(rosterAtom).filter(({ id }) => !memberIds.has(id));
 });
 
-export function ratioTextAtom(personId: string): Atom<string> {
-  return atom((get) => get(ratioTextsAtom)[personId] ?? DEFAULT_RATIO_TEXT);
+export function typedRatioAtom(personId: string): Atom<TypedRatio> {
+  return atom((get) => get(ratiosAtom)[personId] ?? DEFAULT_RATIO);
 }
 
-const sharersAtom: Atom<Parsed<Sharer[]>> = atom((get) => {
-  const texts = get(ratioTextsAtom);
+export const sharersAtom: Atom<Parsed<Sharer[]>> = atom((get) => {
+  const ratios = get(ratiosAtom);
   const sharers: Sharer[] = [];
   for (const { id, name } of get(membersAtom)) {
-    const ratio = parseRatio(texts[id] ?? DEFAULT_RATIO_TEXT);
+    const { ratio } = ratios[id] ?? DEFAULT_RATIO;
     if (!ratio.ok) return refuse(`Check the ratio for ${name}`);
     sharers.push({ id, name, ratio: ratio.value });
   }
   return sharers.some(({ ratio }) => ratio > 0) ? accept(sharers) : refuse(NO_SHARE_MESSAGE);
 });
-
-/** The result so far, at any unit. Absent while the ratios allow none. */
-export const settleAtAtom: Atom<((unit: RoundingUnit) => Settlement) | undefined> = atom((get) => {
-  const sharers = get(sharersAtom);
-  const spending = get(spendingAtom);
-  return sharers.ok ? (unit) => settleSpending(spending, sharers.value, unit) : undefined;
-});
-
-export const previewAtom: Atom<Settlement | undefined> = atom((get) =>
-  get(settleAtAtom)?.(get(roundingUnitAtom)),
-);
 
 /** What Calculate would ask for, or what is missing. */
 export const requestAtom: Atom<Parsed<ResultRequest>> = atom((get) => {

@@ -3,7 +3,7 @@ import { FormTextField } from "@splitter/app/components/form-text-field";
 import { formatQuantity, formatYen, withUnit } from "@splitter/core";
 import { Caption, FieldGroup, FigureRow, PressableCard, Text } from "@splitter/ui";
 import { type PrimitiveAtom, useAtomValue, useSetAtom } from "jotai";
-import { type ReactNode, useDeferredValue, useMemo } from "react";
+import { memo, type ReactNode, useDeferredValue } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import type { EarlierPurchases, Suggestion } from "./earlier-purchases";
@@ -50,18 +50,31 @@ export function NameField({ form, earlier, suggestingAtom }: NameFieldProps): Re
   );
 }
 
-type SuggestionsProps = NameFieldProps & {
-  onPick: (suggestion: Suggestion) => void;
-};
+type OnPick = { onPick: (suggestion: Suggestion) => void };
 
-function Suggestions({ form, earlier, suggestingAtom, onPick }: SuggestionsProps): ReactNode {
-  const nameOf = useAtomValue(nameOfAtom);
+function Suggestions({
+  form,
+  earlier,
+  suggestingAtom,
+  onPick,
+}: NameFieldProps & OnPick): ReactNode {
   const typed = useWatch({ control: form.control, name: "name" });
   const isSuggesting = useAtomValue(suggestingAtom);
   // The letter is drawn first, and its suggestions in the frame after.
   const search = useDeferredValue(isSuggesting ? typed : "");
-  const suggestions = useMemo(() => earlier.suggest(search), [earlier, search]);
-  if (!isSuggesting || suggestions.length === 0) return null;
+  return isSuggesting && <SuggestionCards earlier={earlier} search={search} onPick={onPick} />;
+}
+
+type SuggestionCardsProps = OnPick & { earlier: EarlierPurchases; search: string };
+
+const SuggestionCards = memo(function SuggestionCards({
+  earlier,
+  search,
+  onPick,
+}: SuggestionCardsProps): ReactNode {
+  const nameOf = useAtomValue(nameOfAtom);
+  const suggestions = earlier.suggest(search);
+  if (suggestions.length === 0) return null;
 
   const describe = ({ row, shared }: Suggestion): string => {
     if (!shared) return `Last time: ${withUnit(row.purchasedQty, row.unit)}`;
@@ -87,4 +100,4 @@ function Suggestions({ form, earlier, suggestingAtom, onPick }: SuggestionsProps
       ))}
     </View>
   );
-}
+});

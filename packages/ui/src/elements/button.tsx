@@ -1,6 +1,6 @@
 import { cva } from "class-variance-authority";
 import type { ReactNode, Ref } from "react";
-import { ActivityIndicator, Pressable, View } from "react-native";
+import { ActivityIndicator, Pressable, type View } from "react-native";
 import { useTheme } from "../theme/theme-scope";
 import type { ColorName } from "../theme/tokens";
 import { mergeClasses } from "../utils/merge-classes";
@@ -80,9 +80,12 @@ export function Button({
       )}
     >
       {icon && (
-        <View className={hiddenWhileBusy}>
-          <Icon glyph={icon} color={color} size={compact && !iconOnly ? 16 : 20} />
-        </View>
+        <Icon
+          className={hiddenWhileBusy}
+          glyph={icon}
+          color={color}
+          size={compact && !iconOnly ? 16 : 20}
+        />
       )}
       {!iconOnly && (
         <Text

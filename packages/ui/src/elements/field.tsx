@@ -43,10 +43,14 @@ export function Field({
           )}
         </View>
       )}
-      <View className="flex-row gap-2">
-        <View className="shrink grow">{children}</View>
-        {beside}
-      </View>
+      {beside ? (
+        <View className="flex-row gap-2">
+          <View className="shrink grow">{children}</View>
+          {beside}
+        </View>
+      ) : (
+        children
+      )}
       {error !== undefined && (
         <LiveText id={errorId} color="error">
           {error}

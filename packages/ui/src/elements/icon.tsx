@@ -6,13 +6,13 @@ import type { ColorName } from "../theme/tokens";
 
 export type Glyph = LucideIcon;
 
-type IconProps = { glyph: Glyph; color: ColorName; size?: number };
+type IconProps = { glyph: Glyph; color: ColorName; size?: number; className?: string };
 
 /** Always decoration: the control around it carries the name. */
-export function Icon({ glyph: Drawing, color, size = 20 }: IconProps): ReactNode {
+export function Icon({ glyph: Drawing, color, size = 20, className }: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
+    <View aria-hidden className={className}>
       <Drawing color={colors[color]} size={size} />
     </View>
   );
