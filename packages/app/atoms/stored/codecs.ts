@@ -36,6 +36,28 @@ function recordsBeforeCut(raw: string): unknown[] {
   return Array.isArray(records) ? records : [];
 }
 
+/** The usual save adds or edits one row, and need not serialise all the others again. */
+function spliceOneRow<Row>(
+  raw: string,
+  rows: readonly Row[],
+  next: readonly Row[],
+): string | undefined {
+  const place = next.findIndex((row, index) => row !== rows[index]);
+  const isOneChange =
+    place >= 0 &&
+    next.length === Math.max(rows.length, place + 1) &&
+    next.every((row, index) => index <= place || row === rows[index]);
+  if (!isOneChange || rows.length === 0) return undefined;
+
+  const text = JSON.stringify(next[place]);
+  if (place === rows.length) return `${raw.slice(0, raw.lastIndexOf("]"))},${text}]`;
+  const oldText = JSON.stringify(rows[place]);
+  const start = raw.indexOf(oldText);
+  const end = start + oldText.length;
+  const isUnique = start >= 0 && !raw.includes(oldText, end);
+  return isUnique ? raw.slice(0, start) + text + raw.slice(end) : undefined;
+}
+
 export function listCodec<Row>(schema: z.ZodMiniType<Row>): Codec<readonly Row[]> {
   // Compiled, it checks a full store more than ten times as fast on Hermes.
   const compiled = z.compile(schema);
@@ -53,15 +75,7 @@ export function listCodec<Row>(schema: z.ZodMiniType<Row>): Codec<readonly Row[]
       const bad = records.filter((record) => !isRow(record));
       return { value, unread: { text: JSON.stringify(bad), recordCount: bad.length } };
     },
-    // The usual save adds one row, and need not serialise all the others again.
-    encode: (next, { value: rows, raw, unread }) => {
-      const addsOneRow =
-        rows.length > 0 &&
-        next.length === rows.length + 1 &&
-        rows.every((row, index) => row === next[index]);
-      return addsOneRow && !unread && raw?.endsWith("]")
-        ? `${raw.slice(0, -1)},${JSON.stringify(next[rows.length])}]`
-        : JSON.stringify(next);
-    },
+    encode: (next, { value: rows, raw, unread }) =>
+      (raw && !unread && spliceOneRow(raw, rows, next)) || JSON.stringify(next),
   };
 }
