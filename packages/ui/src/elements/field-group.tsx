@@ -44,6 +44,8 @@ export function FormScroll({ children }: { children: ReactNode }): ReactNode {
     <ScrollView
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
+      // As a flex box, it would make a browser lay the whole form out twice at each change.
+      contentContainerClassName="web:block"
       scrollEventThrottle={16}
       onLayout={onLayout}
       onScroll={({ nativeEvent }) => {
