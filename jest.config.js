@@ -36,6 +36,7 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  globalSetup: "<rootDir>/test/app/support/compile-styles.js",
   projects: [
     {
       displayName: "node",

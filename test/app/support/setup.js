@@ -30,4 +30,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
+// Under Jest, NativeWind ignores classes until it is given its components and compiled styles.
+require("react-native-css-interop/dist/runtime/components");
+require("react-native-css-interop").StyleSheet.registerCompiled(
+  require(`../../../.out/styles.${require("react-native").Platform.OS}.json`),
+);
+
 beforeEach(() => require("./devices").resetDevices());

@@ -1,0 +1,71 @@
+// A phone compiles classes to styles by other code than a browser does.
+import { PALETTES } from "@splitter/ui/src/theme/tokens";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { processColor, StyleSheet, useColorScheme } from "react-native";
+import version1 from "../fixtures/store-v1.json";
+import { partyResultPath, partyStore } from "../party";
+import { button, field, openApp, setUpEveryone, tap } from "./support/app";
+
+const STORE = { ...partyStore, calculations: version1.calculations };
+const styleOf = ({ props }) => StyleSheet.flatten(props.style) ?? {};
+
+describe.each(["light", "dark"])("in %s", (scheme) => {
+  const colors = PALETTES[scheme];
+  beforeEach(() => useColorScheme.mockReturnValue(scheme));
+
+  test.each([
+    "/",
+    "/dish?id=d0",
+    "/edit-dish?id=d0",
+    "/ingredient?id=i0-1",
+    "/participants",
+    "/history",
+    "/calculate",
+    "/choose-dishes",
+    partyResultPath,
+    `/saved?id=${version1.calculations[0].id}`,
+  ])(
+    "screen %# has the theme's ground, the font, and colours that a phone can read",
+    async (link) => {
+      await openApp(link, STORE);
+      const hosts = screen.root.findAll(({ type }) => typeof type === "string");
+      const page = hosts.findLast(({ props }) => props.role === "main");
+      expect(page).toHaveStyle({ backgroundColor: colors.background });
+      for (const text of hosts.filter(({ type }) => type === "Text" || type === "TextInput")) {
+        expect(styleOf(text)).toMatchObject({ fontFamily: "Inter", fontSize: expect.any(Number) });
+      }
+      const styles = hosts.flatMap((host) => Object.entries(styleOf(host)));
+      expect(
+        styles.filter(
+          ([name, value]) =>
+            /color$/i.test(name) && value !== undefined && processColor(value) == null,
+        ),
+      ).toEqual([]);
+    },
+  );
+
+  test("a ratio's controls are a thumb wide, and show a press", async () => {
+    await setUpEveryone(STORE);
+    const { name } = STORE.participants[0];
+    const raise = () => button(`Raise ratio for ${name}`);
+    expect(raise()).toHaveStyle({ minWidth: 44, minHeight: 44, backgroundColor: colors.secondary });
+    expect(field(`Ratio for ${name}`)).toHaveStyle({ width: 48, color: colors.foreground });
+    expect(field(`Ratio for ${name}`)).toHaveProp("textAlign", "center");
+    fireEvent(raise(), "pressIn");
+    expect(styleOf(raise()).opacity).toBeCloseTo(0.7);
+  });
+
+  test("a dialog takes the theme", async () => {
+    await openApp("/ingredient?id=i0-1", STORE);
+    await tap("Delete");
+    expect(button("Delete")).toHaveStyle({ backgroundColor: colors.destructive });
+  });
+
+  test("the picture is light and opaque", async () => {
+    await openApp(partyResultPath, STORE);
+    await act(async () => fireEvent.press(button("Save image")));
+    expect(screen.getByTestId("picture", { hidden: true })).toHaveStyle({
+      backgroundColor: PALETTES.light.background,
+    });
+  });
+});
