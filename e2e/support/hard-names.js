@@ -8,7 +8,7 @@ const STEMS = [
 ];
 
 /** Names of 30 characters: wide and unbroken, Japanese, emoji, and ordinary. */
-export function hardNames(count) {
+function hardNames(count) {
   return Array.from(
     { length: count },
     (_, index) => STEMS[index % 4] + String(index).padStart(2, "0"),

@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
 /** The part of a stored value that could not be read. */
-export type Unread = { text: string; recordCount?: number };
+type Unread = { text: string; recordCount?: number };
 export type Decoded<Value> = { value: Value; unread?: Unread };
 export type Stored<Value> = Decoded<Value> & { raw?: string };
 

@@ -2,7 +2,7 @@ import { type Photos, PICTURE_POINTS, type Picture } from "./types";
 
 type Step = "capture" | "requestPermission" | "save" | "share";
 
-export type MemoryPhotos = Photos & {
+type MemoryPhotos = Photos & {
   permission: "granted" | "denied";
   permissionRequests: number;
   /** The step that fails next, once. */

@@ -1,6 +1,6 @@
 import type { DeviceStorage } from "./types";
 
-export type MemoryStorage = DeviceStorage & {
+type MemoryStorage = DeviceStorage & {
   readonly values: Map<string, string>;
   /** Keys whose reading throws. */
   readonly unreadableKeys: Set<string>;

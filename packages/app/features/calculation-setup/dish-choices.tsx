@@ -10,7 +10,7 @@ import { tickDishes } from "./draft-edits";
 import { tickedIdsAtom } from "./setup-atoms";
 
 type DayChoice = { kind: "day"; id: string; dishIds: string[] };
-export type DishChoice = DayChoice | { kind: "dish"; id: string; dish: Dish };
+type DishChoice = DayChoice | { kind: "dish"; id: string; dish: Dish };
 
 /** Each day, newest first, followed by its dishes. */
 export const dishChoicesAtom: Atom<readonly DishChoice[]> = atom((get) =>

@@ -7,7 +7,7 @@ import type { View } from "react-native";
 
 type Task = "save" | "share";
 
-export type PictureExport = {
+type PictureExport = {
   save: () => void;
   share: () => void;
   busyWith?: Task;

@@ -42,7 +42,7 @@ export function verdictOf(report: Report): { title: string; detail: string } {
   return { title, detail };
 }
 
-export type NamedTransfer = { key: string; from: string; to: string; amount: string };
+type NamedTransfer = { key: string; from: string; to: string; amount: string };
 
 export function namedTransfers({ lines, transfers }: Report): NamedTransfer[] {
   const names = new Map(lines.map((line) => [line.participantId, line.nameSnapshot]));
