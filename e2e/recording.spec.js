@@ -139,3 +139,16 @@ test.describe("in Tokyo", () => {
     await abroad.close();
   });
 });
+
+test("a form does not scroll back to a field that was left", async ({ page, app }) => {
+  await app.open("/calculate", partyStore);
+  await app.tap("Add everyone");
+  await app.fill({ "Add someone new": "Dai" });
+  await app.tap("Add");
+  await app.tap("Remove Emma Carter");
+  // Her purchases bring her row back, which changes the layout.
+  await app.tap(/Mar 14, 2026/, "checkbox");
+  await expect(app.field("Ratio for Emma Carter")).toBeAttached();
+  await page.waitForTimeout(300);
+  await expect(app.text("Mar 14, 2026")).toBeInViewport();
+});

@@ -52,7 +52,9 @@ describe.each(["light", "dark"])("in %s", (scheme) => {
     expect(field(`Ratio for ${name}`)).toHaveStyle({ width: 48, color: colors.foreground });
     expect(field(`Ratio for ${name}`)).toHaveProp("textAlign", "center");
     fireEvent(raise(), "pressIn");
-    expect(styleOf(raise()).opacity).toBeCloseTo(0.7);
+    expect(raise()).toHaveStyle({ backgroundColor: colors.input });
+    fireEvent(button("Calculate"), "pressIn");
+    expect(styleOf(button("Calculate")).opacity).toBeCloseTo(0.7);
   });
 
   test("a dialog takes the theme", async () => {

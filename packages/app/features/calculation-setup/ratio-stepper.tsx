@@ -19,7 +19,8 @@ export function RatioStepper({ id, name, before }: RatioStepperProps): ReactNode
   const { text, ratio } = useAtomValue(useMemo(() => typedRatioAtom(id), [id]));
   return (
     <>
-      <View className="ml-auto flex-row items-center gap-1">
+      {/* Each positioned view is a layer that a browser must search at every tap. */}
+      <View className="ml-auto flex-row items-center gap-1 web:[&_*]:static web:[&_*]:z-auto">
         {before}
         <StepButton id={id} name={name} raises={false} disabled={ratio.ok && ratio.value === 0} />
         <TextField
@@ -57,6 +58,8 @@ const StepButton = memo(function StepButton({
       icon={raises ? PlusIcon : MinusIcon}
       iconOnly
       variant="secondary"
+      // A fade would add and remove a layer.
+      className="active:bg-input active:opacity-100"
       disabled={disabled}
       onPress={() => editDraft(stepRatio(id, raises ? RATIO_STEP : -RATIO_STEP))}
     />

@@ -3,31 +3,33 @@ import { type LayoutChangeEvent, ScrollView, View } from "react-native";
 
 const MARGIN = 8;
 
-type Scroller = { follow: (group: View | null) => void; keepInView: () => void };
+type Followed = { group: View | null; hasFocus: () => boolean };
+type Scroller = { follow: (followed: Followed) => void; keepInView: () => void };
+type Reveal = (hasFocus: () => boolean) => void;
 
 const ScrollerContext = createContext<Scroller | undefined>(undefined);
-const GroupContext = createContext<() => void>(() => undefined);
+const GroupContext = createContext<Reveal>(() => undefined);
 
 /** Called by an input when it gains focus. */
-export function useRevealGroup(): () => void {
+export function useRevealGroup(): Reveal {
   return useContext(GroupContext);
 }
 
-/** A form's body. It keeps the group being typed in on screen, as the keyboard comes and goes. */
+/** A form's body. It keeps the group being typed in on screen, until the user scrolls away. */
 export function FormScroll({ children }: { children: ReactNode }): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const followed = useRef<View>(null);
+  const followed = useRef<Followed>(null);
   const viewport = useRef({ top: 0, height: 0 });
 
   const scroller = useRef<Scroller>({
-    follow: (group) => {
-      followed.current = group;
+    follow: (next) => {
+      followed.current = next;
       scroller.keepInView();
     },
     keepInView: () => {
-      if (!content.current) return;
-      followed.current?.measureLayout(content.current, (_left, top, _width, height) => {
+      if (!content.current || !followed.current?.hasFocus()) return;
+      followed.current.group?.measureLayout(content.current, (_left, top, _width, height) => {
         const showsBottom = top + height + MARGIN - viewport.current.height;
         const y = Math.min(top - MARGIN, Math.max(viewport.current.top, showsBottom));
         scrollView.current?.scrollTo({ y, animated: false });
@@ -48,6 +50,9 @@ export function FormScroll({ children }: { children: ReactNode }): ReactNode {
       contentContainerClassName="web:block"
       scrollEventThrottle={16}
       onLayout={onLayout}
+      onScrollBeginDrag={() => {
+        followed.current = null;
+      }}
       onScroll={({ nativeEvent }) => {
         viewport.current.top = nativeEvent.contentOffset.y;
       }}
@@ -63,7 +68,10 @@ export function FormScroll({ children }: { children: ReactNode }): ReactNode {
 export function FieldGroup({ children }: { children: ReactNode }): ReactNode {
   const scroller = useContext(ScrollerContext);
   const group = useRef<View>(null);
-  const reveal = useCallback(() => scroller?.follow(group.current), [scroller]);
+  const reveal = useCallback<Reveal>(
+    (hasFocus) => scroller?.follow({ group: group.current, hasFocus }),
+    [scroller],
+  );
   return (
     <View ref={group} collapsable={false} onLayout={scroller?.keepInView} className="gap-2">
       <GroupContext value={reveal}>{children}</GroupContext>

@@ -75,7 +75,14 @@ export function TextField({
   const [seed, setSeed] = useState({ key: 0, text: value, autoFocus });
   const [isFocused, setIsFocused] = useState(false);
 
-  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
+  const reveal = (): void => revealGroup(() => input.current?.isFocused() ?? false);
+  useImperativeHandle(ref, () => ({
+    focus: () => {
+      input.current?.focus();
+      // It may have had the focus all along, out of sight.
+      reveal();
+    },
+  }));
   useLayoutEffect(() => {
     if (value === shown.current) return;
     shown.current = value;
@@ -128,7 +135,7 @@ export function TextField({
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
-            revealGroup();
+            reveal();
           }}
           onBlur={() => setIsFocused(false)}
           className={mergeClasses(
