@@ -165,3 +165,32 @@ test("a party is recorded, settled and deleted by keyboard alone", async ({ page
   for (const name of ["Delete dish", "Delete"]) await press(app.button(name));
   await expect(app.text("No dishes yet")).toBeVisible();
 });
+
+test("every kind of control is marked invalid and described by its error, until put right", async ({
+  page,
+  app,
+}) => {
+  async function expectMarked(control, message, putRight) {
+    await expect(control).toHaveAttribute("aria-invalid", "true");
+    await expect(control).toHaveAccessibleDescription(message);
+    await putRight();
+    await expect(control).toHaveAttribute("aria-invalid", "false");
+    await expect(control).toHaveAccessibleDescription("");
+  }
+
+  await app.open("/calculate", partyStore);
+  await app.tap("Add everyone");
+  const ratio = app.field("Ratio for Emma Carter");
+  await ratio.fill("abc");
+  await expectMarked(ratio, "Use a ratio from 0 to 99, in steps of 0.5", () => ratio.fill("2"));
+
+  await app.open("/edit-dish");
+  await app.fill({ "Dish name": "Soup", Date: "" });
+  await expectMarked(app.field("Date"), "Choose a date", () => app.fill({ Date: "2026-03-14" }));
+
+  await app.open("/ingredient?dishId=d0", { ingredients: [] });
+  await app.tap("Save");
+  const buyer = page.getByRole("combobox", { name: "Buyer" });
+  await expectMarked(buyer, "Say who bought it", () => app.choose("Buyer", "Emma Carter"));
+  await expectMarked(app.field("Price paid"), /price/i, () => app.fill({ "Price paid": "100" }));
+});

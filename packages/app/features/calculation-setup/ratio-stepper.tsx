@@ -3,7 +3,7 @@ import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
 import { MAX_RATIO, RATIO_STEP } from "@splitter/core";
 import { Button, LiveText, MinusIcon, PlusIcon, TextField } from "@splitter/ui";
 import { useAtomValue, useSetAtom } from "jotai";
-import { memo, type ReactNode, useMemo } from "react";
+import { memo, type ReactNode, useId, useMemo } from "react";
 import { View } from "react-native";
 import { setRatioText, stepRatio } from "./draft-edits";
 import { typedRatioAtom } from "./setup-atoms";
@@ -17,6 +17,7 @@ type RatioStepperProps = Person & {
 export function RatioStepper({ id, name, before }: RatioStepperProps): ReactNode {
   const editDraft = useSetAtom(editDraftAtom);
   const { text, ratio } = useAtomValue(useMemo(() => typedRatioAtom(id), [id]));
+  const errorId = useId();
   return (
     <>
       {/* Each positioned view is a layer that a browser must search at every tap. */}
@@ -30,12 +31,13 @@ export function RatioStepper({ id, name, before }: RatioStepperProps): ReactNode
           digitsWide
           enterKeyHint="done"
           value={text}
+          outsideErrorId={ratio.ok ? undefined : errorId}
           onChangeText={(typed) => editDraft(setRatioText(id, typed))}
         />
         <StepButton id={id} name={name} raises disabled={ratio.ok && ratio.value === MAX_RATIO} />
       </View>
       {!ratio.ok && (
-        <LiveText color="error" className="w-full">
+        <LiveText id={errorId} color="error" className="w-full">
           {ratio.message}
         </LiveText>
       )}

@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useTheme } from "../theme/theme-scope";
 import { type DateControlProps, toPickerValue } from "./date-value";
-import { CONTROL_FRAME } from "./field";
+import { controlFrame } from "./field";
 
 export function DateControl(props: DateControlProps): ReactNode {
   const { colors, scheme } = useTheme();
   return (
-    <View className={CONTROL_FRAME}>
+    <View className={controlFrame(props)}>
       <DateTimePicker
         accessibilityLabel={props.label}
         mode="date"

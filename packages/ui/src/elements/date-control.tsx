@@ -9,6 +9,7 @@ export function DateControl(props: DateControlProps): ReactNode {
     <PickerButton
       label={props.label}
       text={props.text}
+      errorId={props.errorId}
       icon={CalendarIcon}
       onPress={() => DateTimePickerAndroid.open({ mode: "date", ...toPickerValue(props) })}
     />

@@ -1,6 +1,7 @@
 import dayjs from "dayjs";
+import type { Validity } from "./field";
 
-export type DateControlProps = {
+export type DateControlProps = Validity & {
   label: string;
   /** A day on the local calendar, as YYYY-MM-DD. */
   value: string;

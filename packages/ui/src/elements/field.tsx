@@ -1,22 +1,41 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useId } from "react";
 import { View } from "react-native";
 import { mergeClasses } from "../utils/merge-classes";
 import { LiveText } from "./live-text";
 import { Text } from "./text";
 
+/** `errorId` names the message about a control, and is present only while that is shown. */
+export type Validity = { errorId?: string };
+
+export function useErrorId(error: string | undefined): string | undefined {
+  const id = useId();
+  return error === undefined ? undefined : id;
+}
+
+type AriaValidity = { "aria-invalid": boolean; "aria-describedby"?: string };
+
+export function ariaValidity({ errorId }: Validity): AriaValidity {
+  return { "aria-invalid": errorId !== undefined, "aria-describedby": errorId };
+}
+
 /** The box that every kind of input is drawn in. */
-export const CONTROL_FRAME =
-  "min-h-12 flex-row items-center rounded-md border border-input bg-background";
+export function controlFrame({ errorId }: Validity, className?: string | false): string {
+  return mergeClasses(
+    "min-h-12 flex-row items-center rounded-md border border-input bg-background",
+    className,
+    errorId !== undefined && "border-error web:ring-error",
+  );
+}
 
 export type FieldProps = { label: string; error?: string; className?: string };
 
-type LabelledProps = FieldProps & {
-  hideLabel?: boolean;
-  note?: string;
-  errorId?: string;
-  beside?: ReactNode;
-  children: ReactNode;
-};
+type LabelledProps = FieldProps &
+  Validity & {
+    hideLabel?: boolean;
+    note?: string;
+    beside?: ReactNode;
+    children: ReactNode;
+  };
 
 /** A label above a control and its error below. The control itself is named for screen readers. */
 export function Field({

@@ -1,13 +1,24 @@
 import type { ReactNode } from "react";
 import { Keyboard, Pressable } from "react-native";
-import { CONTROL_FRAME } from "./field";
+import { controlFrame, type Validity } from "./field";
 import { type Glyph, Icon } from "./icon";
 import { Text } from "./text";
 
-type PickerButtonProps = { label: string; text: string; icon: Glyph; onPress: () => void };
+type PickerButtonProps = Validity & {
+  label: string;
+  text: string;
+  icon: Glyph;
+  onPress: () => void;
+};
 
 /** Looks like an input, and opens one of the system's pickers. */
-export function PickerButton({ label, text, icon, onPress }: PickerButtonProps): ReactNode {
+export function PickerButton({
+  label,
+  text,
+  icon,
+  errorId,
+  onPress,
+}: PickerButtonProps): ReactNode {
   return (
     <Pressable
       role="button"
@@ -17,7 +28,7 @@ export function PickerButton({ label, text, icon, onPress }: PickerButtonProps):
         Keyboard.dismiss();
         onPress();
       }}
-      className={`${CONTROL_FRAME} gap-2 px-3 active:opacity-70`}
+      className={controlFrame({ errorId }, "gap-2 px-3 active:opacity-70")}
     >
       <Text className="flex-1">{text}</Text>
       <Icon glyph={icon} color="subtle" />

@@ -19,6 +19,7 @@ export function SelectControl(props: SelectControlProps): ReactNode {
       <PickerButton
         label={props.label}
         text={props.choices.find(({ value }) => value === props.value)?.label ?? ""}
+        errorId={props.errorId}
         icon={ChevronDownIcon}
         onPress={() => setIsOpen(true)}
       />

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useTheme } from "../theme/theme-scope";
-import { CONTROL_FRAME } from "./field";
+import { controlFrame } from "./field";
 import { type SelectControlProps, SelectOptions } from "./select-options";
 
 /** Android's picker is its own button, and opens a dialog in the system's colours. */
 export function SelectControl(props: SelectControlProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View className={CONTROL_FRAME}>
+    <View className={controlFrame(props)}>
       <SelectOptions
         {...props}
         dropdownIconColor={colors.subtle}

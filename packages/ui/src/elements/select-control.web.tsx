@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { type TextStyle, View } from "react-native";
 import { ChevronDownIcon } from "../icons";
-import { CONTROL_FRAME } from "./field";
+import { controlFrame } from "./field";
 import { Icon } from "./icon";
 import { type SelectControlProps, SelectOptions } from "./select-options";
 
@@ -19,7 +19,7 @@ const SELECT_CSS: object = {
 
 export function SelectControl(props: SelectControlProps): ReactNode {
   return (
-    <View className={CONTROL_FRAME}>
+    <View className={controlFrame(props)}>
       <SelectOptions {...props} style={SELECT_CSS as TextStyle} />
       <View className="pointer-events-none absolute right-3">
         <Icon glyph={ChevronDownIcon} color="subtle" />

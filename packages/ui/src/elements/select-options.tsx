@@ -1,8 +1,9 @@
 import { Picker, type PickerProps } from "@react-native-picker/picker";
 import type { ReactNode } from "react";
 import type { Choice } from "./chips";
+import { ariaValidity, type Validity } from "./field";
 
-export type SelectControlProps = {
+export type SelectControlProps = Validity & {
   label: string;
   choices: readonly Choice<string>[];
   value: string;
@@ -15,6 +16,7 @@ export function SelectOptions({
   choices,
   value,
   onChange,
+  errorId,
   ...look
 }: SelectControlProps & Pick<PickerProps, "style" | "itemStyle" | "dropdownIconColor">): ReactNode {
   return (
@@ -22,6 +24,7 @@ export function SelectOptions({
       accessibilityLabel={label}
       selectedValue={value}
       onValueChange={(chosen) => onChange(chosen)}
+      {...ariaValidity({ errorId })}
       {...look}
     >
       {choices.map((choice) => (

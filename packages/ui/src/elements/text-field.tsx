@@ -1,7 +1,6 @@
 import {
   type ReactNode,
   type Ref,
-  useId,
   useImperativeHandle,
   useLayoutEffect,
   useRef,
@@ -11,7 +10,7 @@ import { Platform, TextInput, type TextInputProps, View } from "react-native";
 import { useTheme } from "../theme/theme-scope";
 import { mergeClasses } from "../utils/merge-classes";
 import { writeText } from "../utils/write-text";
-import { CONTROL_FRAME, Field, type FieldProps } from "./field";
+import { ariaValidity, controlFrame, Field, type FieldProps, useErrorId } from "./field";
 import { useRevealGroup } from "./field-group";
 import { Text } from "./text";
 
@@ -32,6 +31,8 @@ export type TextFieldProps = FieldProps &
     value: string;
     onChangeText: (text: string) => void;
     ref?: Ref<Focusable>;
+    /** The id of an error that the caller shows elsewhere, while it does. */
+    outsideErrorId?: string;
     hideLabel?: boolean;
     numeric?: boolean;
     /** Just wide enough for a short number, which is centred. */
@@ -53,6 +54,7 @@ export function TextField({
   label,
   hideLabel,
   error,
+  outsideErrorId,
   className,
   value,
   onChangeText,
@@ -68,7 +70,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
-  const errorId = useId();
+  const errorId = useErrorId(error) ?? outsideErrorId;
   const revealGroup = useRevealGroup();
   const input = useRef<TextInput>(null);
   const shown = useRef(value);
@@ -102,10 +104,9 @@ export function TextField({
       className={className}
     >
       <View
-        className={mergeClasses(
-          CONTROL_FRAME,
+        className={controlFrame(
+          { errorId },
           isFocused && "border-primary web:ring-1 web:ring-primary",
-          error !== undefined && "border-error web:ring-error",
         )}
       >
         {prefix !== undefined && (
@@ -117,8 +118,7 @@ export function TextField({
           key={seed.key}
           ref={input}
           aria-label={label}
-          aria-invalid={error !== undefined}
-          aria-describedby={error === undefined ? undefined : errorId}
+          {...ariaValidity({ errorId })}
           defaultValue={seed.text}
           autoFocus={seed.autoFocus}
           autoComplete="off"
