@@ -1,11 +1,11 @@
-import { roundToUnit } from "./exact/amount";
+import { roundToUnit, totalOf } from "./exact/amount";
 import { sumCosts } from "./exact/cost-sum";
 import { fromQuantity, multiply, subtract, toNumber } from "./exact/fraction";
 import type { Purchase } from "./model";
 
 /** Σ price × used ÷ purchased, rounded once to whole yen. */
 export function usedCostYen(purchases: readonly Purchase[]): number {
-  return roundToUnit({ sums: [sumCosts(purchases)], weights: [1], divisor: 1 }, 1);
+  return roundToUnit(totalOf([sumCosts(purchases)]), 1);
 }
 
 export const TAX_PERCENTS = [0, 8, 10] as const;

@@ -8,6 +8,10 @@ export type Amount = {
   readonly divisor: number;
 };
 
+export function totalOf(sums: readonly CostSum[]): Amount {
+  return { sums, weights: sums.map(() => 1), divisor: 1 };
+}
+
 /** Both amounts must be over the same sums and divisor. */
 export function minus(a: Amount, b: Amount): Amount {
   return { ...a, weights: a.weights.map((weight, index) => weight - (b.weights[index] ?? 0)) };

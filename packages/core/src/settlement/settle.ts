@@ -1,4 +1,4 @@
-import { type Amount, minus, roundToUnit, toUnroundedYen } from "../exact/amount";
+import { type Amount, minus, roundToUnit, totalOf, toUnroundedYen } from "../exact/amount";
 import { type CostSum, sumCosts } from "../exact/cost-sum";
 import { groupBy } from "../group-by";
 import { type CalcLine, type Purchase, RATIO_STEP, type Settlement } from "../model";
@@ -16,7 +16,7 @@ export type Spending = ReadonlyMap<string, Outlay>;
 
 function toOutlay(purchases: readonly Purchase[]): Outlay {
   const costs = sumCosts(purchases);
-  return { costs, paidYen: toUnroundedYen({ sums: [costs], weights: [1], divisor: 1 }) };
+  return { costs, paidYen: toUnroundedYen(totalOf([costs])) };
 }
 
 const NO_OUTLAY = toOutlay([]);
@@ -28,7 +28,7 @@ export function tallySpending(ingredients: readonly BoughtPurchase[]): Spending 
 
 export function totalSpentYen(spending: Spending): number {
   const sums = [...spending.values()].map(({ costs }) => costs);
-  return roundToUnit({ sums, weights: sums.map(() => 1), divisor: 1 }, 1);
+  return roundToUnit(totalOf(sums), 1);
 }
 
 function assertSettleable(spending: Spending, participants: readonly Sharer[]): void {
