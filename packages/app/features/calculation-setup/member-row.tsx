@@ -1,5 +1,5 @@
 import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
-import { formatPercent, formatYen, sumOfRatios } from "@splitter/core";
+import { formatPercent, formatYen } from "@splitter/core";
 import { Button, Caption, Card, CloseIcon, FieldGroup, Text } from "@splitter/ui";
 import { useSetAtom } from "jotai";
 import { memo, type ReactNode } from "react";
@@ -44,9 +44,9 @@ export const MemberRow = memo(function MemberRow({ id, name, isBuyer }: Member):
 
 /** Bare text, which is far cheaper to render again for everyone than the caption around it. */
 function ShareText({ personId }: { personId: string }): ReactNode {
-  const lines = usePreview()?.settlement.lines ?? [];
-  const line = lines.find(({ participantId }) => participantId === personId);
-  if (!line) return "–";
+  const preview = usePreview();
+  const line = preview?.settlement.lines.find(({ participantId }) => participantId === personId);
+  if (!preview || !line) return "–";
   if (line.ratio === 0) return "¥0 · didn't eat";
-  return `${formatYen(line.shareYen)} · ${formatPercent(line.ratio, sumOfRatios(lines))}`;
+  return `${formatYen(line.shareYen)} · ${formatPercent(line.ratio, preview.ratioSum)}`;
 }

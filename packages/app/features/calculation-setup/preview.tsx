@@ -1,10 +1,11 @@
-import { type RoundingUnit, type Settlement, settleSpending } from "@splitter/core";
+import { type RoundingUnit, type Settlement, settleSpending, sumOfRatios } from "@splitter/core";
 import { atom, useAtomValue } from "jotai";
 import { createContext, type ReactNode, useContext, useDeferredValue, useMemo } from "react";
 import { roundingUnitAtom, sharersAtom, spendingAtom } from "./setup-atoms";
 
 type Preview = {
   unit: RoundingUnit;
+  ratioSum: number;
   settlement: Settlement;
   settleAt: (unit: RoundingUnit) => Settlement;
 };
@@ -24,7 +25,7 @@ export function PreviewProvider({ children }: { children: ReactNode }): ReactNod
     const { spending, sharers, unit } = choices;
     if (!sharers.ok) return undefined;
     const settleAt = (at: RoundingUnit): Settlement => settleSpending(spending, sharers.value, at);
-    return { unit, settlement: settleAt(unit), settleAt };
+    return { unit, ratioSum: sumOfRatios(sharers.value), settlement: settleAt(unit), settleAt };
   }, [choices]);
   return <PreviewContext value={preview}>{children}</PreviewContext>;
 }
