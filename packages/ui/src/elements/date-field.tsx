@@ -1,17 +1,16 @@
 import type { ReactNode } from "react";
 import { DateControl } from "./date-control";
 import type { DateControlProps } from "./date-value";
-import { Field, type FieldProps, useErrorId } from "./field";
+import { Field, type FieldProps } from "./field";
 
 export function DateField({
   error,
   className,
   ...control
 }: FieldProps & DateControlProps): ReactNode {
-  const errorId = useErrorId(error);
   return (
-    <Field label={control.label} error={error} errorId={errorId} className={className}>
-      <DateControl {...control} errorId={errorId} />
+    <Field label={control.label} error={error} className={className}>
+      {(validity) => <DateControl {...control} {...validity} />}
     </Field>
   );
 }

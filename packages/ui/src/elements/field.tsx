@@ -7,11 +7,6 @@ import { Text } from "./text";
 /** `errorId` names the message about a control, and is present only while that is shown. */
 export type Validity = { errorId?: string };
 
-export function useErrorId(error: string | undefined): string | undefined {
-  const id = useId();
-  return error === undefined ? undefined : id;
-}
-
 type AriaValidity = { "aria-invalid": boolean; "aria-describedby"?: string };
 
 export function ariaValidity({ errorId }: Validity): AriaValidity {
@@ -29,13 +24,13 @@ export function controlFrame({ errorId }: Validity, className?: string | false):
 
 export type FieldProps = { label: string; error?: string; className?: string };
 
-type LabelledProps = FieldProps &
-  Validity & {
-    hideLabel?: boolean;
-    note?: string;
-    beside?: ReactNode;
-    children: ReactNode;
-  };
+type LabelledProps = FieldProps & {
+  outsideErrorId?: string;
+  hideLabel?: boolean;
+  note?: string;
+  beside?: ReactNode;
+  children: (validity: Validity) => ReactNode;
+};
 
 /** A label above a control and its error below. The control itself is named for screen readers. */
 export function Field({
@@ -43,11 +38,13 @@ export function Field({
   hideLabel,
   error,
   note,
-  errorId,
+  outsideErrorId,
   beside,
   className,
   children,
 }: LabelledProps): ReactNode {
+  const errorId = useId();
+  const control = children({ errorId: error === undefined ? outsideErrorId : errorId });
   return (
     <View className={mergeClasses("gap-1", className)}>
       {!hideLabel && (
@@ -64,11 +61,11 @@ export function Field({
       )}
       {beside ? (
         <View className="flex-row gap-2">
-          <View className="shrink grow">{children}</View>
+          <View className="shrink grow">{control}</View>
           {beside}
         </View>
       ) : (
-        children
+        control
       )}
       {error !== undefined && (
         <LiveText id={errorId} color="error">

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Field, type FieldProps, useErrorId } from "./field";
+import { Field, type FieldProps } from "./field";
 import { SelectControl } from "./select-control";
 import type { SelectControlProps } from "./select-options";
 
@@ -8,10 +8,9 @@ export function Select({
   className,
   ...control
 }: FieldProps & SelectControlProps): ReactNode {
-  const errorId = useErrorId(error);
   return (
-    <Field label={control.label} error={error} errorId={errorId} className={className}>
-      <SelectControl {...control} errorId={errorId} />
+    <Field label={control.label} error={error} className={className}>
+      {(validity) => <SelectControl {...control} {...validity} />}
     </Field>
   );
 }

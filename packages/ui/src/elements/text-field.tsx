@@ -10,7 +10,7 @@ import { Platform, TextInput, type TextInputProps, View } from "react-native";
 import { useTheme } from "../theme/theme-scope";
 import { mergeClasses } from "../utils/merge-classes";
 import { writeText } from "../utils/write-text";
-import { ariaValidity, controlFrame, Field, type FieldProps, useErrorId } from "./field";
+import { ariaValidity, controlFrame, Field, type FieldProps } from "./field";
 import { useRevealGroup } from "./field-group";
 import { Text } from "./text";
 
@@ -70,7 +70,6 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
-  const errorId = useErrorId(error) ?? outsideErrorId;
   const revealGroup = useRevealGroup();
   const input = useRef<TextInput>(null);
   const shown = useRef(value);
@@ -99,56 +98,58 @@ export function TextField({
       hideLabel={hideLabel}
       error={error}
       note={note}
-      errorId={errorId}
+      outsideErrorId={outsideErrorId}
       beside={beside}
       className={className}
     >
-      <View
-        className={controlFrame(
-          { errorId },
-          isFocused && "border-primary web:ring-1 web:ring-primary",
-        )}
-      >
-        {prefix !== undefined && (
-          <Text aria-hidden color="subtle" className="-mr-2 pl-3">
-            {prefix}
-          </Text>
-        )}
-        <TextInput
-          key={seed.key}
-          ref={input}
-          aria-label={label}
-          {...ariaValidity({ errorId })}
-          defaultValue={seed.text}
-          autoFocus={seed.autoFocus}
-          autoComplete="off"
-          // A field that acts on the return key keeps the keyboard up; any other dismisses it.
-          blurOnSubmit={!inputProps.onSubmitEditing}
-          placeholderTextColor={colors.subtle}
-          {...(numeric && ARITHMETIC_KEYPAD)}
-          selectTextOnFocus={numeric && value !== ""}
-          {...inputProps}
-          onChangeText={(text) => {
-            shown.current = text;
-            onChangeText(text);
-          }}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-            reveal();
-          }}
-          onBlur={() => setIsFocused(false)}
-          className={mergeClasses(
-            "min-h-11 w-0 grow self-stretch px-3 py-1 font-sans text-[1rem] text-foreground",
-            digitsWide && "w-[3rem] px-0 text-center font-semibold",
+      {(validity) => (
+        <View
+          className={controlFrame(
+            validity,
+            isFocused && "border-primary web:ring-1 web:ring-primary",
           )}
-        />
-        {suffix !== undefined && suffix !== "" && (
-          <Text color="subtle" numberOfLines={1} className="max-w-[40%] pr-3">
-            {suffix}
-          </Text>
-        )}
-      </View>
+        >
+          {prefix !== undefined && (
+            <Text aria-hidden color="subtle" className="-mr-2 pl-3">
+              {prefix}
+            </Text>
+          )}
+          <TextInput
+            key={seed.key}
+            ref={input}
+            aria-label={label}
+            {...ariaValidity(validity)}
+            defaultValue={seed.text}
+            autoFocus={seed.autoFocus}
+            autoComplete="off"
+            // A field that acts on the return key keeps the keyboard up; any other dismisses it.
+            blurOnSubmit={!inputProps.onSubmitEditing}
+            placeholderTextColor={colors.subtle}
+            {...(numeric && ARITHMETIC_KEYPAD)}
+            selectTextOnFocus={numeric && value !== ""}
+            {...inputProps}
+            onChangeText={(text) => {
+              shown.current = text;
+              onChangeText(text);
+            }}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+              reveal();
+            }}
+            onBlur={() => setIsFocused(false)}
+            className={mergeClasses(
+              "min-h-11 w-0 grow self-stretch px-3 py-1 font-sans text-[1rem] text-foreground",
+              digitsWide && "w-[3rem] px-0 text-center font-semibold",
+            )}
+          />
+          {suffix !== undefined && suffix !== "" && (
+            <Text color="subtle" numberOfLines={1} className="max-w-[40%] pr-3">
+              {suffix}
+            </Text>
+          )}
+        </View>
+      )}
     </Field>
   );
 }
