@@ -1,5 +1,5 @@
 import { TextField, type TextFieldProps } from "@splitter/ui";
-import type { ReactNode } from "react";
+import { type ReactNode, useCallback } from "react";
 import {
   type Control,
   type FieldPathByValue,
@@ -27,15 +27,20 @@ export function FormTextField<Values extends FieldValues, Output>({
   ...props
 }: FormTextFieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
+  const { onChange } = field;
+  const onChangeText = useCallback(
+    (text: string) => {
+      onChange(text);
+      onTyped?.(text);
+    },
+    [onChange, onTyped],
+  );
   return (
     <TextField
       {...props}
       value={field.value}
       error={fieldState.error?.message}
-      onChangeText={(text) => {
-        field.onChange(text);
-        onTyped?.(text);
-      }}
+      onChangeText={onChangeText}
     />
   );
 }

@@ -3,7 +3,7 @@ import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
 import { MAX_RATIO, RATIO_STEP } from "@splitter/core";
 import { Button, LiveText, MinusIcon, PlusIcon, TextField } from "@splitter/ui";
 import { useAtomValue, useSetAtom } from "jotai";
-import { memo, type ReactNode, useId, useMemo } from "react";
+import { memo, type ReactNode, useCallback, useId, useMemo } from "react";
 import { View } from "react-native";
 import { setRatioText, stepRatio } from "./draft-edits";
 import { typedRatioAtom } from "./setup-atoms";
@@ -18,6 +18,10 @@ export function RatioStepper({ id, name, before }: RatioStepperProps): ReactNode
   const editDraft = useSetAtom(editDraftAtom);
   const { text, ratio } = useAtomValue(useMemo(() => typedRatioAtom(id), [id]));
   const errorId = useId();
+  const setText = useCallback(
+    (typed: string) => editDraft(setRatioText(id, typed)),
+    [editDraft, id],
+  );
   return (
     <>
       {/* Each positioned view is a layer that a browser must search at every tap. */}
@@ -32,7 +36,7 @@ export function RatioStepper({ id, name, before }: RatioStepperProps): ReactNode
           enterKeyHint="done"
           value={text}
           outsideErrorId={ratio.ok ? undefined : errorId}
-          onChangeText={(typed) => editDraft(setRatioText(id, typed))}
+          onChangeText={setText}
         />
         <StepButton id={id} name={name} raises disabled={ratio.ok && ratio.value === MAX_RATIO} />
       </View>

@@ -1,5 +1,5 @@
 import { cva, type VariantProps } from "class-variance-authority";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -27,7 +27,7 @@ const TABULAR: TextStyle = { fontVariant: ["tabular-nums"] };
 export type TextProps = Omit<NativeTextProps, "style"> &
   VariantProps<typeof textStyles> & { color?: ColorName; tabular?: boolean };
 
-export function Text({
+export const Text = memo(function Text({
   size,
   strong,
   color = "foreground",
@@ -52,7 +52,7 @@ export function Text({
       }}
     />
   );
-}
+});
 
 /** Secondary text. */
 export function Caption(props: TextProps): ReactNode {
