@@ -1,13 +1,11 @@
-import { nameOfAtom } from "@splitter/app/atoms/participants";
 import { FormTextField } from "@splitter/app/components/form-text-field";
-import { formatQuantity, formatYen, withUnit } from "@splitter/core";
-import { Caption, FieldGroup, FigureRow, PressableCard, Text } from "@splitter/ui";
-import { type PrimitiveAtom, useAtomValue, useSetAtom } from "jotai";
-import { memo, type ReactNode, useDeferredValue } from "react";
-import { useWatch } from "react-hook-form";
-import { View } from "react-native";
+import { formatQuantity } from "@splitter/core";
+import { FieldGroup } from "@splitter/ui";
+import { type PrimitiveAtom, useSetAtom } from "jotai";
+import type { ReactNode } from "react";
 import type { EarlierPurchases, Suggestion } from "./earlier-purchases";
 import type { FormValues } from "./form-values";
+import { Suggestions } from "./suggestions";
 import type { IngredientForm } from "./use-ingredient-form";
 
 type NameFieldProps = {
@@ -45,59 +43,12 @@ export function NameField({ form, earlier, suggestingAtom }: NameFieldProps): Re
         autoFocus
         onTyped={() => setIsSuggesting(true)}
       />
-      <Suggestions form={form} earlier={earlier} suggestingAtom={suggestingAtom} onPick={pick} />
+      <Suggestions
+        control={form.control}
+        earlier={earlier}
+        suggestingAtom={suggestingAtom}
+        onPick={pick}
+      />
     </FieldGroup>
   );
 }
-
-type OnPick = { onPick: (suggestion: Suggestion) => void };
-
-function Suggestions({
-  form,
-  earlier,
-  suggestingAtom,
-  onPick,
-}: NameFieldProps & OnPick): ReactNode {
-  const typed = useWatch({ control: form.control, name: "name" });
-  const isSuggesting = useAtomValue(suggestingAtom);
-  // The letter is drawn first, and its suggestions in the frame after.
-  const search = useDeferredValue(isSuggesting ? typed : "");
-  return isSuggesting && <SuggestionCards earlier={earlier} search={search} onPick={onPick} />;
-}
-
-type SuggestionCardsProps = OnPick & { earlier: EarlierPurchases; search: string };
-
-const SuggestionCards = memo(function SuggestionCards({
-  earlier,
-  search,
-  onPick,
-}: SuggestionCardsProps): ReactNode {
-  const nameOf = useAtomValue(nameOfAtom);
-  const suggestions = earlier.suggest(search);
-  if (suggestions.length === 0) return null;
-
-  const describe = ({ row, shared }: Suggestion): string => {
-    if (!shared) return `Last time: ${withUnit(row.purchasedQty, row.unit)}`;
-    const left = shared.left > 0 ? withUnit(shared.left, row.unit) : "None";
-    return `${left} left from ${shared.dishName} · ${nameOf(row.buyerId)}`;
-  };
-  return (
-    <View role="group" aria-label="Suggestions" className="gap-1">
-      {suggestions.map((suggestion, place) => (
-        <PressableCard
-          // By place, so that a keystroke rewrites the cards instead of replacing them.
-          key={place}
-          className="px-3 py-1"
-          onPress={() => onPick(suggestion)}
-        >
-          <FigureRow figure={formatYen(suggestion.row.priceYen)} size="sm" color="subtle">
-            <Text numberOfLines={1}>{suggestion.row.name}</Text>
-            <Caption numberOfLines={1} color={suggestion.shared ? "primary" : "subtle"}>
-              {describe(suggestion)}
-            </Caption>
-          </FigureRow>
-        </PressableCard>
-      ))}
-    </View>
-  );
-});

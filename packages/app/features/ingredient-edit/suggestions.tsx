@@ -1,0 +1,54 @@
+import { nameOfAtom } from "@splitter/app/atoms/participants";
+import { formatYen, withUnit } from "@splitter/core";
+import { Caption, FigureRow, PressableCard, Text } from "@splitter/ui";
+import { type Atom, useAtomValue } from "jotai";
+import { memo, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { View } from "react-native";
+import type { EarlierPurchases, Suggestion } from "./earlier-purchases";
+import type { IngredientForm } from "./use-ingredient-form";
+
+type OnPick = { onPick: (suggestion: Suggestion) => void };
+
+type SuggestionsProps = OnPick &
+  Pick<IngredientForm, "control"> & { earlier: EarlierPurchases; suggestingAtom: Atom<boolean> };
+
+export function Suggestions({
+  control,
+  earlier,
+  suggestingAtom,
+  onPick,
+}: SuggestionsProps): ReactNode {
+  const typed = useWatch({ control, name: "name" });
+  const suggestions = useAtomValue(suggestingAtom) ? earlier.suggest(typed) : [];
+  if (suggestions.length === 0) return null;
+  return (
+    <View role="group" aria-label="Suggestions" className="gap-1">
+      {suggestions.map((suggestion, place) => (
+        // By place, so that a keystroke rewrites the cards instead of replacing them.
+        <SuggestionCard key={place} {...suggestion} onPick={onPick} />
+      ))}
+    </View>
+  );
+}
+
+const SuggestionCard = memo(function SuggestionCard({
+  row,
+  shared,
+  onPick,
+}: Suggestion & OnPick): ReactNode {
+  const nameOf = useAtomValue(nameOfAtom);
+  const left = shared && shared.left > 0 ? withUnit(shared.left, row.unit) : "None";
+  return (
+    <PressableCard className="px-3 py-1" onPress={() => onPick({ row, shared })}>
+      <FigureRow figure={formatYen(row.priceYen)} size="sm" color="subtle">
+        <Text numberOfLines={1}>{row.name}</Text>
+        <Caption numberOfLines={1} color={shared ? "primary" : "subtle"}>
+          {shared
+            ? `${left} left from ${shared.dishName} · ${nameOf(row.buyerId)}`
+            : `Last time: ${withUnit(row.purchasedQty, row.unit)}`}
+        </Caption>
+      </FigureRow>
+    </PressableCard>
+  );
+});
