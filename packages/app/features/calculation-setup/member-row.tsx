@@ -1,23 +1,25 @@
 import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
-import { formatPercent, formatYen } from "@splitter/core";
+import { AtomText } from "@splitter/app/components/atom-text";
 import { Button, Caption, Card, CloseIcon, FieldGroup, Text } from "@splitter/ui";
 import { useSetAtom } from "jotai";
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import { includePeople } from "./draft-edits";
-import { usePreview } from "./preview";
+import { shareTextAtom } from "./preview-atoms";
 import { RatioStepper } from "./ratio-stepper";
 import type { Member } from "./setup-atoms";
 
 export const MemberRow = memo(function MemberRow({ id, name, isBuyer }: Member): ReactNode {
   const editDraft = useSetAtom(editDraftAtom);
+  const shareAtom = useMemo(() => shareTextAtom(id), [id]);
   return (
     <FieldGroup>
-      <Card className="flex-row flex-wrap items-center gap-x-2 px-3 py-2">
+      {/* A step changes every share, and a browser need not lay out those far off screen. */}
+      <Card className="flex-row flex-wrap items-center gap-x-2 px-3 py-2 web:[contain-intrinsic-size:auto_3rem] web:[content-visibility:auto]">
         <View className="shrink grow basis-24">
           <Text strong>{name}</Text>
           <Caption tabular>
-            <ShareText personId={id} />
+            <AtomText textAtom={shareAtom} />
           </Caption>
         </View>
         <RatioStepper
@@ -41,12 +43,3 @@ export const MemberRow = memo(function MemberRow({ id, name, isBuyer }: Member):
     </FieldGroup>
   );
 });
-
-/** Bare text, which is far cheaper to render again for everyone than the caption around it. */
-function ShareText({ personId }: { personId: string }): ReactNode {
-  const preview = usePreview();
-  const line = preview?.settlement.lines.find(({ participantId }) => participantId === personId);
-  if (!preview || !line) return "–";
-  if (line.ratio === 0) return "¥0 · didn't eat";
-  return `${formatYen(line.shareYen)} · ${formatPercent(line.ratio, preview.ratioSum)}`;
-}

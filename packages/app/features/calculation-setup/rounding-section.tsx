@@ -13,7 +13,7 @@ import { Button, Caption, type Choice, Notice, Select } from "@splitter/ui";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { usePreview } from "./preview";
+import { previewAtom } from "./preview-atoms";
 import { roundingUnitAtom } from "./setup-atoms";
 
 const UNIT_CHOICES: Choice<string>[] = ROUNDING_UNITS.map((unit) => ({
@@ -45,7 +45,7 @@ export function RoundingSection(): ReactNode {
 }
 
 function RoundingEffect({ onChoose }: { onChoose: (unit: RoundingUnit) => void }): ReactNode {
-  const preview = usePreview();
+  const preview = useAtomValue(previewAtom);
   if (!preview) return null;
 
   const { unit, settlement, settleAt } = preview;

@@ -5,7 +5,6 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { CalculateFooter } from "./calculate-footer";
 import { PeopleSection } from "./people-section";
-import { PreviewProvider } from "./preview";
 import { RecentDishes } from "./recent-dishes";
 import { RoundingSection } from "./rounding-section";
 
@@ -15,10 +14,9 @@ export function CalculationSetupScreen(): ReactNode {
       <FormScroll>
         <StorageNotice />
         <RecentDishes />
-        <PreviewProvider>
-          <PeopleSection />
-          <RoundingSection />
-        </PreviewProvider>
+
+        <PeopleSection />
+        <RoundingSection />
       </FormScroll>
       <CalculateFooter />
     </Page>
