@@ -68,12 +68,19 @@ export function earlierPurchasesAtom(dishId: string, ownId?: string): Atom<Earli
     const usesOf = (purchase: PurchaseKey): Ingredient[] =>
       dayRows.filter((row) => isSamePurchase(row, purchase));
 
+    // The same object each time, so that a card that stays is not rendered again.
+    const sharedByRow = new Map<Ingredient, Suggestion>();
+
     function asShared(row: Ingredient): Suggestion {
+      const known = sharedByRow.get(row);
+      if (known) return known;
       const left = quantityLeft(
         row.purchasedQty,
         usesOf(row).map(({ usedQty }) => usedQty),
       );
-      return { row, shared: { dishName: dishById.get(row.dishId)?.name ?? "", left } };
+      const suggestion = { row, shared: { dishName: dishById.get(row.dishId)?.name ?? "", left } };
+      sharedByRow.set(row, suggestion);
+      return suggestion;
     }
 
     const sharedRows = dayRows.filter((row) => row.dishId !== dishId).reverse();

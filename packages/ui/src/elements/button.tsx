@@ -1,5 +1,5 @@
 import { cva } from "class-variance-authority";
-import type { ReactNode, Ref } from "react";
+import { memo, type ReactNode, type Ref } from "react";
 import { ActivityIndicator, Pressable, type View } from "react-native";
 import { useTheme } from "../theme/theme-scope";
 import type { ColorName } from "../theme/tokens";
@@ -48,7 +48,7 @@ type ButtonProps = {
   ref?: Ref<View>;
 };
 
-export function Button({
+export const Button = memo(function Button({
   label,
   onPress,
   variant = "solid",
@@ -100,4 +100,4 @@ export function Button({
       {busy && <ActivityIndicator aria-hidden color={colors[color]} className="absolute inset-0" />}
     </Pressable>
   );
-}
+});
