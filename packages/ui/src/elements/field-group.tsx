@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useCallback, useContext, useRef } from "react";
+import { createContext, type ReactNode, useCallback, useContext, useRef, useState } from "react";
 import { type LayoutChangeEvent, ScrollView, View } from "react-native";
 
 const MARGIN = 8;
@@ -20,7 +20,8 @@ export function FormScroll({ children }: { children: ReactNode }): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const followed = useRef<Followed>(null);
-  const viewport = useRef({ top: 0, height: 0 });
+  const viewport = useRef({ top: 0, height: 0, contentHeight: 0 });
+  const [minHeight, setMinHeight] = useState(0);
 
   const scroller = useRef<Scroller>({
     follow: (next) => {
@@ -42,6 +43,13 @@ export function FormScroll({ children }: { children: ReactNode }): ReactNode {
     scroller.keepInView();
   };
 
+  // Were a tap to shorten a form that is scrolled to its end, the next would hit another control.
+  const holdPlace = (): false => {
+    const { top, height, contentHeight } = viewport.current;
+    setMinHeight(Math.min(top + height, contentHeight));
+    return false;
+  };
+
   return (
     <ScrollView
       ref={scrollView}
@@ -55,9 +63,16 @@ export function FormScroll({ children }: { children: ReactNode }): ReactNode {
       }}
       onScroll={({ nativeEvent }) => {
         viewport.current.top = nativeEvent.contentOffset.y;
+        viewport.current.contentHeight = nativeEvent.contentSize.height;
       }}
     >
-      <View ref={content} collapsable={false} className="gap-4 px-4 pt-2 pb-4">
+      <View
+        ref={content}
+        collapsable={false}
+        className="gap-4 px-4 pt-2 pb-4"
+        style={{ minHeight }}
+        onStartShouldSetResponderCapture={holdPlace}
+      >
         <ScrollerContext value={scroller}>{children}</ScrollerContext>
       </View>
     </ScrollView>
