@@ -20,11 +20,12 @@ export function minus(a: Amount, b: Amount): Amount {
 function approximate({ sums, weights, divisor }: Amount): { value: number; error: number } {
   let value = 0;
   let error = 0;
-  sums.forEach(({ estimate, purchases }, index) => {
+  for (let index = 0; index < sums.length; index += 1) {
+    const { estimate, purchases } = sums[index] as CostSum;
     const weight = weights[index] ?? 0;
     value += weight * estimate;
     error += Math.abs(weight) * (estimate * (sums.length + 4) + purchases.length);
-  });
+  }
   return { value: value / divisor, error: (error * Number.EPSILON) / divisor };
 }
 
