@@ -1,19 +1,13 @@
 import { rememberRoundingUnitAtom } from "@splitter/app/atoms/settings";
 import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
-import { describeShift, roundingUnitLabel } from "@splitter/app/components/rounding-words";
+import { roundingUnitLabel } from "@splitter/app/components/rounding-words";
 import { trySaving } from "@splitter/app/components/try-saving";
-import {
-  findGentlerUnit,
-  formatYen,
-  largestShift,
-  ROUNDING_UNITS,
-  type RoundingUnit,
-} from "@splitter/core";
-import { Button, Caption, type Choice, Notice, Select } from "@splitter/ui";
+import { formatYen, ROUNDING_UNITS, type RoundingUnit } from "@splitter/core";
+import { Button, Caption, type Choice, LiveText, Select, WrapRow } from "@splitter/ui";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { previewAtom } from "./preview-atoms";
+import { gentlerUnitAtom, roundingEffectAtom } from "./preview-atoms";
 import { roundingUnitAtom } from "./setup-atoms";
 
 const UNIT_CHOICES: Choice<string>[] = ROUNDING_UNITS.map((unit) => ({
@@ -21,6 +15,7 @@ const UNIT_CHOICES: Choice<string>[] = ROUNDING_UNITS.map((unit) => ({
   label: roundingUnitLabel(unit),
 }));
 
+/** An offer can come or go at any ratio step, so the section is as tall without one. */
 export function RoundingSection(): ReactNode {
   const unit = useAtomValue(roundingUnitAtom);
   const editDraft = useSetAtom(editDraftAtom);
@@ -33,37 +28,42 @@ export function RoundingSection(): ReactNode {
 
   return (
     <View className="mt-2 gap-2">
-      <Select
-        label="Rounding unit"
-        choices={UNIT_CHOICES}
-        value={String(unit)}
-        onChange={(value) => choose(Number(value) as RoundingUnit)}
-      />
-      <RoundingEffect onChoose={choose} />
+      <WrapRow className="items-end">
+        <Select
+          label="Rounding unit"
+          choices={UNIT_CHOICES}
+          value={String(unit)}
+          className="shrink grow basis-28"
+          onChange={(value) => choose(Number(value) as RoundingUnit)}
+        />
+        <GentlerUnitButton onChoose={choose} />
+      </WrapRow>
+      <EffectLine />
     </View>
   );
 }
 
-function RoundingEffect({ onChoose }: { onChoose: (unit: RoundingUnit) => void }): ReactNode {
-  const preview = useAtomValue(previewAtom);
-  if (!preview) return null;
-
-  const { unit, settlement, settleAt } = preview;
-  const shift = largestShift(settlement);
-  const { name, shiftYen } = shift;
-  if (shiftYen === 0) return <Caption>Rounding moves nobody by as much as a yen.</Caption>;
-  const effect = `Rounding moves ${name} most: ${describeShift(shiftYen)}.`;
-  const gentler = findGentlerUnit(unit, shift, settleAt);
-  if (!gentler) return <Caption>{effect}</Caption>;
-
-  const most = formatYen(Math.abs(gentler.shiftYen));
+function GentlerUnitButton({ onChoose }: { onChoose: (unit: RoundingUnit) => void }): ReactNode {
+  const unit = useAtomValue(gentlerUnitAtom);
+  if (!unit) return null;
   return (
-    <Notice message={`${effect} At ${formatYen(gentler.unit)}, the most is ${most}.`}>
-      <Button
-        label={`Round to ${formatYen(gentler.unit)} instead`}
-        variant="secondary"
-        onPress={() => onChoose(gentler.unit)}
-      />
-    </Notice>
+    <Button
+      label={`Round to ${formatYen(unit)} instead`}
+      variant="secondary"
+      compact
+      className="min-h-12 px-3"
+      onPress={() => onChoose(unit)}
+    />
+  );
+}
+
+function EffectLine(): ReactNode {
+  const { message, gentlerUnit } = useAtomValue(roundingEffectAtom);
+  return gentlerUnit ? (
+    <LiveText color="destructive" className="min-h-11">
+      {message}
+    </LiveText>
+  ) : (
+    <Caption className="min-h-11">{message}</Caption>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, RefAttributes } from "react";
 import { Pressable, type PressableProps, View, type ViewProps, type ViewStyle } from "react-native";
 import { useTheme } from "../theme/theme-scope";
 import { mergeClasses } from "../utils/merge-classes";
@@ -6,7 +6,7 @@ import { mergeClasses } from "../utils/merge-classes";
 const CARD = "rounded-lg border border-border bg-card px-4 py-3";
 const FAINT_SHADOW: ViewStyle = { boxShadow: "0 1px 2px rgba(0, 0, 0, 0.05)" };
 
-export function Card({ className, ...props }: ViewProps): ReactNode {
+export function Card({ className, ...props }: ViewProps & RefAttributes<View>): ReactNode {
   const { isPicture } = useTheme();
   return (
     <View

@@ -1,5 +1,6 @@
 import { createContext, type ReactNode, useCallback, useContext, useRef, useState } from "react";
 import { type LayoutChangeEvent, ScrollView, View } from "react-native";
+import { Card } from "./card";
 
 const MARGIN = 8;
 
@@ -79,8 +80,11 @@ export function FormScroll({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+type FieldGroupProps = { isCard?: boolean; className?: string; children: ReactNode };
+
 /** An input with what belongs beside it: its error, chips or suggestions. */
-export function FieldGroup({ children }: { children: ReactNode }): ReactNode {
+export function FieldGroup({ isCard, className = "gap-2", children }: FieldGroupProps): ReactNode {
+  const Frame = isCard ? Card : View;
   const scroller = useContext(ScrollerContext);
   const group = useRef<View>(null);
   const reveal = useCallback<Reveal>(
@@ -88,8 +92,8 @@ export function FieldGroup({ children }: { children: ReactNode }): ReactNode {
     [scroller],
   );
   return (
-    <View ref={group} collapsable={false} onLayout={scroller?.keepInView} className="gap-2">
+    <Frame ref={group} collapsable={false} onLayout={scroller?.keepInView} className={className}>
       <GroupContext value={reveal}>{children}</GroupContext>
-    </View>
+    </Frame>
   );
 }
