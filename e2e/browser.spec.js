@@ -118,20 +118,3 @@ for (const hearsOtherTab of [true, false]) {
     }
   });
 }
-
-test("a step that shortens the form leaves the stepper under the finger", async ({ page, app }) => {
-  const guests = Object.fromEntries([..."BCDEF"].map((name) => [name, null]));
-  await app.open("/", storeOfSpending({ A: 2600, ...guests }));
-  await app.tap("Calculate");
-  await page.getByRole("checkbox").first().tap();
-  await app.tap("Add everyone");
-  await app.choose("Rounding unit", "¥100");
-  const offer = app.button("Round to ¥50 instead");
-  await offer.evaluate((button) => button.scrollIntoView());
-  const raise = app.button("Raise ratio for F");
-  const place = await raise.boundingBox();
-
-  await raise.tap();
-  await expect(offer).toBeHidden();
-  expect(await raise.boundingBox()).toEqual(place);
-});

@@ -13,6 +13,7 @@ export * from "./elements/live-text";
 export * from "./elements/notice";
 export * from "./elements/page";
 export * from "./elements/prompt";
+export * from "./elements/quick-button";
 export * from "./elements/select";
 export * from "./elements/text";
 export * from "./elements/text-field";

@@ -1,7 +1,7 @@
 import type { Person } from "@splitter/app/atoms/participants";
 import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
 import { MAX_RATIO, RATIO_STEP } from "@splitter/core";
-import { Button, LiveText, MinusIcon, PlusIcon, TextField } from "@splitter/ui";
+import { LiveText, MinusIcon, PlusIcon, QuickButton, TextField } from "@splitter/ui";
 import { useAtomValue, useSetAtom } from "jotai";
 import { memo, type ReactNode, useCallback, useId, useMemo } from "react";
 import { View } from "react-native";
@@ -59,7 +59,7 @@ const StepButton = memo(function StepButton({
 }: StepButtonProps): ReactNode {
   const editDraft = useSetAtom(editDraftAtom);
   return (
-    <Button
+    <QuickButton
       label={`${raises ? "Raise" : "Lower"} ratio for ${name}`}
       icon={raises ? PlusIcon : MinusIcon}
       iconOnly

@@ -1,6 +1,6 @@
 import { cva } from "class-variance-authority";
 import { memo, type ReactNode, type Ref } from "react";
-import { ActivityIndicator, Pressable, type View } from "react-native";
+import { ActivityIndicator, Pressable, type PressableProps, type View } from "react-native";
 import { useTheme } from "../theme/theme-scope";
 import type { ColorName } from "../theme/tokens";
 import { mergeClasses } from "../utils/merge-classes";
@@ -31,7 +31,12 @@ const LABEL_COLORS = {
   destructive: "on-primary",
 } satisfies Record<string, ColorName>;
 
-type ButtonProps = {
+type TouchHandlers = Pick<
+  PressableProps,
+  "onPressIn" | "onPressOut" | "onPointerDown" | "onPointerCancel"
+>;
+
+export type ButtonProps = TouchHandlers & {
   label: string;
   onPress: () => void;
   variant?: keyof typeof LABEL_COLORS;
@@ -60,14 +65,14 @@ export const Button = memo(function Button({
   disabled = false,
   busy = false,
   className,
-  ref,
+  ...pressableProps
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   // Hidden, not removed, so that the button keeps its size.
   const hiddenWhileBusy = busy ? "opacity-0" : undefined;
   return (
     <Pressable
-      ref={ref}
+      {...pressableProps}
       role="button"
       aria-label={spokenLabel}
       aria-busy={busy}
