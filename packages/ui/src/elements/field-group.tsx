@@ -80,10 +80,13 @@ export function FormScroll({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+// With a transform, a browser moves a group that is pushed down without painting it again.
+const STACKED = "gap-2 web:[transform:translate(0)]";
+
 type FieldGroupProps = { isCard?: boolean; className?: string; children: ReactNode };
 
 /** An input with what belongs beside it: its error, chips or suggestions. */
-export function FieldGroup({ isCard, className = "gap-2", children }: FieldGroupProps): ReactNode {
+export function FieldGroup({ isCard, className = STACKED, children }: FieldGroupProps): ReactNode {
   const Frame = isCard ? Card : View;
   const scroller = useContext(ScrollerContext);
   const group = useRef<View>(null);
