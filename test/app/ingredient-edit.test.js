@@ -174,6 +174,28 @@ test("leaving a changed form asks first, and a cancelled form adds nobody", asyn
   expect(stored("participants")).toHaveLength(2);
 });
 
+test("a chip counts as a change, and a change that is undone does not", async () => {
+  await openApp("/ingredient?id=i2-0", STORE);
+  await tap("+8%", "radio");
+  await tap("Back");
+  await tap("Keep editing");
+  await tap("Tax included", "radio");
+  await type({ Ingredient: "Leek" });
+  await type({ Ingredient: "Onion" });
+  await tap("Back");
+  expectNoText("Discard changes?");
+  expectText("Dish total");
+});
+
+test("the blank form after a row with a new buyer is left without a question", async () => {
+  await openNewRow();
+  await type({ Ingredient: "Tofu", "Price paid": "100", "Or type a name": "Chie" });
+  await tap("Save and add another");
+  await tap("Back");
+  expectNoText("Discard changes?");
+  expectText("Dish total");
+});
+
 test("a row moves to another dish", async () => {
   await openApp("/ingredient?id=i2-0", STORE);
   await choose("Dish", "Salad (Mar 14, 2026)");

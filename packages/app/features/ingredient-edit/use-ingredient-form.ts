@@ -71,10 +71,10 @@ export function useIngredientForm(defaultValues: FormValues): IngredientForm {
     },
     fill: (values) => {
       for (const name of Object.keys(values) as (keyof FormValues)[]) {
-        form.setValue(name, values[name] as FormValues[typeof name], { shouldDirty: true });
+        form.setValue(name, values[name] as FormValues[typeof name]);
       }
       const used = usedFromPortion(form.getValues());
-      if (used !== undefined) form.setValue("used", used, { shouldDirty: true });
+      if (used !== undefined) form.setValue("used", used);
       for (const name of [...TEXT_FIELDS, "buyerId" as const]) {
         const text = form.getValues(name);
         const { invalid } = form.getFieldState(name);
