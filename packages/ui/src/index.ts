@@ -11,6 +11,7 @@ export * from "./elements/icon";
 export * from "./elements/list";
 export * from "./elements/live-text";
 export * from "./elements/notice";
+export * from "./elements/option-card";
 export * from "./elements/page";
 export * from "./elements/prompt";
 export * from "./elements/quick-button";

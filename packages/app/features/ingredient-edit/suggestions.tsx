@@ -1,6 +1,6 @@
 import { nameOfAtom } from "@splitter/app/atoms/participants";
 import { formatYen, withUnit } from "@splitter/core";
-import { Caption, FigureRow, PressableCard, Text } from "@splitter/ui";
+import { OptionCard } from "@splitter/ui";
 import { type Atom, useAtomValue } from "jotai";
 import { memo, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -19,6 +19,7 @@ export function Suggestions({
   suggestingAtom,
   onPick,
 }: SuggestionsProps): ReactNode {
+  const nameOf = useAtomValue(nameOfAtom);
   const typed = useWatch({ control, name: "name" });
   const suggestions = useAtomValue(suggestingAtom) ? earlier.suggest(typed) : [];
   if (suggestions.length === 0) return null;
@@ -26,29 +27,32 @@ export function Suggestions({
     <View role="group" aria-label="Suggestions" className="gap-1">
       {suggestions.map((suggestion, place) => (
         // By place, so that a keystroke rewrites the cards instead of replacing them.
-        <SuggestionCard key={place} {...suggestion} onPick={onPick} />
+        <SuggestionCard key={place} {...suggestion} nameOf={nameOf} onPick={onPick} />
       ))}
     </View>
   );
 }
 
+type SuggestionCardProps = Suggestion & OnPick & { nameOf: (personId: string) => string };
+
 const SuggestionCard = memo(function SuggestionCard({
   row,
   shared,
+  nameOf,
   onPick,
-}: Suggestion & OnPick): ReactNode {
-  const nameOf = useAtomValue(nameOfAtom);
+}: SuggestionCardProps): ReactNode {
   const left = shared && shared.left > 0 ? withUnit(shared.left, row.unit) : "None";
   return (
-    <PressableCard className="px-3 py-1" onPress={() => onPick({ row, shared })}>
-      <FigureRow figure={formatYen(row.priceYen)} size="sm" color="subtle">
-        <Text numberOfLines={1}>{row.name}</Text>
-        <Caption numberOfLines={1} color={shared ? "primary" : "subtle"}>
-          {shared
-            ? `${left} left from ${shared.dishName} · ${nameOf(row.buyerId)}`
-            : `Last time: ${withUnit(row.purchasedQty, row.unit)}`}
-        </Caption>
-      </FigureRow>
-    </PressableCard>
+    <OptionCard
+      title={row.name}
+      figure={formatYen(row.priceYen)}
+      detail={
+        shared
+          ? `${left} left from ${shared.dishName} · ${nameOf(row.buyerId)}`
+          : `Last time: ${withUnit(row.purchasedQty, row.unit)}`
+      }
+      isStressed={shared !== undefined}
+      onPress={() => onPick({ row, shared })}
+    />
   );
 });

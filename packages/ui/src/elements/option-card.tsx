@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { Pressable } from "react-native";
+import { OPTION_LAYOUT, type OptionCardProps } from "./option-card-layout";
+import { Caption, Text } from "./text";
+
+export function OptionCard({
+  title,
+  figure,
+  detail,
+  isStressed,
+  onPress,
+}: OptionCardProps): ReactNode {
+  return (
+    <Pressable role="button" className={OPTION_LAYOUT.card} onPress={onPress}>
+      <Text numberOfLines={1} className={OPTION_LAYOUT.title}>
+        {title}
+      </Text>
+      <Caption strong>{figure}</Caption>
+      <Caption
+        numberOfLines={1}
+        color={isStressed ? "primary" : "subtle"}
+        className={OPTION_LAYOUT.detail}
+      >
+        {detail}
+      </Caption>
+    </Pressable>
+  );
+}
