@@ -12,15 +12,9 @@ export function OptionCard({
 }: OptionCardProps): ReactNode {
   return (
     <Pressable role="button" className={OPTION_LAYOUT.card} onPress={onPress}>
-      <Text numberOfLines={1} className={OPTION_LAYOUT.title}>
-        {title}
-      </Text>
+      <Text className={OPTION_LAYOUT.title}>{title}</Text>
       <Caption strong>{figure}</Caption>
-      <Caption
-        numberOfLines={1}
-        color={isStressed ? "primary" : "subtle"}
-        className={OPTION_LAYOUT.detail}
-      >
+      <Caption color={isStressed ? "primary" : "subtle"} className={OPTION_LAYOUT.detail}>
         {detail}
       </Caption>
     </Pressable>

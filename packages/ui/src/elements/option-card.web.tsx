@@ -12,12 +12,12 @@ export function OptionCard({
   return (
     <button
       type="button"
-      className={`${OPTION_LAYOUT.card} flex text-left font-sans text-sm text-subtle`}
+      className={`${OPTION_LAYOUT.card} flex break-words text-left font-sans text-sm text-subtle`}
       onClick={onPress}
     >
-      <span className={`${OPTION_LAYOUT.title} truncate text-base text-foreground`}>{title}</span>
+      <span className={`${OPTION_LAYOUT.title} min-w-0 text-base text-foreground`}>{title}</span>
       <span className="font-semibold">{figure}</span>
-      <span className={`${OPTION_LAYOUT.detail} truncate ${isStressed ? "text-primary" : ""}`}>
+      <span className={`${OPTION_LAYOUT.detail} ${isStressed ? "text-primary" : ""}`}>
         {detail}
       </span>
     </button>
