@@ -47,6 +47,17 @@ test("a finger, a mouse and a key each step once, and every share follows", asyn
   await expect(app.text("¥3,250 · 13%")).toHaveCount(5);
 });
 
+test("a share that changed off screen is right when it is scrolled to", async ({ app }) => {
+  const shareOfF = app.text(/^¥[\d,]+ · \d+%$/).last();
+  await app.field("Ratio for A").fill("3");
+  await expect(shareOfF).not.toBeInViewport();
+  const { height } = await shareOfF.boundingBox();
+
+  await shareOfF.scrollIntoViewIfNeeded();
+  await expect(shareOfF).toHaveText("¥3,250 · 13%", { useInnerText: true });
+  expect((await shareOfF.boundingBox()).height).toBe(height);
+});
+
 for (const [way, right, down] of [
   ["up", 0, -1],
   ["sideways", -1, 0],

@@ -1,12 +1,12 @@
 import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
-import { Button, Caption, CloseIcon, FieldGroup, Text } from "@splitter/ui";
+import { Button, CloseIcon, FieldGroup, Text } from "@splitter/ui";
 import { useSetAtom } from "jotai";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { includePeople } from "./draft-edits";
 import { RatioStepper } from "./ratio-stepper";
 import type { Member } from "./setup-atoms";
-import { ShareText } from "./share-text";
+import { ShareCaption } from "./share-caption";
 
 export const MemberRow = memo(function MemberRow({ id, name, isBuyer }: Member): ReactNode {
   const editDraft = useSetAtom(editDraftAtom);
@@ -15,9 +15,7 @@ export const MemberRow = memo(function MemberRow({ id, name, isBuyer }: Member):
       {/* Unpositioned, like the stepper's parts, to spare a browser three layers a row. */}
       <View className="shrink grow basis-24 web:static web:z-auto web:[&_*]:static">
         <Text strong>{name}</Text>
-        <Caption tabular>
-          <ShareText personId={id} />
-        </Caption>
+        <ShareCaption personId={id} />
       </View>
       <RatioStepper
         id={id}
