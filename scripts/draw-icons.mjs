@@ -1,11 +1,11 @@
 // Renders the app's icons from apps/expo/assets/mark.svg.
 import { readFileSync } from "node:fs";
 import { chromium } from "@playwright/test";
-import config from "../apps/expo/app.config.js";
+import brand from "../apps/expo/assets/brand.json" with { type: "json" };
 import { launchOptions } from "../e2e/support/chromium.mjs";
 
 const ASSETS = "apps/expo/assets";
-const { backgroundColor } = config.android.adaptiveIcon;
+const { backgroundColor } = brand;
 // The mark is drawn small enough for Android's masks, so the other icons enlarge it.
 const ICONS = [
   { file: "mark.png", size: 1024, scale: 1, background: "none" },

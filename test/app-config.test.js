@@ -44,6 +44,13 @@ test("an Android release asks only to add a photo", () => {
   ]);
 });
 
+test("iOS uses the scene life cycle, without which iOS 27 stops an app at launch", () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+  ]);
+});
+
 test("Android makes no cloud backup", () => {
   expect(manifest.application[0].$["android:allowBackup"]).toBe("false");
 });

@@ -6,6 +6,4 @@ module.exports = {
   theme: tailwindTheme,
   // No class depends on it, but with "media" NativeWind throws as the development build starts.
   darkMode: "class",
-  // Otherwise a browser resolves some fifty unused variables for every element.
-  experimental: { optimizeUniversalDefaults: true },
 };

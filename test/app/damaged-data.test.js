@@ -1,7 +1,7 @@
 import { saveCalculationAtom } from "@splitter/app/atoms/calculations";
 import { deleteDishAtom, saveDishAtom } from "@splitter/app/atoms/dishes";
 import { saveIngredientAtom } from "@splitter/app/atoms/ingredients";
-import { deletePersonAtom, savePersonAtom } from "@splitter/app/atoms/participants";
+import { deleteParticipantAtom, saveParticipantAtom } from "@splitter/app/atoms/participants";
 import { rememberRoundingUnitAtom } from "@splitter/app/atoms/settings";
 import { slots } from "@splitter/app/atoms/stored/slots";
 import { ifPossible } from "@splitter/app/atoms/stored/write-action";
@@ -34,7 +34,7 @@ function saveEverywhere() {
     };
     const { id, createdAt, ...report } = version1.calculations[0];
     const saves = [
-      [savePersonAtom, name],
+      [saveParticipantAtom, name],
       [saveDishAtom, { id: name, name, date: "2026-05-05" }],
       [saveIngredientAtom, { ...row, buyerName: name }],
       [saveCalculationAtom, { ...report, totalYen: name.length }],
@@ -129,7 +129,7 @@ test("unreadable dishes never get good ingredients, or their buyers, swept away"
   const store = createStore();
   store.set(deleteDishAtom, "First");
   const buyer = version1.participants.find(({ id }) => id === version1.ingredients[0].buyerId);
-  expect(() => store.set(deletePersonAtom, buyer)).toThrow(/is the buyer of/);
+  expect(() => store.set(deleteParticipantAtom, buyer)).toThrow(/is the buyer of/);
   expect(stored("ingredients")).toEqual(expect.arrayContaining(version1.ingredients));
 });
 

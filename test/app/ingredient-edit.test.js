@@ -225,8 +225,7 @@ test("untouched fields show no error until Save, and errors are announced", asyn
     ["Enter the price", "polite"],
     ["Say who bought it", "polite"],
   ]);
-  if (Platform.OS === "ios")
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Enter the price");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Enter the price");
   await type({ Ingredient: "Tofu", "Price paid": "1", Buyer: "Aki" });
   expect(button("Save")).toBeEnabled();
 });

@@ -10,11 +10,11 @@ import {
   saveIngredientAtom,
 } from "@splitter/app/atoms/ingredients";
 import {
-  deletePersonAtom,
-  findOrAddPersonAtom,
+  deleteParticipantAtom,
+  findOrAddParticipantAtom,
   nameOfAtom,
   rosterAtom,
-  savePersonAtom,
+  saveParticipantAtom,
 } from "@splitter/app/atoms/participants";
 import { lastRoundingUnitAtom, rememberRoundingUnitAtom } from "@splitter/app/atoms/settings";
 import { storageProblemAtom } from "@splitter/app/atoms/stored/health";
@@ -91,12 +91,12 @@ function randomStep(below, serial) {
       delete model.rows[rowId];
     },
     (store, model) => {
-      store.set(findOrAddPersonAtom, name);
+      store.set(findOrAddParticipantAtom, name);
       model.people.add(name);
     },
     (store, model) => {
       store.set(
-        savePersonAtom,
+        saveParticipantAtom,
         `${name} ${serial}`,
         store.get(rosterAtom).find((person) => person.name === name)?.id,
       );
@@ -105,7 +105,7 @@ function randomStep(below, serial) {
         row.buyer = `${name} ${serial}`;
     },
     (store, model) => {
-      store.set(deletePersonAtom, personIn(store));
+      store.set(deleteParticipantAtom, personIn(store));
       model.people.delete(name);
     },
     (store, model) => {
@@ -184,8 +184,8 @@ describe.each([
       });
 
       devices.storage = storage;
-      const personIds = stored("participants").map(({ id }) => id);
-      for (const row of stored("ingredients")) expect(personIds).toContain(row.buyerId);
+      const participantIds = stored("participants").map(({ id }) => id);
+      for (const row of stored("ingredients")) expect(participantIds).toContain(row.buyerId);
     }
   });
 });

@@ -39,10 +39,6 @@
         visibility: hidden;
         contain: strict;
       }
-      /* An icon stays inside its box, and clipping each one slows every frame. */
-      #root svg {
-        overflow: visible;
-      }
       /* html2canvas finds the text baseline with an inline image, which Tailwind makes a block. */
       body > div > img {
         display: inline;

@@ -1,7 +1,8 @@
 import type { Calculation, Report } from "@splitter/core";
 import { type Atom, atom } from "jotai";
+import { newId } from "./new-id";
 import { slots } from "./stored/slots";
-import { type Action, newId, without, writeAction } from "./stored/write-action";
+import { type Action, without, writeAction } from "./stored/write-action";
 
 /** Newest first. */
 export const historyAtom: Atom<readonly Calculation[]> = atom((get) =>

@@ -1,6 +1,6 @@
 import { groupBy, type Ingredient } from "@splitter/core";
 import { type Atom, atom } from "jotai";
-import { findOrAddPerson } from "./participants";
+import { findOrAddParticipant } from "./participants";
 import { slots } from "./stored/slots";
 import {
   type Action,
@@ -29,7 +29,7 @@ export const saveIngredientAtom: Action<[IngredientEntry]> = writeAction(
     if (!stores.read("dishes").some((dish) => dish.id === fields.dishId)) {
       throw new Refusal("That dish has been deleted");
     }
-    const buyer = findOrAddPerson(stores, buyerName);
+    const buyer = findOrAddParticipant(stores, buyerName);
     const row = { id, ...fields, buyerId: buyer.id, updatedAt: new Date().toISOString() };
     try {
       stores.update("ingredients", (rows) => upsert(rows, row));

@@ -1,9 +1,9 @@
 import { countOf, findByName, type Ingredient, type Participant } from "@splitter/core";
 import { type Atom, atom } from "jotai";
+import { newId } from "./new-id";
 import { slots } from "./stored/slots";
 import {
   type Action,
-  newId,
   Refusal,
   type Stores,
   upsert,
@@ -11,7 +11,7 @@ import {
   writeAction,
 } from "./stored/write-action";
 
-export type Person = Pick<Participant, "id" | "name">;
+export type NamedParticipant = Pick<Participant, "id" | "name">;
 
 export const rosterAtom: Atom<readonly Participant[]> = slots.participants.valueAtom;
 
@@ -22,17 +22,19 @@ export const nameOfAtom: Atom<(id: string) => string> = atom((get) => {
 });
 
 /** Roster order breaks ties in a settlement, so the order of ticking never matters. */
-export const inRosterOrderAtom: Atom<(ids: Iterable<string>) => Person[]> = atom((get) => {
-  const nameOf = get(nameOfAtom);
-  const places = new Map(get(rosterAtom).map(({ id }, place) => [id, place]));
-  const placeOf = (id: string): number => places.get(id) ?? places.size;
-  return (ids) =>
-    [...new Set(ids)]
-      .sort((a, b) => placeOf(a) - placeOf(b) || (a < b ? -1 : 1))
-      .map((id) => ({ id, name: nameOf(id) }));
-});
+export const inRosterOrderAtom: Atom<(ids: Iterable<string>) => NamedParticipant[]> = atom(
+  (get) => {
+    const nameOf = get(nameOfAtom);
+    const places = new Map(get(rosterAtom).map(({ id }, place) => [id, place]));
+    const placeOf = (id: string): number => places.get(id) ?? places.size;
+    return (ids) =>
+      [...new Set(ids)]
+        .sort((a, b) => placeOf(a) - placeOf(b) || (a < b ? -1 : 1))
+        .map((id) => ({ id, name: nameOf(id) }));
+  },
+);
 
-export function findOrAddPerson(stores: Stores, name: string): { id: string; isNew: boolean } {
+export function findOrAddParticipant(stores: Stores, name: string): { id: string; isNew: boolean } {
   const known = findByName(stores.read("participants"), name);
   if (known) return { id: known.id, isNew: false };
   const person = { id: newId(), name, createdAt: new Date().toISOString() };
@@ -40,11 +42,11 @@ export function findOrAddPerson(stores: Stores, name: string): { id: string; isN
   return { id: person.id, isNew: true };
 }
 
-export const findOrAddPersonAtom: Action<[name: string], { id: string }> =
-  writeAction(findOrAddPerson);
+export const findOrAddParticipantAtom: Action<[name: string], { id: string }> =
+  writeAction(findOrAddParticipant);
 
 /** Adds a person, or renames the one with this id. */
-export const savePersonAtom: Action<[name: string, id?: string]> = writeAction(
+export const saveParticipantAtom: Action<[name: string, id?: string]> = writeAction(
   (stores, name, id = newId()) =>
     stores.update("participants", (roster) => {
       const namesake = findByName(without(roster, id), name);
@@ -66,7 +68,7 @@ function purchasesInUse(stores: Stores, buyerId: string): Ingredient[] {
     .filter((row) => row.buyerId === buyerId && (keepsAll || dishIds.has(row.dishId)));
 }
 
-function whyNotDeletable(stores: Stores, person: Person): string | undefined {
+function whyNotDeletable(stores: Stores, person: NamedParticipant): string | undefined {
   const purchases = purchasesInUse(stores, person.id);
   if (purchases.length === 0) return undefined;
   const dish = stores.read("dishes").find(({ id }) => purchases.some((row) => row.dishId === id));
@@ -74,10 +76,10 @@ function whyNotDeletable(stores: Stores, person: Person): string | undefined {
   return `${person.name} is the buyer of ${countOf(purchases.length, "ingredient")}. Change the buyer or delete those first. ${where}`;
 }
 
-export const whyNotDeletableAtom: Action<[Person], string | undefined> =
+export const whyNotDeletableAtom: Action<[NamedParticipant], string | undefined> =
   writeAction(whyNotDeletable);
 
-export const deletePersonAtom: Action<[Person]> = writeAction((stores, person) => {
+export const deleteParticipantAtom: Action<[NamedParticipant]> = writeAction((stores, person) => {
   const reason = whyNotDeletable(stores, person);
   if (reason) throw new Refusal(reason);
   if (stores.read("ingredients").some((row) => row.buyerId === person.id)) {

@@ -1,7 +1,7 @@
 import { usePrompt } from "@splitter/ui";
 import { type Href, router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useCallback, useRef } from "react";
+import { useRef } from "react";
 import { Platform } from "react-native";
 import { useBrowserLeaveGuard } from "./browser-leave-guard";
 
@@ -11,24 +11,21 @@ export function useLeaveGuard(hasChanges: boolean): (destination: Href) => void 
   const navigation = useNavigation();
   const isFinished = useRef(false);
 
-  const askToLeave = useCallback(
-    (leave: () => void): void => {
-      const discard = (): void => {
-        isFinished.current = true;
-        leave();
-      };
-      if (isFinished.current || !hasChanges) leave();
-      else {
-        ask({
-          title: "Discard changes?",
-          message: "What you typed here has not been saved.",
-          dismissLabel: "Keep editing",
-          action: { label: "Discard", onConfirm: discard },
-        });
-      }
-    },
-    [ask, hasChanges],
-  );
+  const askToLeave = (leave: () => void): void => {
+    const discard = (): void => {
+      isFinished.current = true;
+      leave();
+    };
+    if (isFinished.current || !hasChanges) leave();
+    else {
+      ask({
+        title: "Discard changes?",
+        message: "What you typed here has not been saved.",
+        dismissLabel: "Keep editing",
+        action: { label: "Discard", onConfirm: discard },
+      });
+    }
+  };
   useBrowserLeaveGuard(hasChanges, askToLeave);
   // Switching this on renders the whole navigator, which a first keystroke would wait for. Only iOS
   // needs it off meanwhile, to keep its swipe back.

@@ -1,6 +1,6 @@
 // Loaded with the layout, so that it hears the browser's Back before the router does.
 import "@splitter/app/navigation/browser-leave-guard";
-import { PromptHost } from "@splitter/ui";
+import { DoubleTapGuard, KeyboardProvider, PromptHost } from "@splitter/ui";
 import type { ReactNode } from "react";
 import { Appearance } from "./appearance";
 import { useStoreSync } from "./store";
@@ -15,7 +15,11 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   return (
     <Appearance>
       <ToastHost>
-        <PromptHost>{children}</PromptHost>
+        <KeyboardProvider>
+          <DoubleTapGuard>
+            <PromptHost>{children}</PromptHost>
+          </DoubleTapGuard>
+        </KeyboardProvider>
       </ToastHost>
     </Appearance>
   );

@@ -1,11 +1,10 @@
-import { useTheme } from "@splitter/ui";
+import { HEADER_HEIGHT, useTheme } from "@splitter/ui";
 import type { CSSProperties, ReactNode } from "react";
 import { Toaster } from "sonner";
 
 export { toast } from "sonner";
 
-// Over the header, where it hides no figure or field. Taps pass through it.
-const OVER_HEADER = { top: 4 };
+const UNDER_HEADER = { top: `calc(env(safe-area-inset-top) + ${HEADER_HEIGHT}px)` };
 const LOOK: CSSProperties = {
   fontFamily: "Inter, system-ui, sans-serif",
   fontSize: "0.875rem",
@@ -27,8 +26,8 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
         theme={scheme}
         duration={3000}
         visibleToasts={1}
-        offset={OVER_HEADER}
-        mobileOffset={OVER_HEADER}
+        offset={UNDER_HEADER}
+        mobileOffset={UNDER_HEADER}
         toastOptions={{ style: LOOK }}
       />
     </>

@@ -7,6 +7,7 @@ import { Provider } from "jotai";
 import { Platform } from "react-native";
 import { toast } from "sonner-native";
 import { seed } from "./devices";
+import { keyboard } from "./text-input";
 
 const ROUTES = path.join(__dirname, "../../../apps/expo/app");
 
@@ -35,6 +36,13 @@ export async function tap(name, role = "button") {
   await settleDown();
 }
 
+/** A tap with a place and a time, as a finger's has. */
+export async function touch(target, [pageX, pageY], thenWaitMs) {
+  fireEvent.press(target, { nativeEvent: { pageX, pageY, timestamp: Date.now() } });
+  await act(() => jest.advanceTimersByTimeAsync(thenWaitMs));
+}
+
+/** Both taps land before the app has answered the first. */
 export async function doubleTap(name) {
   const target = button(name);
   fireEvent.press(target);
@@ -42,11 +50,22 @@ export async function doubleTap(name) {
   await settleDown();
 }
 
+export const input = (label) => field(label).props.getInput();
+export const focusedLabel = () => keyboard.focused?.props["aria-label"];
+
+/** Replaces each field's text. */
 export async function type(texts) {
   for (const [label, text] of Object.entries(texts)) {
-    fireEvent.changeText(field(label), text);
-    await settleDown();
+    const target = input(label);
+    act(() => target.focus());
+    await act(async () => target.enter(text));
   }
+  await settleDown();
+}
+
+export async function pressKey(key) {
+  await act(async () => keyboard.focused.press(key));
+  await settleDown();
 }
 
 export async function choose(label, choice) {

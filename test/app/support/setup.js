@@ -8,6 +8,14 @@ jest.mock("@splitter/app/device/photos", () => ({
   photos: new Proxy({}, { get: (_, call) => require("./devices").devices.photos[call] }),
 }));
 
+// React notes a stack for every element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 8;
+
+jest.mock("react-native/Libraries/Components/TextInput/TextInput", () => require("./text-input"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+
 // The date picker looks its Android modules up on import.
 for (const name of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"]) {
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({}));
@@ -36,4 +44,9 @@ require("react-native-css-interop").StyleSheet.registerCompiled(
   require(`../../../.out/styles.${require("react-native").Platform.OS}.json`),
 );
 
-beforeEach(() => require("./devices").resetDevices());
+beforeEach(() => {
+  require("./devices").resetDevices();
+  require("react-native").useColorScheme.mockReturnValue("light");
+  jest.spyOn(console, "warn").mockReturnValue();
+  jest.clearAllMocks();
+});

@@ -8,7 +8,6 @@ export type Stored<Value> = Decoded<Value> & { raw?: string };
 export type Codec<Value> = {
   empty: Value;
   decode(raw: string): Decoded<Value>;
-  encode(next: Value, before: Stored<Value>): string;
 };
 
 function parseJson(raw: string): unknown {
@@ -26,7 +25,6 @@ export function singleCodec<Value>(schema: z.ZodMiniType<Value>, empty: Value): 
       const parsed = schema.safeParse(parseJson(raw));
       return parsed.success ? { value: parsed.data } : { value: empty, unread: { text: raw } };
     },
-    encode: (next) => JSON.stringify(next),
   };
 }
 
@@ -34,28 +32,6 @@ export function singleCodec<Value>(schema: z.ZodMiniType<Value>, empty: Value): 
 function recordsBeforeCut(raw: string): unknown[] {
   const records = parseJson(`${raw.slice(0, raw.lastIndexOf('},{"id":') + 1)}]`);
   return Array.isArray(records) ? records : [];
-}
-
-/** The usual save adds or edits one row, and need not serialise all the others again. */
-function spliceOneRow<Row>(
-  raw: string,
-  rows: readonly Row[],
-  next: readonly Row[],
-): string | undefined {
-  const place = next.findIndex((row, index) => row !== rows[index]);
-  const isOneChange =
-    place >= 0 &&
-    next.length === Math.max(rows.length, place + 1) &&
-    next.every((row, index) => index <= place || row === rows[index]);
-  if (!isOneChange || rows.length === 0) return undefined;
-
-  const text = JSON.stringify(next[place]);
-  if (place === rows.length) return `${raw.slice(0, raw.lastIndexOf("]"))},${text}]`;
-  const oldText = JSON.stringify(rows[place]);
-  const start = raw.indexOf(oldText);
-  const end = start + oldText.length;
-  const isUnique = start >= 0 && !raw.includes(oldText, end);
-  return isUnique ? raw.slice(0, start) + text + raw.slice(end) : undefined;
 }
 
 export function listCodec<Row>(schema: z.ZodMiniType<Row>): Codec<readonly Row[]> {
@@ -75,7 +51,5 @@ export function listCodec<Row>(schema: z.ZodMiniType<Row>): Codec<readonly Row[]
       const bad = records.filter((record) => !isRow(record));
       return { value, unread: { text: JSON.stringify(bad), recordCount: bad.length } };
     },
-    encode: (next, { value: rows, raw, unread }) =>
-      (raw && !unread && spliceOneRow(raw, rows, next)) || JSON.stringify(next),
   };
 }

@@ -1,4 +1,4 @@
-import { copyToKeep, deviceStorage } from "@splitter/app/device/storage";
+import { deviceStorage } from "@splitter/app/device/storage";
 import type { DeviceStorage } from "@splitter/app/device/storage/types";
 import { type Atom, atom, type Getter, type PrimitiveAtom, type Setter } from "jotai";
 import { atomWithDefault } from "jotai/utils";
@@ -64,9 +64,9 @@ export function createSlot<Value>(key: string, codec: Codec<Value>): Slot<Value>
       const storage = get(storageAtom);
       const before = get(snapshotAtom);
       if (before.unread) setAside(storage, key, before.unread.text);
-      const raw = codec.encode(next, before);
+      const raw = JSON.stringify(next);
       storage.set(key, raw);
-      set(snapshotAtom, { value: next, raw: copyToKeep(key, raw), damage: before.damage });
+      set(snapshotAtom, { value: next, raw, damage: before.damage });
     },
 
     hasEverBeenDamaged: (get) =>

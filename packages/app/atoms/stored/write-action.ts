@@ -1,8 +1,5 @@
-import { init } from "@paralleldrive/cuid2";
 import { atom, type WritableAtom } from "jotai";
 import { type Collections, FORMAT_VERSION, isNewerFormat, slots, versionSlot } from "./slots";
-
-export const newId: () => string = init({ length: 12 });
 
 /** A write that a retry would not help. Its message is for the user. */
 export class Refusal extends Error {}

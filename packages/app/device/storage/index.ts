@@ -4,8 +4,3 @@ export { mmkvStorage as deviceStorage } from "./mmkv";
 export function watchOtherWriters(_onChange: () => void): () => void {
   return () => undefined;
 }
-
-/** The copy of a key's text to hold in memory. */
-export function copyToKeep(_key: string, text: string): string {
-  return text;
-}

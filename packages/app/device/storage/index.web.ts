@@ -15,11 +15,3 @@ export function watchOtherWriters(onChange: () => void): () => void {
   window.addEventListener("storage", onChange);
   return () => window.removeEventListener("storage", onChange);
 }
-
-/**
- * The browser's copy of the text just set. It lies outside the heap, where each save would leave
- * megabytes of ours. Other tabs' saves arrive only between tasks, so none can have replaced it.
- */
-export function copyToKeep(key: string, text: string): string {
-  return mmkvStorage.get(key) ?? text;
-}

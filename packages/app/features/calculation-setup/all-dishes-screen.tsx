@@ -1,7 +1,7 @@
 import { dishesAtom } from "@splitter/app/atoms/dishes";
 import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
 import { links } from "@splitter/app/navigation/links";
-import { Button, List, Page } from "@splitter/ui";
+import { Button, List, Page, PageFooter } from "@splitter/ui";
 import { router } from "expo-router";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
@@ -24,7 +24,9 @@ export function AllDishesScreen(): ReactNode {
         ItemSeparatorComponent={null}
         renderItem={({ item }) => <DishChoiceRow choice={item} />}
       />
-      <CalculateFooter onDone={backToSetup} />
+      <PageFooter>
+        <CalculateFooter onDone={backToSetup} />
+      </PageFooter>
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { links } from "@splitter/app/navigation/links";
 import { countOf, formatYen, totalSpentYen } from "@splitter/core";
-import { Button, Caption, FigureRow, LiveText, PageFooter, WrapRow } from "@splitter/ui";
+import { Button, Caption, FigureRow, LiveText, WrapRow } from "@splitter/ui";
 import { router } from "expo-router";
 import { atom, useAtomValue, useStore } from "jotai";
 import { type ReactNode, useState } from "react";
@@ -43,7 +43,7 @@ export function CalculateFooter({ onDone }: { onDone?: () => void }): ReactNode 
   }
 
   return (
-    <PageFooter>
+    <>
       {metObstacle ? (
         <LiveText strong color="error" size="base">
           {metObstacle}
@@ -62,6 +62,6 @@ export function CalculateFooter({ onDone }: { onDone?: () => void }): ReactNode 
         />
         {onDone && <Button label="Done" className="grow" onPress={onDone} />}
       </WrapRow>
-    </PageFooter>
+    </>
   );
 }

@@ -1,11 +1,11 @@
 import { historyAtom } from "@splitter/app/atoms/calculations";
 import { dishesAtom } from "@splitter/app/atoms/dishes";
 import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
-import { useDishTotal } from "@splitter/app/components/dish-total";
+import { useDishTotal } from "@splitter/app/hooks/use-dish-total";
 import { countOf, type Dish, formatDate, groupBy } from "@splitter/core";
 import { Caption, CheckRow, FigureRow, Text } from "@splitter/ui";
 import { type Atom, atom, useAtomValue, useSetAtom } from "jotai";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { tickDishes } from "./draft-edits";
 import { tickedIdsAtom } from "./setup-atoms";
 
@@ -22,11 +22,7 @@ export const dishChoicesAtom: Atom<readonly DishChoice[]> = atom((get) =>
 
 const settledIdsAtom = atom((get) => new Set(get(historyAtom).flatMap(({ dishIds }) => dishIds)));
 
-export const DishChoiceRow = memo(function DishChoiceRow({
-  choice,
-}: {
-  choice: DishChoice;
-}): ReactNode {
+export function DishChoiceRow({ choice }: { choice: DishChoice }): ReactNode {
   const ticked = useAtomValue(tickedIdsAtom);
   const editDraft = useSetAtom(editDraftAtom);
   const ids = choice.kind === "day" ? choice.dishIds : [choice.id];
@@ -51,7 +47,7 @@ export const DishChoiceRow = memo(function DishChoiceRow({
       )}
     </CheckRow>
   );
-});
+}
 
 function DishLabel({ dish }: { dish: Dish }): ReactNode {
   const { total } = useDishTotal(dish.id);

@@ -24,16 +24,16 @@ export function includePeople(ids: readonly string[], isIncluded: boolean): Edit
   return ({ addedIds }) => ({ addedIds: withMembership(addedIds, ids, isIncluded) });
 }
 
-export function setRatioText(personId: string, text: string): Edit {
-  return ({ ratios }) => ({ ratios: { ...ratios, [personId]: toTypedRatio(text) } });
+export function setRatioText(participantId: string, text: string): Edit {
+  return ({ ratios }) => ({ ratios: { ...ratios, [participantId]: toTypedRatio(text) } });
 }
 
 /** Text that is no ratio steps back to the default. */
-export function stepRatio(personId: string, change: number): Edit {
+export function stepRatio(participantId: string, change: number): Edit {
   return (draft) => {
-    const { ratio } = draft.ratios[personId] ?? DEFAULT_RATIO;
-    if (!ratio.ok) return setRatioText(personId, DEFAULT_RATIO.text)(draft);
+    const { ratio } = draft.ratios[participantId] ?? DEFAULT_RATIO;
+    if (!ratio.ok) return setRatioText(participantId, DEFAULT_RATIO.text)(draft);
     const stepped = ratio.value + change;
-    return isRatio(stepped) ? setRatioText(personId, String(stepped))(draft) : draft;
+    return isRatio(stepped) ? setRatioText(participantId, String(stepped))(draft) : draft;
   };
 }

@@ -1,22 +1,13 @@
 import { historyAtom } from "@splitter/app/atoms/calculations";
-import { findOrAddPersonAtom } from "@splitter/app/atoms/participants";
+import { findOrAddParticipantAtom } from "@splitter/app/atoms/participants";
 import { editDraftAtom, peopleAt } from "@splitter/app/atoms/setup-draft";
-import { PersonNameForm } from "@splitter/app/components/person-name-form";
-import {
-  Button,
-  Caption,
-  FieldGroup,
-  Heading,
-  HistoryIcon,
-  PlusIcon,
-  Text,
-  WrapRow,
-} from "@splitter/ui";
+import { ParticipantNameForm } from "@splitter/app/components/participant-name-form";
+import { Button, Caption, Heading, HistoryIcon, PlusIcon, Text, WrapRow } from "@splitter/ui";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { includePeople } from "./draft-edits";
-import { MemberRow } from "./member-row";
+import { ParticipantRow } from "./participant-row";
 import { absenteesAtom, membersAtom, newNameAtom } from "./setup-atoms";
 
 export function PeopleSection(): ReactNode {
@@ -49,7 +40,7 @@ export function PeopleSection(): ReactNode {
       </Caption>
 
       {members.map((member) => (
-        <MemberRow key={member.id} {...member} />
+        <ParticipantRow key={member.id} {...member} />
       ))}
 
       <NewPerson />
@@ -97,19 +88,19 @@ function Absentees(): ReactNode {
 
 function NewPerson(): ReactNode {
   const editDraft = useSetAtom(editDraftAtom);
-  const findOrAddPerson = useSetAtom(findOrAddPersonAtom);
+  const findOrAddParticipant = useSetAtom(findOrAddParticipantAtom);
   return (
-    <FieldGroup>
-      <PersonNameForm
+    <View className="gap-2">
+      <ParticipantNameForm
         label="Add someone new"
         buttonLabel="Add"
         value={useAtomValue(newNameAtom)}
         onChangeText={(newName) => editDraft(() => ({ newName }))}
         save={(name) => {
-          const include = includePeople([findOrAddPerson(name).id], true);
+          const include = includePeople([findOrAddParticipant(name).id], true);
           editDraft((draft) => ({ ...include(draft), newName: "" }));
         }}
       />
-    </FieldGroup>
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import { describeShift } from "@splitter/app/components/rounding-words";
+import { describeShift } from "@splitter/app/wording/rounding";
 import {
   findGentlerUnit,
   formatPercent,
@@ -24,7 +24,7 @@ const previewAtom = atom((get) => {
   return { unit, settlement: settleAt(unit), settleAt };
 });
 
-export const shareTextOfAtom: Atom<(personId: string) => string> = atom((get) => {
+export const shareTextOfAtom: Atom<(participantId: string) => string> = atom((get) => {
   const lines = get(previewAtom)?.settlement.lines ?? [];
   const ratioSum = sumOfRatios(lines);
   const texts = new Map(
@@ -33,7 +33,7 @@ export const shareTextOfAtom: Atom<(personId: string) => string> = atom((get) =>
       `${formatYen(shareYen)} · ${ratio === 0 ? "didn't eat" : formatPercent(ratio, ratioSum)}`,
     ]),
   );
-  return (personId) => texts.get(personId) ?? NO_SHARE;
+  return (participantId) => texts.get(participantId) ?? NO_SHARE;
 });
 
 type RoundingEffect = { message: string; gentlerUnit?: RoundingUnit };

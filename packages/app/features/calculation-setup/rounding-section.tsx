@@ -1,7 +1,7 @@
 import { rememberRoundingUnitAtom } from "@splitter/app/atoms/settings";
 import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
-import { roundingUnitLabel } from "@splitter/app/components/rounding-words";
-import { trySaving } from "@splitter/app/components/try-saving";
+import { trySaving } from "@splitter/app/feedback/try-saving";
+import { roundingUnitLabel } from "@splitter/app/wording/rounding";
 import { formatYen, ROUNDING_UNITS, type RoundingUnit } from "@splitter/core";
 import { Button, Caption, type Choice, LiveText, Select, WrapRow } from "@splitter/ui";
 import { useAtomValue, useSetAtom } from "jotai";

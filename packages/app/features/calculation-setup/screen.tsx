@@ -11,14 +11,13 @@ import { RoundingSection } from "./rounding-section";
 export function CalculationSetupScreen(): ReactNode {
   return (
     <Page title="Calculation setup" onBack={() => router.dismissTo(links.dishes)}>
-      <FormScroll>
+      <FormScroll footer={<CalculateFooter />}>
         <StorageNotice />
         <RecentDishes />
 
         <PeopleSection />
         <RoundingSection />
       </FormScroll>
-      <CalculateFooter />
     </Page>
   );
 }

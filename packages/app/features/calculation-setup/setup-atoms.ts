@@ -1,6 +1,10 @@
 import { dishesAtom } from "@splitter/app/atoms/dishes";
 import { rowsOfDishAtom } from "@splitter/app/atoms/ingredients";
-import { inRosterOrderAtom, type Person, rosterAtom } from "@splitter/app/atoms/participants";
+import {
+  inRosterOrderAtom,
+  type NamedParticipant,
+  rosterAtom,
+} from "@splitter/app/atoms/participants";
 import { lastRoundingUnitAtom } from "@splitter/app/atoms/settings";
 import { DEFAULT_RATIO, draftAtom, type TypedRatio } from "@splitter/app/atoms/setup-draft";
 import type { ResultRequest } from "@splitter/app/navigation/result-request";
@@ -11,7 +15,7 @@ import {
   type Parsed,
   type RoundingUnit,
   refuse,
-  type Sharer,
+  type SharingParticipant,
   type Spending,
   tallySpending,
 } from "@splitter/core";
@@ -37,9 +41,9 @@ export const spendingAtom: Atom<Spending> = atom((get) => {
   return tallySpending(get(tickedDishesAtom).flatMap(({ id }) => rowsOf(id)));
 });
 
-export type Member = Person & { isBuyer: boolean };
+export type ListedParticipant = NamedParticipant & { isBuyer: boolean };
 
-export const membersAtom: Atom<readonly Member[]> = atom((get) => {
+export const membersAtom: Atom<readonly ListedParticipant[]> = atom((get) => {
   const spending = get(spendingAtom);
   const added = get(addedIdsAtom);
   const addedIds = get(rosterAtom).flatMap(({ id }) => (added.has(id) ? id : []));
@@ -49,18 +53,18 @@ export const membersAtom: Atom<readonly Member[]> = atom((get) => {
   }));
 });
 
-export const absenteesAtom: Atom<readonly Person[]> = atom((get) => {
+export const absenteesAtom: Atom<readonly NamedParticipant[]> = atom((get) => {
   const memberIds = new Set(get(membersAtom).map(({ id }) => id));
   return get(rosterAtom).filter(({ id }) => !memberIds.has(id));
 });
 
-export function typedRatioAtom(personId: string): Atom<TypedRatio> {
-  return atom((get) => get(ratiosAtom)[personId] ?? DEFAULT_RATIO);
+export function typedRatioAtom(participantId: string): Atom<TypedRatio> {
+  return atom((get) => get(ratiosAtom)[participantId] ?? DEFAULT_RATIO);
 }
 
-export const sharersAtom: Atom<Parsed<Sharer[]>> = atom((get) => {
+export const sharersAtom: Atom<Parsed<SharingParticipant[]>> = atom((get) => {
   const ratios = get(ratiosAtom);
-  const sharers: Sharer[] = [];
+  const sharers: SharingParticipant[] = [];
   for (const { id, name } of get(membersAtom)) {
     const { ratio } = ratios[id] ?? DEFAULT_RATIO;
     if (!ratio.ok) return refuse(`Check the ratio for ${name}`);

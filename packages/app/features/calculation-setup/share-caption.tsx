@@ -3,7 +3,7 @@ import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { shareTextOfAtom } from "./preview-atoms";
 
-type ShareProps = { personId: string };
+type ShareProps = { participantId: string };
 
 export function ShareCaption(props: ShareProps): ReactNode {
   return (
@@ -14,6 +14,6 @@ export function ShareCaption(props: ShareProps): ReactNode {
 }
 
 /** Bare text, which is far cheaper to render again for everyone than the caption around it. */
-function ShareText({ personId }: ShareProps): ReactNode {
-  return useAtomValue(shareTextOfAtom)(personId);
+function ShareText({ participantId }: ShareProps): ReactNode {
+  return useAtomValue(shareTextOfAtom)(participantId);
 }

@@ -4,9 +4,9 @@ import { formatUsage, formatYen, type Ingredient, usedCostYen } from "@splitter/
 import { Caption, FigureRow, PressableCard, Text } from "@splitter/ui";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
-export const IngredientRow = memo(function IngredientRow({ row }: { row: Ingredient }): ReactNode {
+export function IngredientRow({ row }: { row: Ingredient }): ReactNode {
   const buyer = useAtomValue(nameOfAtom)(row.buyerId);
   return (
     <PressableCard onPress={() => router.navigate(links.ingredient(row.id))}>
@@ -16,4 +16,4 @@ export const IngredientRow = memo(function IngredientRow({ row }: { row: Ingredi
       <Caption>{`${formatUsage(row)} · ${formatYen(row.priceYen)} paid by ${buyer}`}</Caption>
     </PressableCard>
   );
-});
+}

@@ -1,7 +1,7 @@
 import { dishByIdAtom } from "@splitter/app/atoms/dishes";
 import { rowsOfDishAtom } from "@splitter/app/atoms/ingredients";
 import { DeadEnd } from "@splitter/app/components/dead-end";
-import { useDeleteDish } from "@splitter/app/components/use-delete-dish";
+import { useDeleteDish } from "@splitter/app/hooks/use-delete-dish";
 import { links } from "@splitter/app/navigation/links";
 import { formatDate } from "@splitter/core";
 import {
@@ -19,7 +19,7 @@ import {
 } from "@splitter/ui";
 import { router, useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { IngredientRow } from "./ingredient-row";
 import { TotalsCard } from "./totals-card";
@@ -33,8 +33,7 @@ export function DishDetailScreen(): ReactNode {
   return <DishDetail id={id} />;
 }
 
-// The router renders covered screens again on its own changes; the list need not follow.
-const DishDetail = memo(function DishDetail({ id }: { id: string }): ReactNode {
+function DishDetail({ id }: { id: string }): ReactNode {
   const dish = useAtomValue(dishByIdAtom).get(id);
   const rows = useAtomValue(rowsOfDishAtom)(id);
   const deleteDish = useDeleteDish();
@@ -93,4 +92,4 @@ const DishDetail = memo(function DishDetail({ id }: { id: string }): ReactNode {
       </PageFooter>
     </Page>
   );
-});
+}

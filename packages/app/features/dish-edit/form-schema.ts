@@ -1,4 +1,4 @@
-import { fieldReader } from "@splitter/app/components/parsed-field";
+import { fieldReader } from "@splitter/app/forms/field-reader";
 import { accept, dishSchema, type Parsed, parseFoodName, refuse } from "@splitter/core";
 import * as z from "zod/mini";
 

@@ -1,17 +1,18 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { dishByIdAtom, saveDishAtom } from "@splitter/app/atoms/dishes";
-import { newId } from "@splitter/app/atoms/stored/write-action";
+import { newId } from "@splitter/app/atoms/new-id";
 import { DeadEnd } from "@splitter/app/components/dead-end";
-import { ERROR_DELAY_MS, FormTextField } from "@splitter/app/components/form-text-field";
-import { trySaving } from "@splitter/app/components/try-saving";
+import { trySaving } from "@splitter/app/feedback/try-saving";
+import { ERROR_DELAY_MS, FormTextField } from "@splitter/app/forms/form-text-field";
 import { links } from "@splitter/app/navigation/links";
 import { useLeaveGuard } from "@splitter/app/navigation/use-leave-guard";
 import { type Dish, formatDate, today } from "@splitter/core";
-import { Button, DateField, FieldGroup, FormScroll, Page, PageFooter } from "@splitter/ui";
+import { Button, DateField, FormScroll, Page } from "@splitter/ui";
 import { router, useLocalSearchParams } from "expo-router";
 import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useController, useForm } from "react-hook-form";
+import { View } from "react-native";
 import { dishFormSchema } from "./form-schema";
 
 export function DishEditScreen(): ReactNode {
@@ -42,8 +43,12 @@ function DishForm({ dish }: { dish?: Dish }): ReactNode {
       title={dish ? "Edit dish" : "New dish"}
       onBack={() => router.dismissTo(dish ? links.dish(id) : links.dishes)}
     >
-      <FormScroll>
-        <FieldGroup>
+      <FormScroll
+        footer={
+          <Button label="Save" disabled={Object.keys(formState.errors).length > 0} onPress={save} />
+        }
+      >
+        <View className="gap-2">
           <FormTextField
             control={control}
             name="name"
@@ -52,7 +57,7 @@ function DishForm({ dish }: { dish?: Dish }): ReactNode {
             enterKeyHint="done"
             onSubmitEditing={() => save()}
           />
-        </FieldGroup>
+        </View>
         <DateField
           label="Date"
           value={date.field.value}
@@ -61,9 +66,6 @@ function DishForm({ dish }: { dish?: Dish }): ReactNode {
           error={date.fieldState.error?.message}
         />
       </FormScroll>
-      <PageFooter>
-        <Button label="Save" disabled={Object.keys(formState.errors).length > 0} onPress={save} />
-      </PageFooter>
     </Page>
   );
 }

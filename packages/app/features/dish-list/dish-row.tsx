@@ -1,10 +1,10 @@
-import { useDishTotal } from "@splitter/app/components/dish-total";
-import { useDeleteDish } from "@splitter/app/components/use-delete-dish";
+import { useDeleteDish } from "@splitter/app/hooks/use-delete-dish";
+import { useDishTotal } from "@splitter/app/hooks/use-dish-total";
 import { links } from "@splitter/app/navigation/links";
 import { type Dish, formatDate } from "@splitter/core";
 import { Button, Caption, FigureRow, PressableCard, Text, WrapRow } from "@splitter/ui";
 import { router } from "expo-router";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 type DishRowProps = {
   dish: Dish;
@@ -12,11 +12,7 @@ type DishRowProps = {
   onOfferDelete: (dishId: string | undefined) => void;
 };
 
-export const DishRow = memo(function DishRow({
-  dish,
-  offersDelete,
-  onOfferDelete,
-}: DishRowProps): ReactNode {
+export function DishRow({ dish, offersDelete, onOfferDelete }: DishRowProps): ReactNode {
   const { count, total } = useDishTotal(dish.id);
   const deleteDish = useDeleteDish();
   return (
@@ -54,4 +50,4 @@ export const DishRow = memo(function DishRow({
       )}
     </>
   );
-});
+}

@@ -3,7 +3,7 @@ import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { type Dish, foldForSearch } from "@splitter/core";
 import { EmptyState, List, type ListHandle, PotIcon, TextField } from "@splitter/ui";
 import { useAtomValue } from "jotai";
-import { memo, type ReactNode, useDeferredValue, useMemo, useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { DishRow } from "./dish-row";
 import { RevealNewDish } from "./reveal-new-dish";
@@ -11,19 +11,15 @@ import { RevealNewDish } from "./reveal-new-dish";
 const ROW_HEIGHT = 78;
 const BARS_HEIGHT = 200;
 
-// The router renders covered screens again on its own changes; the list need not follow.
-export const SearchableDishes = memo(function SearchableDishes(): ReactNode {
+export function SearchableDishes(): ReactNode {
   const dishes = useAtomValue(dishesAtom);
   const { height, fontScale } = useWindowDimensions();
   const [query, setQuery] = useState("");
   const [offeredId, setOfferedId] = useState<string>();
   const list = useRef<ListHandle<Dish>>(null);
 
-  const search = foldForSearch(useDeferredValue(query));
-  const shown = useMemo(
-    () => (search ? dishes.filter(({ name }) => foldForSearch(name).includes(search)) : dishes),
-    [dishes, search],
-  );
+  const search = foldForSearch(query);
+  const shown = search ? dishes.filter(({ name }) => foldForSearch(name).includes(search)) : dishes;
 
   const isLong = dishes.length * ROW_HEIGHT * fontScale > height - BARS_HEIGHT;
   return (
@@ -58,4 +54,4 @@ export const SearchableDishes = memo(function SearchableDishes(): ReactNode {
       />
     </>
   );
-});
+}

@@ -1,13 +1,12 @@
 import { deleteCalculationAtom } from "@splitter/app/atoms/calculations";
-import { useDishNames } from "@splitter/app/components/dish-names";
-import { useConfirmDelete } from "@splitter/app/components/use-confirm-delete";
+import { useConfirmDelete } from "@splitter/app/feedback/use-confirm-delete";
+import { useDishNames } from "@splitter/app/hooks/use-dish-names";
 import { links } from "@splitter/app/navigation/links";
 import { type Calculation, formatDate, formatYen } from "@splitter/core";
-import { Button, Caption, Card, FigureRow, Text, TrashIcon } from "@splitter/ui";
+import { Button, Caption, Card, FigureRow, Tappable, Text, TrashIcon } from "@splitter/ui";
 import { router } from "expo-router";
 import { useSetAtom } from "jotai";
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
 
 const NAMED_DISHES = 5;
 
@@ -20,7 +19,7 @@ export function HistoryRow({ entry }: { entry: Calculation }): ReactNode {
 
   return (
     <Card className="flex-row items-center p-0 pr-1">
-      <Pressable
+      <Tappable
         role="button"
         onPress={() => router.navigate(links.saved(entry.id))}
         className="flex-1 py-3 pr-2 pl-4 active:opacity-70"
@@ -29,7 +28,7 @@ export function HistoryRow({ entry }: { entry: Calculation }): ReactNode {
           <Text strong>{date}</Text>
         </FigureRow>
         <Caption>{dishNames}</Caption>
-      </Pressable>
+      </Tappable>
       <Button
         label={`Delete ${name}`}
         icon={TrashIcon}

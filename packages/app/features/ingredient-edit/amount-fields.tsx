@@ -1,8 +1,9 @@
-import { FormTextField } from "@splitter/app/components/form-text-field";
+import { FormTextField } from "@splitter/app/forms/form-text-field";
 import { portionOf } from "@splitter/core";
-import { Chips, type Choice, FieldGroup, WrapRow } from "@splitter/ui";
+import { Chips, type Choice, WrapRow } from "@splitter/ui";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
+import { View } from "react-native";
 import { type IngredientForm, useReading } from "./use-ingredient-form";
 
 const PORTIONS: Choice<number>[] = [
@@ -23,7 +24,7 @@ export function AmountFields({
   const unit = useWatch({ control: form.control, name: "unit" }).trim();
   const shared = { numeric: true, suffix: unit, onFocus, className: "shrink grow basis-32" };
   return (
-    <FieldGroup>
+    <View className="gap-2">
       <WrapRow>
         <FormTextField
           {...form.wire("bought")}
@@ -41,12 +42,12 @@ export function AmountFields({
         />
       </WrapRow>
       <PortionChips form={form} />
-    </FieldGroup>
+    </View>
   );
 }
 
 function PortionChips({ form }: { form: IngredientForm }): ReactNode {
-  const { bought, used } = useReading(form, ["bought", "used"]).reading;
+  const { bought, used } = useReading(form).reading;
   const selected =
     bought.ok && used.ok
       ? PORTIONS.find(({ value }) => portionOf(bought.value, value) === used.value)

@@ -1,7 +1,8 @@
-import { FormTextField } from "@splitter/app/components/form-text-field";
-import { FieldGroup, Select, WrapRow } from "@splitter/ui";
-import { type ReactNode, useMemo } from "react";
+import { FormTextField } from "@splitter/app/forms/form-text-field";
+import { Select, WrapRow } from "@splitter/ui";
+import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
+import { View } from "react-native";
 import { findBuyer, isBuyerTyped } from "./form-values";
 import type { IngredientForm } from "./use-ingredient-form";
 
@@ -19,16 +20,13 @@ export function BuyerFields({
   const isTyped = isBuyerTyped(values);
   const buyer = findBuyer(values, roster);
 
-  const choices = useMemo(
-    () => [
-      { value: "", label: isTyped ? "New person" : "Choose…" },
-      ...roster.map(({ id, name }) => ({ value: id, label: name })),
-    ],
-    [roster, isTyped],
-  );
+  const choices = [
+    { value: "", label: isTyped ? "New person" : "Choose…" },
+    ...roster.map(({ id, name }) => ({ value: id, label: name })),
+  ];
 
   return (
-    <FieldGroup>
+    <View className="gap-2">
       <WrapRow>
         {roster.length > 0 && (
           <Select
@@ -53,6 +51,6 @@ export function BuyerFields({
           onTyped={() => form.fill({})}
         />
       </WrapRow>
-    </FieldGroup>
+    </View>
   );
 }

@@ -12,7 +12,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { EarlierPurchases } from "./earlier-purchases";
 import { findBuyer } from "./form-values";
-import { type IngredientForm, PRICE_VALUES, TEXT_FIELDS, useReading } from "./use-ingredient-form";
+import { type IngredientForm, useReading } from "./use-ingredient-form";
 
 type CostPreviewProps = {
   form: IngredientForm;
@@ -42,7 +42,7 @@ function findDoubt(purchase: Purchase, unit: string, otherUses: number[]): strin
 }
 
 export function CostPreview({ form, earlier, justAdded }: CostPreviewProps): ReactNode {
-  const { values, reading } = useReading(form, [...TEXT_FIELDS, ...PRICE_VALUES]);
+  const { values, reading } = useReading(form);
   const { price, bought, used, buyer } = reading;
   const buyerName = buyer.ok ? buyer.value : undefined;
 

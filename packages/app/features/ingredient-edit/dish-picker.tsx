@@ -2,21 +2,18 @@ import { dishesAtom } from "@splitter/app/atoms/dishes";
 import { formatDate } from "@splitter/core";
 import { Select } from "@splitter/ui";
 import { useAtomValue } from "jotai";
-import { memo, type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import type { IngredientForm } from "./use-ingredient-form";
 
 /** Moves a row that was entered under the wrong dish. */
-export const DishPicker = memo(function DishPicker({
-  control,
-}: Pick<IngredientForm, "control">): ReactNode {
+export function DishPicker({ control }: Pick<IngredientForm, "control">): ReactNode {
   const dishes = useAtomValue(dishesAtom);
   const { field } = useController({ control, name: "dishId" });
-  const choices = useMemo(
-    () =>
-      dishes.map(({ id, name, date }) => ({ value: id, label: `${name} (${formatDate(date)})` })),
-    [dishes],
-  );
+  const choices = dishes.map(({ id, name, date }) => ({
+    value: id,
+    label: `${name} (${formatDate(date)})`,
+  }));
   if (dishes.length < 2) return null;
   return <Select label="Dish" choices={choices} value={field.value} onChange={field.onChange} />;
-});
+}

@@ -1,5 +1,5 @@
 import { deleteIngredientAtom } from "@splitter/app/atoms/ingredients";
-import { useConfirmDelete } from "@splitter/app/components/use-confirm-delete";
+import { useConfirmDelete } from "@splitter/app/feedback/use-confirm-delete";
 import type { Ingredient } from "@splitter/core";
 import { Button, TrashIcon } from "@splitter/ui";
 import { useSetAtom } from "jotai";

@@ -1,5 +1,5 @@
 import type { IngredientEntry } from "@splitter/app/atoms/ingredients";
-import { fieldReader } from "@splitter/app/components/parsed-field";
+import { fieldReader } from "@splitter/app/forms/field-reader";
 import * as z from "zod/mini";
 import { type FormSurroundings, type FormValues, isBuyerTyped, readForm } from "./form-values";
 

@@ -1,4 +1,4 @@
-import type { Person } from "@splitter/app/atoms/participants";
+import type { NamedParticipant } from "@splitter/app/atoms/participants";
 import {
   accept,
   addTax,
@@ -10,7 +10,7 @@ import {
   type Parsed,
   PRICE_TOO_HIGH_MESSAGE,
   parseFoodName,
-  parsePersonName,
+  parseParticipantName,
   parsePrice,
   parseQuantity,
   parseUnit,
@@ -38,7 +38,7 @@ export type FormValues = {
 };
 
 export type FormSurroundings = {
-  roster: readonly Person[];
+  roster: readonly NamedParticipant[];
   /** By folded name, since a new buyer has no id yet. */
   taxByBuyer: ReadonlyMap<string, TaxPercent>;
 };
@@ -93,16 +93,19 @@ export function isBuyerTyped({ newBuyer }: BuyerValues): boolean {
 }
 
 /** The buyer, if they are on the roster. A typed name outranks the picker. */
-export function findBuyer(values: BuyerValues, roster: readonly Person[]): Person | undefined {
+export function findBuyer(
+  values: BuyerValues,
+  roster: readonly NamedParticipant[],
+): NamedParticipant | undefined {
   return isBuyerTyped(values)
     ? findByName(roster, values.newBuyer)
     : roster.find(({ id }) => id === values.buyerId);
 }
 
-function readBuyer(values: BuyerValues, roster: readonly Person[]): Parsed<string> {
+function readBuyer(values: BuyerValues, roster: readonly NamedParticipant[]): Parsed<string> {
   const known = findBuyer(values, roster);
   if (known) return accept(known.name);
-  return isBuyerTyped(values) ? parsePersonName(values.newBuyer) : refuse("Say who bought it");
+  return isBuyerTyped(values) ? parseParticipantName(values.newBuyer) : refuse("Say who bought it");
 }
 
 type TextReadings = Record<"name" | "unit" | "buyer", Parsed<string>>;

@@ -1,14 +1,13 @@
 import { ingredientsAtom } from "@splitter/app/atoms/ingredients";
-import { FormTextField } from "@splitter/app/components/form-text-field";
+import { FormTextField } from "@splitter/app/forms/form-text-field";
 import { links } from "@splitter/app/navigation/links";
-
 import type { Ingredient } from "@splitter/core";
-import { FieldGroup, FormScroll, Page, PageFooter, WrapRow } from "@splitter/ui";
+import { FormScroll, Page, WrapRow } from "@splitter/ui";
 import { router } from "expo-router";
 import { atom, useAtomValue, useStore } from "jotai";
-import { type ReactNode, useMemo, useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { AmountFields } from "./amount-fields";
 import { BuyerFields } from "./buyer-fields";
 import { CostPreview } from "./cost-preview";
@@ -33,9 +32,7 @@ export function IngredientEditor({ dishId, row }: { dishId: string; row?: Ingred
   const { save, saveAndAddAnother, justAdded } = useSaveRow(form, row, close);
 
   const chosenDishId = useWatch({ control: form.control, name: "dishId" });
-  const earlier = useAtomValue(
-    useMemo(() => earlierPurchasesAtom(chosenDishId, row?.id), [chosenDishId, row]),
-  );
+  const earlier = useAtomValue(earlierPurchasesAtom(chosenDishId, row?.id));
   const [suggestingAtom] = useState(() => atom(false));
   const stopSuggesting = (): void => store.set(suggestingAtom, false);
 
@@ -45,44 +42,51 @@ export function IngredientEditor({ dishId, row }: { dishId: string; row?: Ingred
       onBack={() => router.dismissTo(links.dish(dishId))}
     >
       <FormGuard ref={guard} control={form.control} />
-      <FormScroll>
+      <FormScroll
+        footer={
+          <>
+            {/* Capped, so that at a large text size it leaves room for the fields and buttons. */}
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              className="max-h-28 grow-0"
+            >
+              <CostPreview form={form} earlier={earlier} justAdded={justAdded} />
+            </ScrollView>
+            <WrapRow>
+              {row && <DeleteButton row={row} onDeleted={close} />}
+              <SaveButton
+                control={form.control}
+                label="Save"
+                isPrimary={row !== undefined}
+                onPress={save}
+              />
+              {!row && (
+                <SaveButton
+                  control={form.control}
+                  label="Save and add another"
+                  isPrimary
+                  onPress={saveAndAddAnother}
+                />
+              )}
+            </WrapRow>
+          </>
+        }
+      >
         <NameField form={form} earlier={earlier} suggestingAtom={suggestingAtom} />
         <PriceField form={form} onFocus={stopSuggesting} />
         <AmountFields form={form} onFocus={stopSuggesting} />
-        <FieldGroup>
+        <View className="gap-2">
           <FormTextField
             {...form.wire("unit")}
             label="Unit"
             placeholder="Optional: pcs, g, ml"
             autoCapitalize="none"
           />
-        </FieldGroup>
+        </View>
         <BuyerFields form={form} onDone={save} />
         {row && <DishPicker control={form.control} />}
       </FormScroll>
-      <PageFooter>
-        {/* Capped, so that at a large text size it leaves room for the fields and buttons. */}
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" className="max-h-28 grow-0">
-          <CostPreview form={form} earlier={earlier} justAdded={justAdded} />
-        </ScrollView>
-        <WrapRow>
-          {row && <DeleteButton row={row} onDeleted={close} />}
-          <SaveButton
-            control={form.control}
-            label="Save"
-            isPrimary={row !== undefined}
-            onPress={save}
-          />
-          {!row && (
-            <SaveButton
-              control={form.control}
-              label="Save and add another"
-              isPrimary
-              onPress={saveAndAddAnother}
-            />
-          )}
-        </WrapRow>
-      </PageFooter>
     </Page>
   );
 }

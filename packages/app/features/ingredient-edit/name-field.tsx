@@ -1,8 +1,8 @@
-import { FormTextField } from "@splitter/app/components/form-text-field";
+import { FormTextField } from "@splitter/app/forms/form-text-field";
 import { formatQuantity } from "@splitter/core";
-import { FieldGroup } from "@splitter/ui";
 import { type PrimitiveAtom, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import type { EarlierPurchases, Suggestion } from "./earlier-purchases";
 import type { FormValues } from "./form-values";
 import { Suggestions } from "./suggestions";
@@ -36,7 +36,7 @@ export function NameField({ form, earlier, suggestingAtom }: NameFieldProps): Re
     form.fill(valuesFrom(suggestion));
   };
   return (
-    <FieldGroup>
+    <View className="gap-2">
       <FormTextField
         {...form.wire("name")}
         label="Ingredient"
@@ -49,6 +49,6 @@ export function NameField({ form, earlier, suggestingAtom }: NameFieldProps): Re
         suggestingAtom={suggestingAtom}
         onPick={pick}
       />
-    </FieldGroup>
+    </View>
   );
 }

@@ -1,8 +1,9 @@
-import { FormTextField } from "@splitter/app/components/form-text-field";
+import { FormTextField } from "@splitter/app/forms/form-text-field";
 import { formatYen, hasOperator, TAX_PERCENTS, type TaxPercent } from "@splitter/core";
-import { Chips, type Choice, FieldGroup } from "@splitter/ui";
+import { Chips, type Choice } from "@splitter/ui";
 import type { ReactNode } from "react";
-import { type IngredientForm, PRICE_VALUES, useReading } from "./use-ingredient-form";
+import { View } from "react-native";
+import { type IngredientForm, useReading } from "./use-ingredient-form";
 
 const TAX_CHOICES: Choice<TaxPercent>[] = TAX_PERCENTS.map((value) => ({
   value,
@@ -16,12 +17,12 @@ export function PriceField({
   form: IngredientForm;
   onFocus: () => void;
 }): ReactNode {
-  const { values, reading } = useReading(form, PRICE_VALUES);
+  const { values, reading } = useReading(form);
   const { price, tax } = reading;
   // Typing a sum or adding tax gives a price that the user has not seen yet.
   const isWorkedOut = price.ok && (tax > 0 || hasOperator(values.price));
   return (
-    <FieldGroup>
+    <View className="gap-2">
       <FormTextField
         {...form.wire("price")}
         label="Price paid"
@@ -37,6 +38,6 @@ export function PriceField({
         selected={tax}
         onSelect={(taxChoice) => form.fill({ taxChoice })}
       />
-    </FieldGroup>
+    </View>
   );
 }

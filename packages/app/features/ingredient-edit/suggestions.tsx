@@ -2,7 +2,7 @@ import { nameOfAtom } from "@splitter/app/atoms/participants";
 import { formatYen, withUnit } from "@splitter/core";
 import { OptionCard } from "@splitter/ui";
 import { type Atom, useAtomValue } from "jotai";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import type { EarlierPurchases, Suggestion } from "./earlier-purchases";
@@ -33,14 +33,9 @@ export function Suggestions({
   );
 }
 
-type SuggestionCardProps = Suggestion & OnPick & { nameOf: (personId: string) => string };
+type SuggestionCardProps = Suggestion & OnPick & { nameOf: (participantId: string) => string };
 
-const SuggestionCard = memo(function SuggestionCard({
-  row,
-  shared,
-  nameOf,
-  onPick,
-}: SuggestionCardProps): ReactNode {
+function SuggestionCard({ row, shared, nameOf, onPick }: SuggestionCardProps): ReactNode {
   const left = shared && shared.left > 0 ? withUnit(shared.left, row.unit) : "None";
   return (
     <OptionCard
@@ -55,4 +50,4 @@ const SuggestionCard = memo(function SuggestionCard({
       onPress={() => onPick({ row, shared })}
     />
   );
-});
+}

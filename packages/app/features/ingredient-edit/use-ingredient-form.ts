@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { rosterAtom } from "@splitter/app/atoms/participants";
-import { ERROR_DELAY_MS } from "@splitter/app/components/form-text-field";
+import { ERROR_DELAY_MS } from "@splitter/app/forms/form-text-field";
 import type { TaxPercent } from "@splitter/core";
-import type { Focusable, TextFieldProps } from "@splitter/ui";
+import type { TextFieldProps } from "@splitter/ui";
 import { atom, type PrimitiveAtom, useAtomValue } from "jotai";
-import { useMemo, useRef } from "react";
+import { useRef } from "react";
 import { type Control, type UseFormReturn, useForm, useWatch } from "react-hook-form";
+import type { TextInput } from "react-native";
 import { type FormOutput, ingredientFormSchema } from "./form-schema";
 import {
   type FormSurroundings,
@@ -42,8 +43,8 @@ export type IngredientForm = UseFormReturn<FormValues, unknown, FormOutput> & {
 export function useIngredientForm(defaultValues: FormValues): IngredientForm {
   const roster = useAtomValue(rosterAtom);
   const taxByBuyer = useAtomValue(taxByBuyerAtom);
-  const surroundings = useMemo(() => ({ roster, taxByBuyer }), [roster, taxByBuyer]);
-  const resolver = useMemo(() => zodResolver(ingredientFormSchema(surroundings)), [surroundings]);
+  const surroundings = { roster, taxByBuyer };
+  const resolver = zodResolver(ingredientFormSchema(surroundings));
   const form = useForm({
     resolver,
     defaultValues,
@@ -53,7 +54,7 @@ export function useIngredientForm(defaultValues: FormValues): IngredientForm {
   });
 
   // The form library's own setFocus waits a tick, in which a quick typist's key would go astray.
-  const inputs = useRef(new Map<TextFieldName, Focusable | null>()).current;
+  const inputs = useRef(new Map<TextFieldName, TextInput | null>()).current;
   const focus = (name: TextFieldName): void => inputs.get(name)?.focus();
 
   return {
@@ -86,12 +87,8 @@ export function useIngredientForm(defaultValues: FormValues): IngredientForm {
   };
 }
 
-/** Renders again when one of the named values changes, so it belongs in the small parts. */
-export function useReading(
-  form: IngredientForm,
-  watched: readonly (keyof FormValues)[],
-): { values: FormValues; reading: Reading } {
-  useWatch({ control: form.control, name: watched });
-  const values = form.getValues();
+/** Renders again when a value changes, so it belongs in the small parts. */
+export function useReading(form: IngredientForm): { values: FormValues; reading: Reading } {
+  const values = useWatch({ control: form.control }) as FormValues;
   return { values, reading: readForm(values, form.surroundings) };
 }

@@ -1,10 +1,10 @@
 import { dishByIdAtom } from "@splitter/app/atoms/dishes";
 import { saveIngredientAtom } from "@splitter/app/atoms/ingredients";
+import { newId } from "@splitter/app/atoms/new-id";
 import { rosterAtom } from "@splitter/app/atoms/participants";
-import { newId } from "@splitter/app/atoms/stored/write-action";
-import { trySaving } from "@splitter/app/components/try-saving";
-import { useSingleFlight } from "@splitter/app/components/use-single-flight";
-import { toast } from "@splitter/app/provider/toasts";
+import { showSuccess } from "@splitter/app/feedback/toast";
+import { trySaving } from "@splitter/app/feedback/try-saving";
+import { useSingleFlight } from "@splitter/app/hooks/use-single-flight";
 import { findByName, foldName, formatYen, type Ingredient, usedCostYen } from "@splitter/core";
 import { useStore } from "jotai";
 import { useRef, useState } from "react";
@@ -20,7 +20,7 @@ export function useSaveRow(
   close: () => void,
 ): RowSaver {
   const store = useStore();
-  const runAlone = useSingleFlight();
+  const { run } = useSingleFlight();
   const [justAdded, setJustAdded] = useState<string>();
   // Kept until the form is cleared, so that a retry or a second tap writes the same row.
   const rowId = useRef(row?.id);
@@ -35,7 +35,8 @@ export function useSaveRow(
   }
 
   function submit(onSaved: (entry: FormOutput) => void): void {
-    runAlone(
+    run(
+      "save",
       form.handleSubmit(
         (entry) => {
           if (trySaving(() => write(entry))) onSaved(entry);
@@ -47,7 +48,7 @@ export function useSaveRow(
 
   function finish({ dishId }: FormOutput): void {
     if (row && row.dishId !== dishId) {
-      toast.success(`Moved to ${store.get(dishByIdAtom).get(dishId)?.name}`);
+      showSuccess(`Moved to ${store.get(dishByIdAtom).get(dishId)?.name}`);
     }
     close();
   }

@@ -1,11 +1,11 @@
 import {
-  deletePersonAtom,
-  type Person,
+  deleteParticipantAtom,
+  type NamedParticipant,
   rosterAtom,
   whyNotDeletableAtom,
 } from "@splitter/app/atoms/participants";
-import { trySaving } from "@splitter/app/components/try-saving";
-import { useConfirmDelete } from "@splitter/app/components/use-confirm-delete";
+import { trySaving } from "@splitter/app/feedback/try-saving";
+import { useConfirmDelete } from "@splitter/app/feedback/use-confirm-delete";
 import { links } from "@splitter/app/navigation/links";
 import {
   Button,
@@ -31,14 +31,14 @@ export function ParticipantsScreen(): ReactNode {
   const confirmDelete = useConfirmDelete();
   const [renamedId, setRenamedId] = useState<string>();
 
-  function askToDelete(person: Person): void {
+  function askToDelete(person: NamedParticipant): void {
     const reason = store.set(whyNotDeletableAtom, person);
     if (reason) explain({ title: `Can't delete ${person.name}`, message: reason });
     else {
       confirmDelete({
         name: person.name,
         consequence: "Saved calculations keep their name.",
-        remove: () => store.set(deletePersonAtom, person),
+        remove: () => store.set(deleteParticipantAtom, person),
       });
     }
   }

@@ -1,4 +1,4 @@
-import { describeShift } from "@splitter/app/components/rounding-words";
+import { describeShift } from "@splitter/app/wording/rounding";
 import { type CalcLine, formatYen, type Report, roundingShiftYen } from "@splitter/core";
 import {
   Bar,
@@ -9,10 +9,11 @@ import {
   FigureRow,
   Heading,
   Icon,
+  Tappable,
   Text,
 } from "@splitter/ui";
 import { type ReactNode, useState } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { PaidBreakdown } from "./paid-breakdown";
 
 type PeopleCardProps = {
@@ -37,7 +38,7 @@ export function PeopleCard({ report, isTraceable = false }: PeopleCardProps): Re
         return (
           <View key={id} testID="person" className="border-border border-t">
             {isTraceable ? (
-              <Pressable
+              <Tappable
                 role="button"
                 aria-expanded={isOpen}
                 onPress={() => setOpenId(isOpen ? undefined : id)}
@@ -46,7 +47,7 @@ export function PeopleCard({ report, isTraceable = false }: PeopleCardProps): Re
                 <PersonFigures line={line} barMax={barMax}>
                   <Icon glyph={isOpen ? ChevronUpIcon : ChevronDownIcon} color="subtle" size={16} />
                 </PersonFigures>
-              </Pressable>
+              </Tappable>
             ) : (
               <PersonFigures line={line} barMax={barMax} />
             )}

@@ -1,6 +1,6 @@
-import { useDishNames } from "@splitter/app/components/dish-names";
 import { photos } from "@splitter/app/device/photos";
-import { toast } from "@splitter/app/provider/toasts";
+import { showFailure, showSuccess } from "@splitter/app/feedback/toast";
+import { useDishNames } from "@splitter/app/hooks/use-dish-names";
 import type { Report } from "@splitter/core";
 import { Button, CopyIcon, Notice, PageFooter, ShareIcon, WrapRow } from "@splitter/ui";
 import { setStringAsync } from "expo-clipboard";
@@ -22,8 +22,8 @@ export function ResultActions({
 
   async function copyAsText(): Promise<void> {
     const isCopied = await setStringAsync(reportAsText(report, dishNames)).catch(() => false);
-    if (isCopied) toast.success("Copied");
-    else toast.error("Couldn't copy, try again");
+    if (isCopied) showSuccess("Copied");
+    else showFailure("Couldn't copy, try again", "The clipboard refused the text");
   }
 
   return (

@@ -1,25 +1,22 @@
 import { historyAtom, isAmongSaved, saveCalculationAtom } from "@splitter/app/atoms/calculations";
 import { BLANK_DRAFT, editDraftAtom, peopleAt } from "@splitter/app/atoms/setup-draft";
 import { DeadEnd } from "@splitter/app/components/dead-end";
-import { trySaving } from "@splitter/app/components/try-saving";
+import { showSuccess } from "@splitter/app/feedback/toast";
+import { trySaving } from "@splitter/app/feedback/try-saving";
 import { links } from "@splitter/app/navigation/links";
 import { fromResultParams, type ResultParams } from "@splitter/app/navigation/result-request";
-import { toast } from "@splitter/app/provider/toasts";
 import type { Report } from "@splitter/core";
 import { Button, CheckIcon } from "@splitter/ui";
 import { router, useLocalSearchParams } from "expo-router";
 import { useAtomValue, useSetAtom } from "jotai";
-import { type ReactNode, useEffect, useMemo } from "react";
+import { type ReactNode, useEffect } from "react";
 import { reportAtom } from "./report-atom";
 import { ResultPage } from "./result-page";
 
 export function ResultScreen(): ReactNode {
   const { dishes, people, ratios, unit } = useLocalSearchParams<Partial<ResultParams>>();
-  const request = useMemo(
-    () => fromResultParams({ dishes, people, ratios, unit }),
-    [dishes, people, ratios, unit],
-  );
-  const report = useAtomValue(useMemo(() => reportAtom(request), [request]));
+  const request = fromResultParams({ dishes, people, ratios, unit });
+  const report = useAtomValue(reportAtom(request));
 
   // After a reload only the link knows the setup, and Back should still find it there.
   const editDraft = useSetAtom(editDraftAtom);
@@ -60,7 +57,7 @@ function SaveCalculationButton({ report }: { report: Report }): ReactNode {
   function save(): void {
     if (!trySaving(() => saveCalculation(report))) return;
     editDraft(() => ({ isSaved: true }));
-    toast.success("Saved to History", { id: "saved" });
+    showSuccess("Saved to History");
   }
 
   return (

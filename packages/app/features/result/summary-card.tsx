@@ -1,5 +1,5 @@
-import { useDishNames } from "@splitter/app/components/dish-names";
-import { roundingUnitLabel } from "@splitter/app/components/rounding-words";
+import { useDishNames } from "@splitter/app/hooks/use-dish-names";
+import { roundingUnitLabel } from "@splitter/app/wording/rounding";
 import { formatYen, type Report, sumOfRatios } from "@splitter/core";
 import { Caption, Card, FigureRow, Text } from "@splitter/ui";
 import type { ReactNode } from "react";

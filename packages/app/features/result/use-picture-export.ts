@@ -1,7 +1,7 @@
-import { useSingleFlight } from "@splitter/app/components/use-single-flight";
 import { photos } from "@splitter/app/device/photos";
 import type { Picture } from "@splitter/app/device/photos/types";
-import { toast } from "@splitter/app/provider/toasts";
+import { showFailure, showSuccess } from "@splitter/app/feedback/toast";
+import { useSingleFlight } from "@splitter/app/hooks/use-single-flight";
 import { useEffect, useRef, useState } from "react";
 import type { View } from "react-native";
 
@@ -16,11 +16,8 @@ type PictureExport = {
   onSheetDrawn?: (view: View) => void;
 };
 
-const TOAST = { id: "picture" };
-
 export function usePictureExport(name: string): PictureExport {
-  const runAlone = useSingleFlight();
-  const [busyWith, setBusyWith] = useState<Task>();
+  const { busyWith, run } = useSingleFlight<Task>();
   const [isDenied, setIsDenied] = useState(false);
   const [onSheetDrawn, setOnSheetDrawn] = useState<(view: View) => void>();
 
@@ -58,24 +55,19 @@ export function usePictureExport(name: string): PictureExport {
       failure = `Couldn't ${saves ? "save" : "share"} the image, try again`;
       if (saves) {
         await photos.save(picture);
-        toast.success("Image saved", TOAST);
+        showSuccess("Image saved");
         return;
       }
       await photos.share(picture);
       if (held.isScreenOpen) [held.picture, picture] = [picture, undefined];
-    } catch {
-      toast.error(failure, TOAST);
+    } catch (error) {
+      showFailure(failure, error);
     } finally {
       if (picture) photos.release(picture);
     }
   }
 
-  const start = (task: Task): Promise<void> =>
-    runAlone(async () => {
-      setBusyWith(task);
-      await exportPicture(task);
-      setBusyWith(undefined);
-    });
+  const start = (task: Task): void => run(task, () => exportPicture(task));
 
   return {
     save: () => start("save"),

@@ -2,13 +2,13 @@ import { type Amount, minus, roundToUnit, totalOf, toUnroundedYen } from "../exa
 import { type CostSum, sumCosts } from "../exact/cost-sum";
 import { groupBy } from "../group-by";
 import { type CalcLine, type Purchase, RATIO_STEP, type Settlement } from "../model";
-import { isRatio } from "../typed/amounts";
+import { isRatio } from "../parsing/amounts";
 import { matchTransfers } from "./match-transfers";
 import { roundBalances } from "./round-balances";
 
 export const NO_SHARE_MESSAGE = "Give at least one person a share";
 
-export type Sharer = { id: string; name: string; ratio: number };
+export type SharingParticipant = { id: string; name: string; ratio: number };
 export type BoughtPurchase = Purchase & { buyerId: string };
 type Outlay = { costs: CostSum; paidYen: number };
 /** What each buyer paid. It depends on no ratio or unit, so one serves many settlements. */
@@ -31,7 +31,7 @@ export function totalSpentYen(spending: Spending): number {
   return roundToUnit(totalOf(sums), 1);
 }
 
-function assertSettleable(spending: Spending, participants: readonly Sharer[]): void {
+function assertSettleable(spending: Spending, participants: readonly SharingParticipant[]): void {
   const ids = new Set(participants.map(({ id }) => id));
   if (ids.size !== participants.length) throw new Error("A participant is listed twice");
   if (!participants.every(({ ratio }) => isRatio(ratio))) throw new Error("A ratio is not valid");
@@ -43,11 +43,11 @@ function assertSettleable(spending: Spending, participants: readonly Sharer[]): 
 
 export function settleSpending(
   spending: Spending,
-  participants: readonly Sharer[],
+  participants: readonly SharingParticipant[],
   roundingUnit: number,
 ): Settlement {
   assertSettleable(spending, participants);
-  const outlayOf = ({ id }: Sharer): Outlay => spending.get(id) ?? NO_OUTLAY;
+  const outlayOf = ({ id }: SharingParticipant): Outlay => spending.get(id) ?? NO_OUTLAY;
   const sums = participants.map((person) => outlayOf(person).costs);
   const divisor = participants.reduce((steps, { ratio }) => steps + ratio / RATIO_STEP, 0);
   const amount = (weightOf: (index: number) => number): Amount => ({
@@ -79,7 +79,7 @@ export function settleSpending(
 export type SettleInput = {
   ingredients: readonly BoughtPurchase[];
   /** In roster order, which breaks ties. Lines come back in this order. */
-  participants: readonly Sharer[];
+  participants: readonly SharingParticipant[];
   roundingUnit: number;
 };
 

@@ -1,10 +1,11 @@
 import { cva } from "class-variance-authority";
-import { memo, type ReactNode, type Ref } from "react";
-import { ActivityIndicator, Pressable, type PressableProps, type View } from "react-native";
+import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
 import { useTheme } from "../theme/theme-scope";
 import type { ColorName } from "../theme/tokens";
 import { mergeClasses } from "../utils/merge-classes";
 import { type Glyph, Icon } from "./icon";
+import { Tappable, type TappableProps } from "./tappable";
 import { Text } from "./text";
 
 const frameStyles = cva(
@@ -31,14 +32,11 @@ const LABEL_COLORS = {
   destructive: "on-primary",
 } satisfies Record<string, ColorName>;
 
-type TouchHandlers = Pick<
-  PressableProps,
-  "onPressIn" | "onPressOut" | "onPointerDown" | "onPointerCancel"
->;
-
-export type ButtonProps = TouchHandlers & {
+export type ButtonProps = Pick<
+  TappableProps,
+  "onPress" | "repeatable" | "ref" | "aria-expanded"
+> & {
   label: string;
-  onPress: () => void;
   variant?: keyof typeof LABEL_COLORS;
   color?: ColorName;
   icon?: Glyph;
@@ -50,47 +48,40 @@ export type ButtonProps = TouchHandlers & {
   disabled?: boolean;
   busy?: boolean;
   className?: string;
-  ref?: Ref<View>;
 };
 
-export const Button = memo(function Button({
+export function Button({
   label,
-  onPress,
   variant = "solid",
-  color = LABEL_COLORS[variant],
+  color: ownColor,
   icon,
   iconOnly = false,
-  spokenLabel = label,
-  compact = iconOnly,
+  spokenLabel,
+  compact = false,
   disabled = false,
   busy = false,
   className,
   ...pressableProps
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const color = ownColor ?? LABEL_COLORS[variant];
   // Hidden, not removed, so that the button keeps its size.
   const hiddenWhileBusy = busy ? "opacity-0" : undefined;
   return (
-    <Pressable
+    <Tappable
       {...pressableProps}
       role="button"
-      aria-label={spokenLabel}
+      aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled}
-      onPress={() => onPress()}
       className={mergeClasses(
-        frameStyles({ variant, compact }),
+        frameStyles({ variant, compact: compact || iconOnly }),
         disabled && "opacity-50",
         className,
       )}
     >
       {icon && (
-        <Icon
-          className={hiddenWhileBusy}
-          glyph={icon}
-          color={color}
-          size={compact && !iconOnly ? 16 : 20}
-        />
+        <Icon className={hiddenWhileBusy} glyph={icon} color={color} size={compact ? 16 : 20} />
       )}
       {!iconOnly && (
         <Text
@@ -103,6 +94,6 @@ export const Button = memo(function Button({
         </Text>
       )}
       {busy && <ActivityIndicator aria-hidden color={colors[color]} className="absolute inset-0" />}
-    </Pressable>
+    </Tappable>
   );
-});
+}

@@ -1,12 +1,13 @@
-import type { ReactNode, RefAttributes } from "react";
-import { Pressable, type PressableProps, View, type ViewProps, type ViewStyle } from "react-native";
+import type { ReactNode } from "react";
+import { View, type ViewProps, type ViewStyle } from "react-native";
 import { useTheme } from "../theme/theme-scope";
 import { mergeClasses } from "../utils/merge-classes";
+import { Tappable, type TappableProps } from "./tappable";
 
 const CARD = "rounded-lg border border-border bg-card px-4 py-3";
 const FAINT_SHADOW: ViewStyle = { boxShadow: "0 1px 2px rgba(0, 0, 0, 0.05)" };
 
-export function Card({ className, ...props }: ViewProps & RefAttributes<View>): ReactNode {
+export function Card({ className, ...props }: ViewProps): ReactNode {
   const { isPicture } = useTheme();
   return (
     <View
@@ -17,9 +18,9 @@ export function Card({ className, ...props }: ViewProps & RefAttributes<View>): 
   );
 }
 
-export function PressableCard({ className, ...props }: PressableProps): ReactNode {
+export function PressableCard({ className, ...props }: TappableProps): ReactNode {
   return (
-    <Pressable
+    <Tappable
       role="button"
       {...props}
       className={mergeClasses(CARD, "active:opacity-70", className)}

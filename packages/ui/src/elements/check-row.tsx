@@ -1,9 +1,10 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { CheckIcon, MinusIcon } from "../icons";
 import { pressOnSpace } from "../utils/space-key";
 import { Icon } from "./icon";
+import { Tappable } from "./tappable";
 
 type CheckRowProps = {
   checked: boolean | "mixed";
@@ -15,7 +16,7 @@ type CheckRowProps = {
 /** A whole row that acts as a checkbox, named by its content. */
 export function CheckRow({ checked, onToggle, children, className }: CheckRowProps): ReactNode {
   return (
-    <Pressable
+    <Tappable
       role="checkbox"
       aria-checked={checked}
       onPress={onToggle}
@@ -33,6 +34,6 @@ export function CheckRow({ checked, onToggle, children, className }: CheckRowPro
         )}
       </View>
       <View className="flex-1">{children}</View>
-    </Pressable>
+    </Tappable>
   );
 }

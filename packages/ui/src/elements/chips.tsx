@@ -1,7 +1,8 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { pressOnSpace } from "../utils/space-key";
+import { Tappable } from "./tappable";
 import { Text } from "./text";
 
 export type Choice<Value> = { label: string; value: Value };
@@ -20,7 +21,7 @@ export function Chips<Value>({ label, choices, selected, onSelect }: ChipsProps<
         const isSelected = choice.value === selected;
         const select = (): void => onSelect(choice.value);
         return (
-          <Pressable
+          <Tappable
             key={choice.label}
             role="radio"
             aria-label={choice.label}
@@ -35,7 +36,7 @@ export function Chips<Value>({ label, choices, selected, onSelect }: ChipsProps<
             <Text strong={isSelected} color={isSelected ? "primary" : "subtle"}>
               {choice.label}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

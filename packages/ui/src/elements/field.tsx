@@ -18,7 +18,7 @@ export function controlFrame({ errorId }: Validity, className?: string | false):
   return mergeClasses(
     "min-h-12 flex-row items-center rounded-md border border-input bg-background",
     className,
-    errorId !== undefined && "border-error web:ring-error",
+    errorId !== undefined && "border-error",
   );
 }
 

@@ -1,7 +1,15 @@
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
-import { OPTION_LAYOUT, type OptionCardProps } from "./option-card-layout";
+import { Tappable } from "./tappable";
 import { Caption, Text } from "./text";
+
+type OptionCardProps = {
+  title: string;
+  figure: string;
+  detail: string;
+  /** Draws the eye to the detail. */
+  isStressed: boolean;
+  onPress: () => void;
+};
 
 export function OptionCard({
   title,
@@ -11,12 +19,16 @@ export function OptionCard({
   onPress,
 }: OptionCardProps): ReactNode {
   return (
-    <Pressable role="button" className={OPTION_LAYOUT.card} onPress={onPress}>
-      <Text className={OPTION_LAYOUT.title}>{title}</Text>
+    <Tappable
+      role="button"
+      className="flex-row flex-wrap items-center gap-x-3 rounded-lg border border-border bg-card px-3 py-1 active:opacity-70"
+      onPress={onPress}
+    >
+      <Text className="shrink grow basis-28">{title}</Text>
       <Caption strong>{figure}</Caption>
-      <Caption color={isStressed ? "primary" : "subtle"} className={OPTION_LAYOUT.detail}>
+      <Caption color={isStressed ? "primary" : "subtle"} className="w-full">
         {detail}
       </Caption>
-    </Pressable>
+    </Tappable>
   );
 }

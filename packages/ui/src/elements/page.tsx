@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, View } from "react-native";
+import { View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BackIcon } from "../icons";
+import { KeyboardAvoidingView } from "../utils/keyboard";
 import { mergeClasses } from "../utils/merge-classes";
 import { Button } from "./button";
 import { Heading } from "./text";
+
+export const HEADER_HEIGHT = 48;
 
 type PageProps = {
   title: string;
@@ -46,8 +49,14 @@ export function Page({ title, onBack, headerActions, children }: PageProps): Rea
 }
 
 /** Holds a page's main actions within thumb reach. */
-export function PageFooter({ children }: { children: ReactNode }): ReactNode {
-  return <View className="gap-2 border-border border-t bg-background px-4 py-2">{children}</View>;
+export function PageFooter(props: Pick<ViewProps, "children" | "onLayout">): ReactNode {
+  return (
+    <View
+      {...props}
+      testID="footer"
+      className="gap-2 border-border border-t bg-background px-4 py-2"
+    />
+  );
 }
 
 /** Sets controls side by side, and stacks them when they no longer fit. */

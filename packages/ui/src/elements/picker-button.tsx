@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { Keyboard, Pressable } from "react-native";
+import { Keyboard } from "react-native";
 import { controlFrame, type Validity } from "./field";
 import { type Glyph, Icon } from "./icon";
+import { Tappable } from "./tappable";
 import { Text } from "./text";
 
 type PickerButtonProps = Validity & {
@@ -20,7 +21,7 @@ export function PickerButton({
   onPress,
 }: PickerButtonProps): ReactNode {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       aria-valuetext={text}
@@ -32,6 +33,6 @@ export function PickerButton({
     >
       <Text className="flex-1">{text}</Text>
       <Icon glyph={icon} color="subtle" />
-    </Pressable>
+    </Tappable>
   );
 }

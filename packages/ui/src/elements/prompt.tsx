@@ -1,6 +1,6 @@
 import * as AlertDialog from "@rn-primitives/alert-dialog";
-import { createContext, type ReactNode, useCallback, useContext, useState } from "react";
-import { Keyboard, ScrollView, View } from "react-native";
+import { createContext, type ReactNode, useContext, useEffect, useState } from "react";
+import { Animated, Keyboard, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { OUT_OF_REACH, rememberFocus } from "../utils/background";
 import { Button } from "./button";
 import { WrapRow } from "./page";
@@ -23,10 +23,10 @@ export function usePrompt(): (question: Question) => void {
 
 export function PromptHost({ children }: { children: ReactNode }): ReactNode {
   const [question, setQuestion] = useState<Question & { restoreFocus: () => void }>();
-  const ask = useCallback((next: Question) => {
+  const ask = (next: Question) => {
     setQuestion({ ...next, restoreFocus: rememberFocus() });
     Keyboard.dismiss();
-  }, []);
+  };
   const close = (): void => {
     setQuestion(undefined);
     question?.restoreFocus();
@@ -36,16 +36,29 @@ export function PromptHost({ children }: { children: ReactNode }): ReactNode {
       <View {...(question && OUT_OF_REACH)} collapsable={false} className="flex-1">
         {children}
       </View>
-      {question && <PromptDialog {...question} onClose={close} />}
+      {question && (
+        <Fade>
+          <PromptDialog {...question} onClose={close} />
+        </Fade>
+      )}
     </PromptContext>
   );
+}
+
+function Fade({ children }: { children: ReactNode }): ReactNode {
+  const [opacity] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== "web";
+    Animated.timing(opacity, { toValue: 1, duration: 150, useNativeDriver }).start();
+  }, [opacity]);
+  return <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>{children}</Animated.View>;
 }
 
 function PromptDialog({
   title,
   message,
   action,
-  dismissLabel = action ? "Cancel" : "OK",
+  dismissLabel,
   onClose,
 }: Question & { onClose: () => void }): ReactNode {
   return (
@@ -65,7 +78,7 @@ function PromptDialog({
               <WrapRow>
                 <AlertDialog.Cancel asChild>
                   <Button
-                    label={dismissLabel}
+                    label={dismissLabel ?? (action ? "Cancel" : "OK")}
                     variant="outline"
                     className="grow"
                     onPress={onClose}

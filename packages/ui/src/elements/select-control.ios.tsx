@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from "react";
-import { Modal, Pressable, View } from "react-native";
+import { Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ChevronDownIcon } from "../icons";
 import { useTheme } from "../theme/theme-scope";
 import { Button } from "./button";
 import { PickerButton } from "./picker-button";
 import { type SelectControlProps, SelectOptions } from "./select-options";
+import { Tappable } from "./tappable";
 import { Heading } from "./text";
 
 /** The wheel is 216 points tall, so it comes up in a sheet where the keyboard would be. */
@@ -24,7 +25,7 @@ export function SelectControl(props: SelectControlProps): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       <Modal transparent animationType="fade" visible={isOpen} onRequestClose={close}>
-        <Pressable accessible={false} onPress={close} className="flex-1 bg-scrim" />
+        <Tappable accessible={false} onPress={close} className="flex-1 bg-scrim" />
         <View className="bg-card px-4 pt-2" style={{ paddingBottom: insets.bottom }}>
           <View className="flex-row items-center justify-between">
             <Heading>{props.label}</Heading>

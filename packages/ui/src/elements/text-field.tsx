@@ -1,84 +1,117 @@
-import {
-  type ReactNode,
-  type Ref,
-  useCallback,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from "react";
-import type { TextInput } from "react-native";
-import { writeText } from "../utils/write-text";
-import { useRevealGroup } from "./field-group";
-import { TextBox, type TextBoxOptions } from "./text-box";
+import { type ReactNode, type Ref, useState } from "react";
+import { Platform, TextInput, type TextInputProps, View } from "react-native";
+import { useTheme } from "../theme/theme-scope";
+import { mergeClasses } from "../utils/merge-classes";
+import { useInputText } from "../utils/use-input-text";
+import { ariaValidity, controlFrame, Field, type FieldProps } from "./field";
+import { Text } from "./text";
 
-export type Focusable = { focus: () => void };
+/** Keypads with digits, "/", "-", "+" and "*". The plain number pads have none of the signs. */
+const KEYPAD = Platform.select({ ios: "numbers-and-punctuation", android: "phone-pad" } as const);
 
-export type TextFieldProps = TextBoxOptions & {
-  value: string;
-  onChangeText: (text: string) => void;
-  autoFocus?: boolean;
-  onFocus?: () => void;
-  ref?: Ref<Focusable>;
+const NUMERIC: TextInputProps = {
+  keyboardType: KEYPAD,
+  autoCorrect: false,
+  autoCapitalize: "none",
 };
 
-/**
- * The native input owns its text, because echoing each keystroke back breaks Japanese composition
- * on iOS. Only a `value` that the user did not type is put into it, by
- * mounting it afresh where it cannot be written to.
- */
+export type TextFieldProps = FieldProps &
+  Pick<
+    TextInputProps,
+    "placeholder" | "autoCapitalize" | "autoFocus" | "enterKeyHint" | "onSubmitEditing"
+  > & {
+    value: string;
+    onChangeText: (text: string) => void;
+    onFocus?: () => void;
+    ref?: Ref<TextInput>;
+    /** The id of an error that the caller shows elsewhere, while it does. */
+    outsideErrorId?: string;
+    hideLabel?: boolean;
+    numeric?: boolean;
+    /** Just wide enough for a short number, which is centred. */
+    digitsWide?: boolean;
+    /** Stands opposite the label. */
+    note?: string;
+    prefix?: string;
+    suffix?: string;
+    /** A button that stands to the right of the input. */
+    beside?: ReactNode;
+  };
+
 export function TextField({
+  label,
+  hideLabel,
+  error,
+  outsideErrorId,
+  className,
+  numeric = false,
+  digitsWide,
+  note,
+  prefix,
+  suffix,
+  beside,
   value,
   onChangeText,
-  autoFocus,
   onFocus,
-  ref,
-  ...options
+  ...inputProps
 }: TextFieldProps): ReactNode {
-  const revealGroup = useRevealGroup();
-  const input = useRef<TextInput>(null);
-  const shown = useRef(value);
-  const [seed, setSeed] = useState({ key: 0, text: value, autoFocus });
-
-  const reveal = useCallback(
-    () => revealGroup(() => input.current?.isFocused() ?? false),
-    [revealGroup],
-  );
-  useImperativeHandle(ref, () => ({
-    focus: () => {
-      input.current?.focus();
-      // It may have had the focus all along, out of sight.
-      reveal();
-    },
-  }));
-  useLayoutEffect(() => {
-    if (value === shown.current) return;
-    shown.current = value;
-    if (!input.current || writeText(input.current, value)) return;
-    const hasFocus = input.current.isFocused();
-    setSeed(({ key }) => ({ key: key + 1, text: value, autoFocus: hasFocus }));
-  }, [value]);
-
-  const noteTyping = useCallback(
-    (text: string) => {
-      shown.current = text;
-      onChangeText(text);
-    },
-    [onChangeText],
-  );
-  const noteFocus = useCallback(() => {
-    onFocus?.();
-    reveal();
-  }, [onFocus, reveal]);
-
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const { textProps, noteTyped, endTyping } = useInputText(value, numeric && isFocused);
   return (
-    <TextBox
-      {...options}
-      ref={input}
-      seed={seed}
-      selectTextOnFocus={options.numeric && value !== ""}
-      onChangeText={noteTyping}
-      onFocus={noteFocus}
-    />
+    <Field
+      label={label}
+      hideLabel={hideLabel}
+      error={error}
+      note={note}
+      outsideErrorId={outsideErrorId}
+      beside={beside}
+      className={className}
+    >
+      {(validity) => (
+        <View className={controlFrame(validity, isFocused && "border-primary bg-tint")}>
+          {prefix !== undefined && (
+            <Text aria-hidden color="subtle" className="-mr-2 pl-3">
+              {prefix}
+            </Text>
+          )}
+          <TextInput
+            aria-label={label}
+            {...ariaValidity(validity)}
+            autoComplete="off"
+            // A field that acts on the return key keeps the keyboard up; any other dismisses it.
+            blurOnSubmit={!inputProps.onSubmitEditing}
+            placeholderTextColor={colors.subtle}
+            // A browser places the caret after the focus event, which would undo our selection.
+            selectTextOnFocus={Platform.OS === "web" && numeric && value !== ""}
+            {...(numeric && NUMERIC)}
+            {...inputProps}
+            {...textProps}
+            onChangeText={(text) => {
+              noteTyped(text);
+              onChangeText(text);
+            }}
+            onFocus={() => {
+              setIsFocused(true);
+              onFocus?.();
+            }}
+            onBlur={() => {
+              setIsFocused(false);
+              endTyping();
+            }}
+            className={mergeClasses(
+              "min-h-11 w-0 grow self-stretch px-3 py-1 font-sans text-[1rem]",
+              digitsWide && "w-[3rem] px-0 text-center font-semibold",
+            )}
+            style={{ color: colors.foreground }}
+          />
+          {suffix !== undefined && suffix !== "" && (
+            <Text color="subtle" numberOfLines={1} className="max-w-[40%] pr-3">
+              {suffix}
+            </Text>
+          )}
+        </View>
+      )}
+    </Field>
   );
 }

@@ -1,5 +1,5 @@
 import { cva, type VariantProps } from "class-variance-authority";
-import { memo, type ReactNode } from "react";
+import { createContext, type ReactNode, useContext } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -24,17 +24,27 @@ const textStyles = cva("min-w-0 font-sans", {
 
 const TABULAR: TextStyle = { fontVariant: ["tabular-nums"] };
 
-export type TextProps = Omit<NativeTextProps, "style"> &
-  VariantProps<typeof textStyles> & { color?: ColorName; tabular?: boolean };
+type TextLook = VariantProps<typeof textStyles> & { color?: ColorName; tabular?: boolean };
+export type TextProps = Omit<NativeTextProps, "style"> & TextLook;
 
-export const Text = memo(function Text({
-  size,
-  strong,
-  color = "foreground",
-  tabular,
-  className,
-  ...props
-}: TextProps): ReactNode {
+const LookContext = createContext<TextLook>({});
+
+/** Gives a look to all text inside it, unless that text names its own. */
+export function TextBlock({ children, ...look }: TextLook & { children: ReactNode }): ReactNode {
+  const inherited = useContext(LookContext);
+  return <LookContext value={{ ...inherited, ...look }}>{children}</LookContext>;
+}
+
+export function Text(own: TextProps): ReactNode {
+  const inherited = useContext(LookContext);
+  const {
+    size,
+    strong,
+    color = "foreground",
+    tabular,
+    className,
+    ...props
+  } = { ...inherited, ...own };
   const { colors, isPicture } = useTheme();
   const step = size ?? "base";
   // Page titles and totals are large already. Doubled, they would crowd a small screen out.
@@ -52,7 +62,7 @@ export const Text = memo(function Text({
       }}
     />
   );
-});
+}
 
 /** Secondary text. */
 export function Caption(props: TextProps): ReactNode {

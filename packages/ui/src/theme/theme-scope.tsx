@@ -1,5 +1,5 @@
 import { vars } from "nativewind";
-import { createContext, type ReactNode, useContext, useMemo } from "react";
+import { createContext, type ReactNode, useContext } from "react";
 import { View, type ViewProps } from "react-native";
 import { PALETTES, type Palette, type Scheme } from "./tokens";
 
@@ -22,11 +22,8 @@ type ThemeScopeProps = ViewProps & {
 };
 
 export function ThemeScope({ scheme, isPicture = false, ...props }: ThemeScopeProps): ReactNode {
-  const theme = useMemo(
-    () => ({ scheme, colors: PALETTES[scheme], isPicture }),
-    [scheme, isPicture],
-  );
-  const variables = useMemo(() => vars(PALETTES[scheme]), [scheme]);
+  const theme = { scheme, colors: PALETTES[scheme], isPicture };
+  const variables = vars(PALETTES[scheme]);
   return (
     <ThemeContext value={theme}>
       <View {...props} style={variables} />

@@ -1,9 +1,9 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, Platform } from "react-native";
+import { AccessibilityInfo } from "react-native";
 
-/** VoiceOver has no live regions, so it is told what Android and browsers notice by themselves. */
+/** Neither phone treats a Text as a live region, so its screen reader is told. */
 export function useAnnouncement(message: string): void {
   useEffect(() => {
-    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+    AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }

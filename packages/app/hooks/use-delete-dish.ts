@@ -1,7 +1,7 @@
 import { deleteDishAtom } from "@splitter/app/atoms/dishes";
+import { useConfirmDelete } from "@splitter/app/feedback/use-confirm-delete";
 import type { Dish } from "@splitter/core";
 import { useSetAtom } from "jotai";
-import { useConfirmDelete } from "./use-confirm-delete";
 
 export function useDeleteDish(): (dish: Dish, onDeleted?: () => void) => void {
   const confirmDelete = useConfirmDelete();

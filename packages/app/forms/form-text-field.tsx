@@ -1,5 +1,5 @@
 import { TextField, type TextFieldProps } from "@splitter/ui";
-import { type ReactNode, useCallback } from "react";
+import type { ReactNode } from "react";
 import {
   type Control,
   type FieldPathByValue,
@@ -28,13 +28,10 @@ export function FormTextField<Values extends FieldValues, Output>({
 }: FormTextFieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const { onChange } = field;
-  const onChangeText = useCallback(
-    (text: string) => {
-      onChange(text);
-      onTyped?.(text);
-    },
-    [onChange, onTyped],
-  );
+  const onChangeText = (text: string) => {
+    onChange(text);
+    onTyped?.(text);
+  };
   return (
     <TextField
       {...props}

@@ -1,5 +1,5 @@
 import typed from "../../../../test/cases/typed-input.json";
-import { foldForSearch, foldName, parseFoodName, parsePersonName, parseUnit } from "../index";
+import { foldForSearch, foldName, parseFoodName, parseParticipantName, parseUnit } from "../index";
 
 test.each(typed.sameName)("%j and %j are one person", (a, b) => {
   expect(foldName(a)).toBe(foldName(b));
@@ -14,7 +14,7 @@ test("a search finds katakana from hiragana", () => {
 });
 
 test.each([
-  [parsePersonName, 30],
+  [parseParticipantName, 30],
   [parseFoodName, 50],
   [parseUnit, 10],
 ])("%p trims, and allows %d code points", (parse, limit) => {
@@ -23,5 +23,5 @@ test.each([
 });
 
 test.each(["", "　 ", "\u200b"])("%j is no name", (text) => {
-  expect(parsePersonName(text)).toEqual({ ok: false, message: "Enter a name" });
+  expect(parseParticipantName(text)).toEqual({ ok: false, message: "Enter a name" });
 });

@@ -1,3 +1,10 @@
+import type { ExpoConfig } from "expo/config";
+import { backgroundColor } from "./assets/brand.json";
+import { version } from "./package.json";
+
+// This file runs on Node, whose `require` has more than Metro's.
+declare const require: { resolve(path: string): string };
+
 const FONTS = [
   {
     weight: 400,
@@ -9,15 +16,14 @@ const FONTS = [
   },
 ];
 const APP_ID = "app.cookingparty.splitter";
-const TEAL = "#18748b";
 const PHOTO_PURPOSE =
   "Saves the picture of who pays whom to your photos. Your photos are never read.";
 
-module.exports = {
+const config: ExpoConfig = {
   name: "Cost Splitter",
   slug: "cooking-party-cost-splitter",
   scheme: "costsplitter",
-  version: require("./package.json").version,
+  version,
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
@@ -28,7 +34,7 @@ module.exports = {
     adaptiveIcon: {
       foregroundImage: "./assets/mark.png",
       monochromeImage: "./assets/mark.png",
-      backgroundColor: TEAL,
+      backgroundColor,
     },
     // Debug builds get INTERNET back from plugins/with-debug-internet.js.
     blockedPermissions: [
@@ -40,7 +46,7 @@ module.exports = {
     ],
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
-  experiments: { typedRoutes: true },
+  experiments: { typedRoutes: true, reactCompiler: true },
   plugins: [
     ["expo-router", { sitemap: false }],
     [
@@ -50,7 +56,7 @@ module.exports = {
         android: { fonts: [{ fontFamily: "Inter", fontDefinitions: FONTS }] },
       },
     ],
-    ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 240, backgroundColor: TEAL }],
+    ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 240, backgroundColor }],
     [
       "expo-media-library",
       {
@@ -59,6 +65,10 @@ module.exports = {
         granularPermissions: [],
       },
     ],
+    // iOS 27 stops an app at launch unless it uses the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "./plugins/with-debug-internet",
   ],
 };
+
+export default config;

@@ -37,7 +37,7 @@ function parseName(text: string, maxLength: number): Parsed<string> {
   return foldName(text) === "" ? refuse("Enter a name") : parseText(text, maxLength);
 }
 
-export function parsePersonName(text: string): Parsed<string> {
+export function parseParticipantName(text: string): Parsed<string> {
   return parseName(text, 30);
 }
 

@@ -1,9 +1,9 @@
-import { parsePersonName } from "@splitter/core";
+import { trySaving } from "@splitter/app/feedback/try-saving";
+import { parseParticipantName } from "@splitter/core";
 import { Button, TextField } from "@splitter/ui";
 import { type ReactNode, useState } from "react";
-import { trySaving } from "./try-saving";
 
-type PersonNameFormProps = {
+type ParticipantNameFormProps = {
   label: string;
   buttonLabel: string;
   value: string;
@@ -13,15 +13,15 @@ type PersonNameFormProps = {
   autoFocus?: boolean;
 };
 
-export function PersonNameForm({
+export function ParticipantNameForm({
   buttonLabel,
   save,
   onChangeText,
   ...field
-}: PersonNameFormProps): ReactNode {
+}: ParticipantNameFormProps): ReactNode {
   const [error, setError] = useState<string>();
   const submit = (): void => {
-    const name = parsePersonName(field.value);
+    const name = parseParticipantName(field.value);
     if (name.ok) trySaving(() => save(name.value), setError);
     else setError(name.message);
   };

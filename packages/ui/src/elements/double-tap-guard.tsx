@@ -1,0 +1,73 @@
+import { createContext, type ReactNode, useContext, useEffect, useRef, useState } from "react";
+import { type GestureResponderEvent, View } from "react-native";
+
+const GUARD_MS = 350;
+/** How far the second tap of a pair may stray. Under half a control, so its neighbour stays free. */
+const REACH = 20;
+
+type Tap = { x: number; y: number; time: number };
+type AdmitTap = (event: GestureResponderEvent) => boolean;
+
+const AdmitContext = createContext<AdmitTap>(() => true);
+
+export function useAdmitTap(): AdmitTap {
+  return useContext(AdmitContext);
+}
+
+/** A press from a keyboard or a screen reader has no place on the screen. */
+function tapOf(event?: Partial<GestureResponderEvent>): Tap | undefined {
+  const touch = event?.nativeEvent;
+  if (!touch?.pageX) return undefined;
+  return { x: touch.pageX, y: touch.pageY, time: touch.timestamp ?? event?.timeStamp };
+}
+
+function isPair(first: Tap, second: Tap): boolean {
+  const distance = Math.max(Math.abs(second.x - first.x), Math.abs(second.y - first.y));
+  return distance <= REACH && second.time - first.time < GUARD_MS;
+}
+
+// A browser moves the focus to whatever is pressed, even if that does nothing.
+const KEEPS_FOCUS: object = { onMouseDown: (event: Event) => event.preventDefault() };
+
+/**
+ * Drops the second half of a double tap, whatever has appeared under the finger. Buttons go by the
+ * taps' own times, which hold however busy the app is. Inputs and pickers ask nobody, so the spot
+ * is also covered for that long.
+ */
+export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode {
+  const lastTap = useRef<Tap>(undefined);
+  const [covered, setCovered] = useState<Tap>();
+
+  useEffect(() => {
+    if (!covered) return;
+    const timer = setTimeout(() => setCovered(undefined), GUARD_MS);
+    return () => clearTimeout(timer);
+  }, [covered]);
+
+  const admit: AdmitTap = (event) => {
+    const tap = tapOf(event);
+    if (tap && lastTap.current && isPair(lastTap.current, tap)) return false;
+    lastTap.current = tap;
+    setCovered(tap);
+    return true;
+  };
+
+  return (
+    <AdmitContext value={admit}>
+      {children}
+      {covered && (
+        <View
+          {...KEEPS_FOCUS}
+          collapsable={false}
+          className="absolute"
+          style={{
+            left: covered.x - REACH,
+            top: covered.y - REACH,
+            width: 2 * REACH,
+            height: 2 * REACH,
+          }}
+        />
+      )}
+    </AdmitContext>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode, Ref } from "react";
+import { Pressable, type PressableProps, type View } from "react-native";
+import { useAdmitTap } from "./double-tap-guard";
+
+export type TappableProps = Omit<PressableProps, "onPress"> & {
+  onPress: () => void;
+  /** For a control that is meant to be tapped quickly in one spot, such as a stepper. */
+  repeatable?: boolean;
+  ref?: Ref<View>;
+};
+
+/** What every tappable thing is built on, so that a double tap acts once. */
+export function Tappable({ onPress, repeatable, ...props }: TappableProps): ReactNode {
+  const admit = useAdmitTap();
+  return (
+    <Pressable
+      {...props}
+      onPress={(event) => {
+        if (repeatable || admit(event)) onPress();
+      }}
+    />
+  );
+}
