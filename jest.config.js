@@ -8,7 +8,7 @@ const asMetro = (caller) => [
 process.env.TZ = "Asia/Tokyo";
 
 // Looking a global up through Jest's sandbox is slow, and takes most of the arithmetic's time.
-const HOT_GLOBALS = ["Array", "BigInt", "Map", "Math", "Number", "Object", "Set", "String"];
+const HOT_GLOBALS = ["Array", "BigInt", "JSON", "Map", "Math", "Number", "Object", "Set", "String"];
 
 const UNCOMPILED_PACKAGES = [
   "(jest-)?react-native",
@@ -25,7 +25,14 @@ const UNCOMPILED_PACKAGES = [
   "standard-navigation",
 ];
 
+const EMPTY = "<rootDir>/test/support/empty.js";
+const shared = {
+  sandboxInjectedGlobals: HOT_GLOBALS,
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`],
+};
+
 const phone = (platform) => ({
+  ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/test/app/**/*.test.js"],
@@ -35,24 +42,22 @@ const phone = (platform) => ({
     "node_modules.*\\.m?[jt]sx?$": asMetro({ platform, isNodeModule: true }),
     "\\.tsx?$": asMetro({ platform, supportsReactCompiler: true }),
     "\\.js$": asMetro({ platform }),
+    "\\.po$": "<rootDir>/test/support/compile-catalog.js",
   },
-  sandboxInjectedGlobals: HOT_GLOBALS,
-  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`],
-  moduleNameMapper: {
-    "\\.css$": "<rootDir>/test/app/support/empty.js",
-    "^react-native-nitro-modules$": "<rootDir>/test/app/support/empty.js",
-  },
+  moduleNameMapper: { "\\.css$": EMPTY, "^react-native-nitro-modules$": EMPTY },
 });
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: "100%",
   globalSetup: "<rootDir>/test/app/support/compile-styles.js",
   projects: [
     {
+      ...shared,
       displayName: "node",
-      testMatch: ["<rootDir>/packages/core/**/*.test.js", "<rootDir>/test/*.test.js"],
-      transform: { "\\.[jt]s$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
-      sandboxInjectedGlobals: HOT_GLOBALS,
+      testMatch: ["<rootDir>/packages/**/*.test.js", "<rootDir>/test/{,store/}*.test.js"],
+      transform: { "\\.[jt]s$": "<rootDir>/test/support/strip-types.js" },
+      moduleNameMapper: { "^@splitter/app/device/storage$": EMPTY },
     },
     phone("ios"),
     phone("android"),

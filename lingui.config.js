@@ -6,8 +6,11 @@ module.exports = {
   catalogs: [
     {
       path: "<rootDir>/packages/app/locales/{locale}",
+      exclude: ["**/*.d.ts"],
       include: ["<rootDir>/packages/app", "<rootDir>/packages/ui"],
     },
   ],
-  format: formatter({ lineNumbers: false, printPlaceholdersInComments: false }),
+  format: formatter({ origins: false, printPlaceholdersInComments: false }),
+  orderBy: "origin",
+  runtimeConfigModule: { i18n: ["@splitter/ui/src/text/i18n", "i18n"] },
 };

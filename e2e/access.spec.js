@@ -191,6 +191,8 @@ test("every kind of control is marked invalid and described by its error, until 
   await app.open("/ingredient?dishId=d0", { ingredients: [] });
   await app.tap("Save");
   const buyer = page.getByRole("combobox", { name: "Buyer" });
-  await expectMarked(buyer, "Say who bought it", () => app.choose("Buyer", "Emma Carter"));
+  await expectMarked(buyer, "Say who bought it", () =>
+    app.choose("Choose the buyer", "Emma Carter"),
+  );
   await expectMarked(app.field("Price paid"), /price/i, () => app.fill({ "Price paid": "100" }));
 });

@@ -38,7 +38,7 @@ async function enterRow(page, app, row, table) {
   }
 
   if (row.buyer === table.buyer) return;
-  if (table.roster.has(row.buyer)) await app.choose("Buyer", row.buyer);
+  if (table.roster.has(row.buyer)) await app.choose("Choose the buyer", row.buyer);
   else {
     await app.tap(table.roster.size > 0 ? "Or type a name" : "Buyer", "textbox");
     await type(row.buyer);

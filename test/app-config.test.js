@@ -65,6 +65,17 @@ test("iOS explains photo access, and nothing else is asked for", () => {
   });
 });
 
+test("the app's name and the photo text are also in Japanese", () => {
+  expect(ios.infoPlist.CFBundleLocalizations).toEqual(["en", "ja"]);
+  expect(config.locales.ja).toMatchObject({
+    ios: {
+      CFBundleDisplayName: "食材割り勘",
+      NSPhotoLibraryAddUsageDescription: expect.stringMatching(/写真/),
+    },
+    android: { app_name: "食材割り勘" },
+  });
+});
+
 test("the app has its own ids and icons, and follows the system's theme", () => {
   expect([config.ios.bundleIdentifier, config.android.package]).toEqual(
     Array(2).fill("app.cookingparty.splitter"),

@@ -1,3 +1,4 @@
+import fairShareCases from "./cases/fair-shares.json" with { type: "json" };
 import party from "./cases/party.json" with { type: "json" };
 import settlementCases from "./cases/settlement.json" with { type: "json" };
 
@@ -5,8 +6,11 @@ const STAMP = "2026-03-14T09:00:00.000Z";
 
 export { party };
 
-/** The right answer for the party at a unit of ¥100. Its ids are the people's names. */
+/** The right answers for the party at a unit of ¥100. Their ids are the people's names. */
 export const partyAt100 = settlementCases.find(({ name }) => name === "party.json at 100").expected;
+export const familiesAt100 = fairShareCases.find(
+  ({ name }) => name === "party.json, families, at 100",
+);
 
 /**
  * Stored collections from a short description. People are names; a dish is
@@ -46,19 +50,34 @@ export function storeOfSpending(spending) {
   return storeOf(Object.keys(spending), [{ name: "Curry", ingredients }]);
 }
 
-export const partyStore = storeOf(
-  party.people.map(({ name }) => name),
-  party.dishes,
-);
-
-/** The link to a Result for all of a store's dishes and people. */
-export function resultPath({ dishes, participants }, unit, ratios = participants.map(() => 1)) {
-  const ids = (rows) => rows.map(({ id }) => id).join();
-  return `/result?dishes=${ids(dishes)}&people=${ids(participants)}&ratios=${ratios}&unit=${unit}`;
+/** The store with all its dishes and people set up, so that /result shows them. */
+export function setUp(store, lastRoundingUnit = 1, choicesOf = () => ({})) {
+  const people = store.participants.map(({ id }, index) => [
+    id,
+    { presence: "added", ...choicesOf(index) },
+  ]);
+  const setup = {
+    dishIds: store.dishes.map(({ id }) => id),
+    people: Object.fromEntries(people),
+    paid: {},
+  };
+  return { ...store, settings: { lastRoundingUnit, setup } };
 }
 
-export const partyResultPath = resultPath(
-  partyStore,
-  100,
-  party.people.map(({ ratio }) => ratio),
-);
+const names = party.people.map(({ name }) => name);
+const ratioAt = (index) => ({ ratioText: String(party.people[index].ratio) });
+
+export const partyStore = storeOf(names, party.dishes);
+export const partySetUp = setUp(partyStore, 100, ratioAt);
+export const familiesSetUp = setUp(partyStore, 100, (index) => {
+  const { skippedDishIds, paysWithId } = familiesAt100.input.participants[index];
+  return {
+    ...ratioAt(index),
+    skippedDishIds: skippedDishIds && ["d4"],
+    paysWithId: paysWithId && `p${names.indexOf(paysWithId)}`,
+  };
+});
+
+export const yen = (amount) => `¥${Math.round(Math.abs(amount)).toLocaleString("en")}`;
+export const sentenceOf = ({ fromId, toId, amountYen }) =>
+  `${fromId} pays ${toId} ${yen(amountYen)}`;

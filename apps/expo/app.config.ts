@@ -16,11 +16,16 @@ const FONTS = [
   },
 ];
 const APP_ID = "app.cookingparty.splitter";
-const PHOTO_PURPOSE =
-  "Saves the picture of who pays whom to your photos. Your photos are never read.";
+// The system shows these before the app runs, so they cannot come from its message catalogs.
+const NAME = { en: "Cost Splitter", ja: "食材割り勘" };
+const PHOTO_PURPOSE = {
+  en: "Saves the picture of who pays whom to your photos. Your photos are never read.",
+  ja: "精算結果の画像を写真に保存します。写真を読み取ることはありません。",
+};
+const LANGUAGES = ["en", "ja"] as const;
 
 const config: ExpoConfig = {
-  name: "Cost Splitter",
+  name: NAME.en,
   slug: "cooking-party-cost-splitter",
   scheme: "costsplitter",
   version,
@@ -45,6 +50,19 @@ const config: ExpoConfig = {
       "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
     ],
   },
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [
+      language,
+      {
+        ios: {
+          CFBundleDisplayName: NAME[language],
+          NSPhotoLibraryUsageDescription: PHOTO_PURPOSE[language],
+          NSPhotoLibraryAddUsageDescription: PHOTO_PURPOSE[language],
+        },
+        android: { app_name: NAME[language] },
+      },
+    ]),
+  ),
   web: { output: "single", favicon: "./assets/favicon.png" },
   experiments: { typedRoutes: true, reactCompiler: true },
   plugins: [
@@ -60,14 +78,16 @@ const config: ExpoConfig = {
     [
       "expo-media-library",
       {
-        photosPermission: PHOTO_PURPOSE,
-        savePhotosPermission: PHOTO_PURPOSE,
+        photosPermission: PHOTO_PURPOSE.en,
+        savePhotosPermission: PHOTO_PURPOSE.en,
         granularPermissions: [],
       },
     ],
     // iOS 27 stops an app at launch unless it uses the scene life cycle.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    ["expo-localization", { supportedLocales: [...LANGUAGES], supportsRTL: false }],
     "./plugins/with-debug-internet",
+    "./plugins/with-japanese-glyphs",
   ],
 };
 

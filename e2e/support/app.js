@@ -13,13 +13,20 @@ export function driverFor(page) {
       page.getByText(text, { exact: typeof text === "string" }).filter({ visible: true }),
     transfers: () => page.getByTestId("transfers").getByRole("listitem"),
 
+    /** A string is stored as it is, which is the way to seed damage. */
     async open(link = "/", collections = {}) {
       await page.goto("/metadata.json");
       await page.evaluate(
         ([prefix, values]) => {
           for (const [key, value] of values) localStorage.setItem(prefix + key, value);
         },
-        [PREFIX, Object.entries(collections).map(([key, value]) => [key, JSON.stringify(value)])],
+        [
+          PREFIX,
+          Object.entries(collections).map(([key, value]) => [
+            key,
+            typeof value === "string" ? value : JSON.stringify(value),
+          ]),
+        ],
       );
       await page.goto(link);
       await page.getByRole("heading", { level: 1 }).waitFor();

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { resultPath, storeOf, storeOfSpending } from "../party";
+import { setUp, storeOf, storeOfSpending } from "../party";
 import {
   button,
   choose,
@@ -60,8 +60,8 @@ test("5. Weighted split", async () => {
   await setUpEveryone(storeOfSpending({ A: 7000, B: 0 }));
   await type({ "Ratio for A": "3", "Ratio for B": "4" });
   await tap("Calculate");
-  expect(personRow(0)).toHaveTextContent(/Fair share ¥3,000/);
-  expect(personRow(1)).toHaveTextContent(/Fair share ¥4,000/);
+  expect(button(/^A · Ratio 3 · Paid ¥7,000 · Fair share ¥3,000/)).toHaveTextContent(/¥3,000/);
+  expect(button(/^B · Ratio 4 · Paid ¥0 · Fair share ¥4,000/)).toHaveTextContent(/¥4,000/);
   expect(transfers()).toEqual(["B pays A ¥4,000"]);
 });
 
@@ -69,7 +69,9 @@ test("6. Rounding", async () => {
   await setUpEveryone(storeOfSpending({ A: 1000, B: null, C: null }));
   await choose("Rounding unit", "¥50");
   await tap("Calculate");
-  expectText("receives ¥650", "pays ¥350", "pays ¥300");
+  for (const [index, balance] of [/receives¥650$/, /pays¥350$/, /pays¥300$/].entries()) {
+    expect(personRow(index)).toHaveTextContent(balance);
+  }
   expect(transfers()).toEqual(["B pays A ¥350", "C pays A ¥300"]);
 });
 
@@ -120,7 +122,7 @@ test("9. Saved calculation kept", async () => {
 test("10. Image permission denied", async () => {
   const store = storeOfSpending({ A: 1000, B: 0 });
   devices.photos.permission = "denied";
-  await openApp(resultPath(store, 1), store);
+  await openApp("/result", setUp(store, 1));
   await tap("Save image");
   expectText("Allow photo access in settings to save images");
   expect(devices.photos.shared).toHaveLength(1);

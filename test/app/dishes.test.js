@@ -10,6 +10,7 @@ import {
   openApp,
   settleDown,
   tap,
+  taps,
   type,
 } from "./support/app";
 import { devices, stored } from "./support/devices";
@@ -24,6 +25,11 @@ test("dishes are listed by date, then by when they were made", async () => {
     "Dish B",
     "Dish C",
   ]);
+  expect(screen.getAllByRole("heading").map(({ props }) => props.children)).toEqual([
+    "Dishes",
+    "Mar 14, 2026",
+    "Jan 1, 2026",
+  ]);
   expect(screen.queryByLabelText("Search dishes")).toBeNull();
 });
 
@@ -33,7 +39,8 @@ test("a row shows usage, price, buyer and used cost, under subtotals by buyer", 
     { buyer: "Ben", priceYen: 500 },
   ];
   await openApp("/dish?id=d0", storeOf(["Aki", "Ben"], [{ name: "Curry", ingredients }]));
-  expect(button(/Onion/)).toHaveTextContent("Onion¥2002 of 3 pcs · ¥300 paid by Aki");
+  expect(button(/Onion/)).toHaveTextContent("Onion¥200Aki · 2 of 3 pcs · bought for ¥300");
+  expect(button(/Rice/)).toHaveTextContent("Rice¥500Ben");
   expect(screen.getByTestId("dish-totals")).toHaveTextContent("Dish total¥700Ben¥500Aki¥200");
 });
 
@@ -72,6 +79,19 @@ test("the system's date picker changes the date, in local time", async () => {
   await tap("Save");
   expectText("Apr 1, 2026");
   expect(stored("dishes")).toMatchObject([{ id: "d0", date: "2026-04-01" }]);
+});
+
+test("the morning after, the last dish's date is one tap away, and the next dish keeps it", async () => {
+  await openApp("/edit-dish", storeOf(["Aki"], [{ name: "Curry", ingredients: [third] }]));
+  expect(screen.getByPlaceholderText(/drinks, supplies/)).toBeOnTheScreen();
+  await type({ "Dish name": "Drinks" });
+  await taps("Use Mar 14, 2026, like the last dish", "Save and add ingredients");
+  await type({ Ingredient: "Beer", "Price paid": "900" });
+  await taps("Save", "Next dish");
+  await type({ "Dish name": "Cake" });
+  await taps("Save", "Back");
+  expectText("Dishes");
+  expect(stored("dishes").map(({ date }) => date)).toEqual(Array(3).fill("2026-03-14"));
 });
 
 test("Delete dish asks first, and needs no long press", async () => {

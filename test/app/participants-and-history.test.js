@@ -1,5 +1,5 @@
-import { partyResultPath, partyStore, storeOf } from "../party";
-import { expectText, openApp, restartApp, tap, type } from "./support/app";
+import { partySetUp, storeOf } from "../party";
+import { expectText, input, openApp, restartApp, tap, taps, type } from "./support/app";
 import { stored } from "./support/devices";
 
 const names = () => stored("participants").map(({ name }) => name);
@@ -25,11 +25,38 @@ test("people are added, renamed and deleted, and names stay unique", async () =>
   expect(names()).toEqual(["AKI"]);
 });
 
+test("a rename keeps a half-typed name, and ends when that person is deleted", async () => {
+  await openApp("/participants", storeOf(["Aki", "Ben"]));
+  await type({ Name: "Chi" });
+  await tap("Rename Aki");
+  await type({ "New name for Aki": "Akiko" });
+  await taps("Rename Ben", "Keep editing");
+  expect(input("New name for Aki").text).toBe("Akiko");
+  await taps("Delete Aki", "Delete");
+  expect(input("Name").text).toBe("Chi");
+});
+
+test("stored names that differ only by a space stay two people, but make no third", async () => {
+  const twins = ["佐藤 美咲", "佐藤美咲"];
+  await openApp(
+    "/ingredient?id=i0-0",
+    storeOf(twins, [{ name: "Curry", ingredients: [{ buyer: twins[1], priceYen: 5 }] }]),
+  );
+  await type({ "Price paid": "6" });
+  await taps("Save", "Back", "Participants", `Rename ${twins[1]}`, "Save");
+  expect(stored("ingredients")).toMatchObject([{ buyerId: "p1", priceYen: 6 }]);
+  await type({ Name: "佐 藤美咲" });
+  await tap("Add");
+  expectText("佐藤 美咲 is already a participant");
+  expect(names()).toEqual(twins);
+});
+
 test("a History entry can be deleted, and its dishes stay", async () => {
-  await openApp(partyResultPath, partyStore);
+  await openApp("/result", partySetUp);
   await tap("Save calculation");
   await restartApp("/history");
   await tap(/^Delete the calculation/);
+  expectText("Delete the calculation for Mar 14, 2026?", /¥11,006 · 8 people · Saved /);
   await tap("Delete");
   expectText("No saved calculations yet");
   expect(stored("dishes")).toHaveLength(5);

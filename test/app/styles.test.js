@@ -3,10 +3,10 @@ import { PALETTES } from "@splitter/ui/src/theme/tokens";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { processColor, StyleSheet, useColorScheme } from "react-native";
 import version1 from "../fixtures/store-v1.json";
-import { partyResultPath, partyStore } from "../party";
-import { button, field, openApp, setUpEveryone, tap } from "./support/app";
+import { partySetUp } from "../party";
+import { button, field, openApp, tap } from "./support/app";
 
-const STORE = { ...partyStore, calculations: version1.calculations };
+const STORE = { ...partySetUp, calculations: version1.calculations };
 const styleOf = ({ props }) => StyleSheet.flatten(props.style) ?? {};
 
 describe.each(["light", "dark"])("in %s", (scheme) => {
@@ -22,7 +22,8 @@ describe.each(["light", "dark"])("in %s", (scheme) => {
     "/history",
     "/calculate",
     "/choose-dishes",
-    partyResultPath,
+    "/result",
+    "/settings",
     `/saved?id=${version1.calculations[0].id}`,
   ])(
     "screen %# has the theme's ground, the font, and colours that a phone can read",
@@ -45,7 +46,7 @@ describe.each(["light", "dark"])("in %s", (scheme) => {
   );
 
   test("a ratio's controls are a thumb wide, and show a press", async () => {
-    await setUpEveryone(STORE);
+    await openApp("/calculate", STORE);
     const { name } = STORE.participants[0];
     const raise = () => button(`Raise ratio for ${name}`);
     expect(raise()).toHaveStyle({ minWidth: 44, minHeight: 44, backgroundColor: colors.secondary });
@@ -64,7 +65,7 @@ describe.each(["light", "dark"])("in %s", (scheme) => {
   });
 
   test("the picture is light and opaque", async () => {
-    await openApp(partyResultPath, STORE);
+    await openApp("/result", STORE);
     await act(async () => fireEvent.press(button("Save image")));
     expect(screen.getByTestId("picture", { hidden: true })).toHaveStyle({
       backgroundColor: PALETTES.light.background,

@@ -1,5 +1,6 @@
 import "../global.css";
 import { AppProviders } from "@splitter/app/provider";
+import { InLanguage } from "@splitter/app/provider/language";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -11,7 +12,10 @@ export const unstable_settings = { anchor: "index" };
 export default function AppLayout(): ReactNode {
   return (
     <AppProviders>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <InLanguage>{children}</InLanguage>}
+      />
     </AppProviders>
   );
 }

@@ -1,31 +1,35 @@
-import type { Calculation, Report } from "@splitter/core";
+import {
+  type Calculation,
+  findSaved,
+  type Report,
+  replacedIdsIn,
+  standingEntries,
+} from "@splitter/core";
 import { type Atom, atom } from "jotai";
 import { newId } from "./new-id";
+import { without } from "./rows";
 import { slots } from "./stored/slots";
-import { type Action, without, writeAction } from "./stored/write-action";
+import { type Action, writeAction } from "./stored/write-action";
 
-/** Newest first. */
-export const historyAtom: Atom<readonly Calculation[]> = atom((get) =>
-  [...get(slots.calculations.valueAtom)].reverse(),
+/** Oldest first. */
+export const historyAtom: Atom<readonly Calculation[]> = slots.calculations.valueAtom;
+
+export const replacedIdsAtom: Atom<ReadonlySet<string>> = atom((get) =>
+  replacedIdsIn(get(historyAtom)),
 );
 
-function fingerprint({ roundingUnit, dishes, lines }: Report): string {
-  return JSON.stringify([roundingUnit, dishes, lines]);
-}
-
-export function isAmongSaved(report: Report, saved: readonly Calculation[]): boolean {
-  return saved.some(
-    (entry) => entry.totalYen === report.totalYen && fingerprint(entry) === fingerprint(report),
-  );
-}
+export const settledDishIdsAtom: Atom<ReadonlySet<string>> = atom(
+  (get) => new Set(standingEntries(get(historyAtom)).flatMap(({ dishIds }) => dishIds)),
+);
 
 /** The same figures are stored once, however often they are saved. */
-export const saveCalculationAtom: Action<[Report]> = writeAction((stores, report) => {
-  if (isAmongSaved(report, stores.read("calculations"))) return;
-  const entry = { id: newId(), createdAt: new Date().toISOString(), ...report };
-  stores.update("calculations", (saved) => [...saved, entry]);
-});
+export const saveCalculationAtom: Action<[Report, createdAt: string]> = writeAction(
+  (stores, report, createdAt) => {
+    if (findSaved(report, stores.read("calculations"))) return;
+    stores.update("calculations", (history) => [...history, { id: newId(), createdAt, ...report }]);
+  },
+);
 
 export const deleteCalculationAtom: Action<[id: string]> = writeAction((stores, id) =>
-  stores.update("calculations", (saved) => without(saved, id)),
+  stores.update("calculations", (history) => without(history, id)),
 );

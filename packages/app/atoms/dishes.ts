@@ -1,7 +1,10 @@
-import type { Dish } from "@splitter/core";
+import { type Dish, groupBy } from "@splitter/core";
 import { type Atom, atom } from "jotai";
+import { upsert, without } from "./rows";
+import { isDamagedAtom } from "./stored/damage";
+import { ifPossible } from "./stored/if-possible";
 import { slots } from "./stored/slots";
-import { type Action, ifPossible, upsert, without, writeAction } from "./stored/write-action";
+import { type Action, writeAction } from "./stored/write-action";
 
 function descending(a: string, b: string): number {
   return Number(a < b) - Number(a > b);
@@ -18,9 +21,33 @@ export const dishByIdAtom: Atom<ReadonlyMap<string, Dish>> = atom(
   (get) => new Map(get(slots.dishes.valueAtom).map((dish) => [dish.id, dish])),
 );
 
-export const lastAddedDishIdAtom: Atom<string | undefined> = atom(
-  (get) => get(slots.dishes.valueAtom).at(-1)?.id,
+export const lastAddedDishAtom: Atom<Dish | undefined> = atom((get) =>
+  get(slots.dishes.valueAtom).at(-1),
 );
+
+export type DishState = "present" | "deleted" | "unreadable";
+
+export const dishStateAtom: Atom<(id: string) => DishState> = atom((get) => {
+  const dishById = get(dishByIdAtom);
+  const isDamaged = get(isDamagedAtom)("dishes");
+  const unread = get(slots.dishes.unreadAtom);
+  return (id) => {
+    if (dishById.has(id)) return "present";
+    return isDamaged || unread.some((text) => text.includes(`"${id}"`)) ? "unreadable" : "deleted";
+  };
+});
+
+export type DayOrDish =
+  | { kind: "day"; id: string; date: string; dishIds: string[] }
+  | { kind: "dish"; id: string; dish: Dish };
+
+/** Rows for a list in which each day is followed by its dishes. */
+export function underDays(dishes: readonly Dish[]): DayOrDish[] {
+  return [...groupBy(dishes, ({ date }) => date)].flatMap(([date, ofDay]): DayOrDish[] => [
+    { kind: "day", id: date, date, dishIds: ofDay.map(({ id }) => id) },
+    ...ofDay.map((dish) => ({ kind: "dish" as const, id: dish.id, dish })),
+  ]);
+}
 
 export const saveDishAtom: Action<[Pick<Dish, "id" | "name" | "date">]> = writeAction(
   (stores, { id, name, date }) =>

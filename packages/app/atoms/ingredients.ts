@@ -1,15 +1,18 @@
-import { groupBy, type Ingredient } from "@splitter/core";
+import {
+  groupBy,
+  type Ingredient,
+  purchaseIdOf,
+  quantityLeft,
+  rowsAfterSaving,
+  shareOut,
+} from "@splitter/core";
 import { type Atom, atom } from "jotai";
 import { findOrAddParticipant } from "./participants";
+import { upsert, without } from "./rows";
+import { ifPossible } from "./stored/if-possible";
+import { Refusal } from "./stored/refusal";
 import { slots } from "./stored/slots";
-import {
-  type Action,
-  ifPossible,
-  Refusal,
-  upsert,
-  without,
-  writeAction,
-} from "./stored/write-action";
+import { type Action, writeAction } from "./stored/write-action";
 
 /** In the order they were entered. */
 export const ingredientsAtom: Atom<readonly Ingredient[]> = slots.ingredients.valueAtom;
@@ -21,18 +24,36 @@ export const rowsOfDishAtom: Atom<(dishId: string) => readonly Ingredient[]> = a
   return (dishId) => byDish.get(dishId) ?? NO_ROWS;
 });
 
-export type IngredientEntry = Omit<Ingredient, "buyerId" | "updatedAt"> & { buyerName: string };
+export type IngredientEntry = Omit<Ingredient, "buyerId" | "updatedAt"> & {
+  buyerName: string;
+  /** If the purchase's rows would use more than was bought, they give way to each other. */
+  sharesOut?: boolean;
+};
 
-/** A new buyer is stored before their ingredient, so that no row ever lacks its buyer. */
+/**
+ * All rows of the purchase change in one write. A new buyer is stored before it, so that no row
+ * ever lacks its buyer.
+ */
 export const saveIngredientAtom: Action<[IngredientEntry]> = writeAction(
-  (stores, { id, buyerName, ...fields }) => {
-    if (!stores.read("dishes").some((dish) => dish.id === fields.dishId)) {
-      throw new Refusal("That dish has been deleted");
-    }
+  (stores, { id, buyerName, sharesOut, ...fields }) => {
+    const dishIds = new Set(stores.read("dishes").map((dish) => dish.id));
+    if (!dishIds.has(fields.dishId)) throw new Refusal({ reason: "dish-deleted" });
+
     const buyer = findOrAddParticipant(stores, buyerName);
     const row = { id, ...fields, buyerId: buyer.id, updatedAt: new Date().toISOString() };
+    const purchaseId = purchaseIdOf(row);
     try {
-      stores.update("ingredients", (rows) => upsert(rows, row));
+      stores.update("ingredients", (rows) => {
+        const others = rows.filter(
+          (other) =>
+            purchaseIdOf(other) === purchaseId && other.id !== id && dishIds.has(other.dishId),
+        );
+        const purchase = rowsAfterSaving(row, others);
+        if (!sharesOut && quantityLeft(row.purchasedQty, purchase) < 0) {
+          throw new Refusal({ reason: "purchase-overused" });
+        }
+        return upsert(rows, ...shareOut(purchase));
+      });
     } catch (error) {
       if (buyer.isNew) {
         ifPossible(() => stores.update("participants", (roster) => without(roster, buyer.id)));

@@ -1,87 +1,74 @@
-import { countOf, findByName, type Ingredient, type Participant } from "@splitter/core";
+import {
+  findByName,
+  foldName,
+  type NamedParticipant,
+  type Participant,
+  placeholderName,
+} from "@splitter/core";
 import { type Atom, atom } from "jotai";
 import { newId } from "./new-id";
+import { upsert, without } from "./rows";
+import { Refusal, type WriteProblem } from "./stored/refusal";
 import { slots } from "./stored/slots";
-import {
-  type Action,
-  Refusal,
-  type Stores,
-  upsert,
-  without,
-  writeAction,
-} from "./stored/write-action";
-
-export type NamedParticipant = Pick<Participant, "id" | "name">;
+import { type Action, type Stores, writeAction } from "./stored/write-action";
 
 export const rosterAtom: Atom<readonly Participant[]> = slots.participants.valueAtom;
 
 /** A buyer lacks a name only if their record could not be read. Their money still counts. */
 export const nameOfAtom: Atom<(id: string) => string> = atom((get) => {
   const names = new Map(get(rosterAtom).map(({ id, name }) => [id, name]));
-  return (id) => names.get(id) ?? `Unknown buyer ${id.slice(-4)}`;
+  return (id) => names.get(id) ?? placeholderName(id);
 });
 
-/** Roster order breaks ties in a settlement, so the order of ticking never matters. */
-export const inRosterOrderAtom: Atom<(ids: Iterable<string>) => NamedParticipant[]> = atom(
-  (get) => {
-    const nameOf = get(nameOfAtom);
-    const places = new Map(get(rosterAtom).map(({ id }, place) => [id, place]));
-    const placeOf = (id: string): number => places.get(id) ?? places.size;
-    return (ids) =>
-      [...new Set(ids)]
-        .sort((a, b) => placeOf(a) - placeOf(b) || (a < b ? -1 : 1))
-        .map((id) => ({ id, name: nameOf(id) }));
-  },
-);
-
-export function findOrAddParticipant(stores: Stores, name: string): { id: string; isNew: boolean } {
+export function findOrAddParticipant(
+  stores: Stores,
+  name: string,
+): NamedParticipant & { isNew: boolean } {
   const known = findByName(stores.read("participants"), name);
-  if (known) return { id: known.id, isNew: false };
+  if (known) return { ...known, isNew: false };
   const person = { id: newId(), name, createdAt: new Date().toISOString() };
   stores.update("participants", (roster) => [...roster, person]);
-  return { id: person.id, isNew: true };
+  return { ...person, isNew: true };
 }
 
-export const findOrAddParticipantAtom: Action<[name: string], { id: string }> =
+export const findOrAddParticipantAtom: Action<[name: string], NamedParticipant> =
   writeAction(findOrAddParticipant);
 
 /** Adds a person, or renames the one with this id. */
 export const saveParticipantAtom: Action<[name: string, id?: string]> = writeAction(
   (stores, name, id = newId()) =>
     stores.update("participants", (roster) => {
+      const before = roster.find((person) => person.id === id);
       const namesake = findByName(without(roster, id), name);
-      if (namesake) throw new Refusal(`${namesake.name} is already a participant`);
-      const createdAt = roster.find((person) => person.id === id)?.createdAt;
-      return upsert(roster, { id, name, createdAt: createdAt ?? new Date().toISOString() });
+      // Two stored people whose names fold alike may each keep theirs.
+      const keepsName =
+        before && foldName(before.name) === foldName(name) && namesake?.name !== name;
+      if (namesake && !keepsName) throw new Refusal({ reason: "name-taken", name: namesake.name });
+      return upsert(roster, { id, name, createdAt: before?.createdAt ?? new Date().toISOString() });
     }),
 );
 
 /**
  * A stop while deleting a dish leaves its rows behind, and those must not hold their buyer. But if
- * dishes were ever unreadable, a row without a dish may be a good one.
+ * some dishes are unreadable, a row without a dish may be a good one.
  */
-function purchasesInUse(stores: Stores, buyerId: string): Ingredient[] {
-  const dishIds = new Set(stores.read("dishes").map(({ id }) => id));
-  const keepsAll = stores.hasEverBeenDamaged("dishes");
-  return stores
+function whyNotDeletable(stores: Stores, { id, name }: NamedParticipant): WriteProblem | undefined {
+  const dishNames = new Map(stores.read("dishes").map((dish) => [dish.id, dish.name]));
+  const keepsAll = stores.hasUnread("dishes");
+  const places = stores
     .read("ingredients")
-    .filter((row) => row.buyerId === buyerId && (keepsAll || dishIds.has(row.dishId)));
+    .filter((row) => row.buyerId === id && (keepsAll || dishNames.has(row.dishId)))
+    .map((row) => dishNames.get(row.dishId));
+  if (places.length === 0) return undefined;
+  return { reason: "still-buyer", name, rowCount: places.length, dishName: places.find(Boolean) };
 }
 
-function whyNotDeletable(stores: Stores, person: NamedParticipant): string | undefined {
-  const purchases = purchasesInUse(stores, person.id);
-  if (purchases.length === 0) return undefined;
-  const dish = stores.read("dishes").find(({ id }) => purchases.some((row) => row.dishId === id));
-  const where = dish ? `Start with “${dish.name}”.` : "Their dish could not be read.";
-  return `${person.name} is the buyer of ${countOf(purchases.length, "ingredient")}. Change the buyer or delete those first. ${where}`;
-}
-
-export const whyNotDeletableAtom: Action<[NamedParticipant], string | undefined> =
+export const whyNotDeletableAtom: Action<[NamedParticipant], WriteProblem | undefined> =
   writeAction(whyNotDeletable);
 
 export const deleteParticipantAtom: Action<[NamedParticipant]> = writeAction((stores, person) => {
-  const reason = whyNotDeletable(stores, person);
-  if (reason) throw new Refusal(reason);
+  const problem = whyNotDeletable(stores, person);
+  if (problem) throw new Refusal(problem);
   if (stores.read("ingredients").some((row) => row.buyerId === person.id)) {
     stores.update("ingredients", (rows) => rows.filter((row) => row.buyerId !== person.id));
   }

@@ -1,4 +1,5 @@
 import { trySaving } from "@splitter/app/feedback/try-saving";
+import { describeInputProblem } from "@splitter/app/wording/input-problems";
 import { parseParticipantName } from "@splitter/core";
 import { Button, TextField } from "@splitter/ui";
 import { type ReactNode, useState } from "react";
@@ -23,7 +24,7 @@ export function ParticipantNameForm({
   const submit = (): void => {
     const name = parseParticipantName(field.value);
     if (name.ok) trySaving(() => save(name.value), setError);
-    else setError(name.message);
+    else setError(describeInputProblem(name));
   };
 
   return (

@@ -1,4 +1,7 @@
-import { Refusal } from "@splitter/app/atoms/stored/write-action";
+import { t } from "@lingui/core/macro";
+import { Refusal } from "@splitter/app/atoms/stored/refusal";
+import { isStoreFull } from "@splitter/app/device/storage/types";
+import { describeWriteProblem } from "@splitter/app/wording/write-problems";
 import { hideToast, showFailure } from "./toast";
 
 /** Runs a write, tells the user if it failed, and returns whether it went through. */
@@ -8,9 +11,11 @@ export function trySaving(write: () => void, showRefusal?: (message: string) => 
     hideToast();
     return true;
   } catch (error) {
-    if (!(error instanceof Refusal)) showFailure("Couldn't save, try again", error);
-    else if (showRefusal) showRefusal(error.message);
-    else showFailure(error.message, error);
+    if (!(error instanceof Refusal)) {
+      const advice = t`Storage is full. Back up in Settings, then delete old dishes or unreadable data.`;
+      showFailure(t`Couldn't save, try again`, error, isStoreFull(error) ? advice : undefined);
+    } else if (showRefusal) showRefusal(describeWriteProblem(error.problem));
+    else showFailure(describeWriteProblem(error.problem), error);
     return false;
   }
 }

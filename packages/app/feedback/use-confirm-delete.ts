@@ -1,19 +1,15 @@
+import { t } from "@lingui/core/macro";
 import { usePrompt } from "@splitter/ui";
 import { trySaving } from "./try-saving";
 
-type Deletion = { name: string; consequence: string; remove: () => void; onDeleted?: () => void };
+type Deletion = { title: string; message: string; remove: () => void; onDeleted?: () => void };
 
 export function useConfirmDelete(): (deletion: Deletion) => void {
   const ask = usePrompt();
-  return ({ name, consequence, remove, onDeleted }) =>
-    ask({
-      title: `Delete ${name}?`,
-      message: consequence,
-      action: {
-        label: "Delete",
-        onConfirm: () => {
-          if (trySaving(remove)) onDeleted?.();
-        },
-      },
-    });
+  return ({ remove, onDeleted, ...question }) => {
+    const onPress = (): void => {
+      if (trySaving(remove)) onDeleted?.();
+    };
+    ask({ ...question, answers: [{ label: t`Delete`, variant: "destructive", onPress }] });
+  };
 }

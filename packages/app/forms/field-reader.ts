@@ -1,3 +1,4 @@
+import { describeInputProblem } from "@splitter/app/wording/input-problems";
 import type { Parsed } from "@splitter/core";
 import * as z from "zod/mini";
 
@@ -7,7 +8,12 @@ export function fieldReader(
 ): <Value>(field: string, parsed: Parsed<Value>) => Value {
   return (field, parsed) => {
     if (parsed.ok) return parsed.value;
-    context.issues.push({ code: "custom", path: [field], message: parsed.message, input: field });
+    context.issues.push({
+      code: "custom",
+      path: [field],
+      message: describeInputProblem(parsed),
+      input: field,
+    });
     return z.NEVER;
   };
 }

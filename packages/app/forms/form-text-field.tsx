@@ -15,7 +15,7 @@ type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
   "value" | "onChangeText" | "error"
 > & {
   control: Control<Values, unknown, Output>;
-  name: FieldPathByValue<Values, string>;
+  name: FieldPathByValue<Values, string | null>;
   /** Runs after the user, and only the user, changed the text. */
   onTyped?: (text: string) => void;
 };
@@ -27,15 +27,16 @@ export function FormTextField<Values extends FieldValues, Output>({
   ...props
 }: FormTextFieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  const { onChange } = field;
-  const onChangeText = (text: string) => {
-    onChange(text);
+  const onChangeText = (text: string): void => {
+    field.onChange(text);
+    // A field counts as touched once it is typed in, and not when the focus passes through it.
+    if (!fieldState.isTouched) field.onBlur();
     onTyped?.(text);
   };
   return (
     <TextField
       {...props}
-      value={field.value}
+      value={field.value ?? ""}
       error={fieldState.error?.message}
       onChangeText={onChangeText}
     />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { deleteDishAtom } from "@splitter/app/atoms/dishes";
 import { useConfirmDelete } from "@splitter/app/feedback/use-confirm-delete";
 import type { Dish } from "@splitter/core";
@@ -8,8 +9,8 @@ export function useDeleteDish(): (dish: Dish, onDeleted?: () => void) => void {
   const deleteDish = useSetAtom(deleteDishAtom);
   return (dish, onDeleted) =>
     confirmDelete({
-      name: `“${dish.name}”`,
-      consequence: "Its ingredients go with it. Saved calculations keep their figures.",
+      title: t`Delete “${{ name: dish.name }}”?`,
+      message: t`Its ingredients go with it. Saved calculations keep their figures.`,
       remove: () => deleteDish(dish.id),
       onDeleted,
     });

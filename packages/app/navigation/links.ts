@@ -1,5 +1,4 @@
 import type { Href } from "expo-router";
-import { type ResultRequest, toResultParams } from "./result-request";
 
 // Ids travel in the query, so that the browser build needs one plain file for each route.
 export const links = {
@@ -13,9 +12,8 @@ export const links = {
   editDish: (id: string): Href => ({ pathname: "/edit-dish", params: { id } }),
   newIngredient: (dishId: string): Href => ({ pathname: "/ingredient", params: { dishId } }),
   ingredient: (id: string): Href => ({ pathname: "/ingredient", params: { id } }),
-  result: (request: ResultRequest): Href => ({
-    pathname: "/result",
-    params: toResultParams(request),
-  }),
+  nextDish: (date: string): Href => ({ pathname: "/edit-dish", params: { date } }),
+  result: "/result",
+  settings: "/settings",
   saved: (id: string): Href => ({ pathname: "/saved", params: { id } }),
 } as const satisfies Record<string, Href | ((argument: never) => Href)>;

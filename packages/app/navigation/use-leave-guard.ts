@@ -1,9 +1,19 @@
-import { usePrompt } from "@splitter/ui";
+import { t } from "@lingui/core/macro";
+import { type Question, usePrompt } from "@splitter/ui";
 import { type Href, router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 import { Platform } from "react-native";
 import { useBrowserLeaveGuard } from "./browser-leave-guard";
+
+export function discardQuestion(discard: () => void): Question {
+  return {
+    title: t`Discard changes?`,
+    message: t`What you typed here has not been saved.`,
+    dismissLabel: t`Keep editing`,
+    answers: [{ label: t`Discard`, variant: "destructive", onPress: discard }],
+  };
+}
 
 /** Asks before a changed form is left. Returns the way out for after a save or delete. */
 export function useLeaveGuard(hasChanges: boolean): (destination: Href) => void {
@@ -17,14 +27,7 @@ export function useLeaveGuard(hasChanges: boolean): (destination: Href) => void 
       leave();
     };
     if (isFinished.current || !hasChanges) leave();
-    else {
-      ask({
-        title: "Discard changes?",
-        message: "What you typed here has not been saved.",
-        dismissLabel: "Keep editing",
-        action: { label: "Discard", onConfirm: discard },
-      });
-    }
+    else ask(discardQuestion(discard));
   };
   useBrowserLeaveGuard(hasChanges, askToLeave);
   // Switching this on renders the whole navigator, which a first keystroke would wait for. Only iOS

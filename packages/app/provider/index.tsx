@@ -3,7 +3,8 @@ import "@splitter/app/navigation/browser-leave-guard";
 import { DoubleTapGuard, KeyboardProvider, PromptHost } from "@splitter/ui";
 import type { ReactNode } from "react";
 import { Appearance } from "./appearance";
-import { useStoreSync } from "./store";
+import { LanguageProvider } from "./language";
+import { useStoredData } from "./store";
 import { ToastHost } from "./toasts";
 
 /**
@@ -11,16 +12,18 @@ import { ToastHost } from "./toasts";
  * store, which outlasts the remounting of a layout.
  */
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
-  useStoreSync();
+  useStoredData();
   return (
-    <Appearance>
-      <ToastHost>
-        <KeyboardProvider>
-          <DoubleTapGuard>
-            <PromptHost>{children}</PromptHost>
-          </DoubleTapGuard>
-        </KeyboardProvider>
-      </ToastHost>
-    </Appearance>
+    <LanguageProvider>
+      <Appearance>
+        <ToastHost>
+          <KeyboardProvider>
+            <DoubleTapGuard>
+              <PromptHost>{children}</PromptHost>
+            </DoubleTapGuard>
+          </KeyboardProvider>
+        </ToastHost>
+      </Appearance>
+    </LanguageProvider>
   );
 }

@@ -1,10 +1,12 @@
-import { reloadStoredAtom } from "@splitter/app/atoms/stored/health";
+import { openStoredAtom, reloadStoredAtom } from "@splitter/app/atoms/stored/write-action";
 import { watchOtherWriters } from "@splitter/app/device/storage";
 import { useSetAtom } from "jotai";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 
-/** Keeps the atoms in step with what other tabs save. */
-export function useStoreSync(): void {
+/** Migrates before the first screen is drawn, then keeps in step with what other tabs save. */
+export function useStoredData(): void {
+  const openStored = useSetAtom(openStoredAtom);
   const reloadStored = useSetAtom(reloadStoredAtom);
+  useState(() => openStored());
   useEffect(() => watchOtherWriters(() => reloadStored()), [reloadStored]);
 }

@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { HEADER_HEIGHT, useTheme } from "@splitter/ui";
 import type { CSSProperties, ReactNode } from "react";
 import { Toaster } from "sonner";
@@ -18,6 +19,7 @@ const LOOK: CSSProperties = {
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const { scheme } = useTheme();
+  const { t } = useLingui();
   return (
     <>
       {children}
@@ -26,6 +28,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
         theme={scheme}
         duration={3000}
         visibleToasts={1}
+        customAriaLabel={t`Notifications`}
         offset={UNDER_HEADER}
         mobileOffset={UNDER_HEADER}
         toastOptions={{ style: LOOK }}

@@ -4,11 +4,18 @@ export function groupBy<Item, Key>(
   keyOf: (item: Item) => Key,
 ): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
+  let lastKey: Key | undefined;
+  let group: Item[] | undefined;
   for (const item of items) {
     const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
+    // Neighbours mostly belong together, which spares the look-up.
+    if (key !== lastKey) group = groups.get(key);
+    lastKey = key;
+    if (!group) {
+      group = [];
+      groups.set(key, group);
+    }
+    group.push(item);
   }
   return groups;
 }

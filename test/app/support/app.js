@@ -76,7 +76,7 @@ export async function choose(label, choice) {
   const { value } = picker.props.children.find(({ props }) => props.label === choice).props;
   fireEvent(picker, "valueChange", value);
   await settleDown();
-  if (Platform.OS === "ios") await tap("Done");
+  if (Platform.OS === "ios" && screen.queryByText("Done")) await tap("Done");
 }
 
 export function expectText(...texts) {
@@ -89,6 +89,12 @@ export function expectNoText(text) {
 
 export function transfers() {
   return screen.queryAllByRole("listitem").map(({ props }) => props["aria-label"]);
+}
+
+export const checkbox = (name) => screen.getByRole("checkbox", { name });
+
+export async function taps(...names) {
+  for (const name of names) await tap(name);
 }
 
 export function personRow(index) {

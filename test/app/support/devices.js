@@ -6,11 +6,13 @@ export const devices = {};
 export function resetDevices() {
   devices.storage = createMemoryStorage();
   devices.photos = createMemoryPhotos();
+  devices.files = { give: jest.fn(async () => undefined), pick: jest.fn() };
 }
 
+/** A string is stored as it is, which is the way to seed damage. */
 export function seed(collections) {
   for (const [key, value] of Object.entries(collections)) {
-    devices.storage.values.set(key, JSON.stringify(value));
+    devices.storage.values.set(key, typeof value === "string" ? value : JSON.stringify(value));
   }
 }
 

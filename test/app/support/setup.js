@@ -1,6 +1,6 @@
 import "react-native-gesture-handler/jestSetup";
 
-// Every test gets new in-memory devices from ./devices, through these two modules.
+// Every test gets new in-memory devices from ./devices, through these modules.
 jest.mock("@splitter/app/device/storage/mmkv", () => ({
   mmkvStorage: new Proxy({}, { get: (_, call) => require("./devices").devices.storage[call] }),
 }));
@@ -8,13 +8,25 @@ jest.mock("@splitter/app/device/photos", () => ({
   photos: new Proxy({}, { get: (_, call) => require("./devices").devices.photos[call] }),
 }));
 
+jest.mock("@splitter/app/device/files", () => ({
+  files: new Proxy({}, { get: (_, call) => require("./devices").devices.files[call] }),
+}));
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock("expo-localization", () => ({ useLocales: jest.fn() }));
+
+// Hermes lacks it.
+delete Intl.PluralRules;
+
 // React notes a stack for every element, and Jest's limit of 100 frames makes that slow.
 Error.stackTraceLimit = 8;
 
 jest.mock("react-native/Libraries/Components/TextInput/TextInput", () => require("./text-input"));
-jest.mock("react-native-keyboard-controller", () =>
-  require("react-native-keyboard-controller/jest"),
-);
+// The library's own mock makes these plain views, which a test could not tell from any other.
+jest.mock("react-native-keyboard-controller", () => ({
+  KeyboardProvider: ({ children }) => children,
+  KeyboardAvoidingView: ({ children }) => children,
+  KeyboardAwareScrollView: ({ children }) => children,
+}));
 
 // The date picker looks its Android modules up on import.
 for (const name of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"]) {
@@ -44,9 +56,13 @@ require("react-native-css-interop").StyleSheet.registerCompiled(
   require(`../../../.out/styles.${require("react-native").Platform.OS}.json`),
 );
 
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require("react-native").Dimensions.set({ window: PHONE, screen: PHONE });
+
 beforeEach(() => {
   require("./devices").resetDevices();
   require("react-native").useColorScheme.mockReturnValue("light");
+  require("expo-localization").useLocales.mockReturnValue([{ languageCode: "en" }]);
   jest.spyOn(console, "warn").mockReturnValue();
   jest.clearAllMocks();
 });

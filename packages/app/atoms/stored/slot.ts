@@ -2,75 +2,84 @@ import { deviceStorage } from "@splitter/app/device/storage";
 import type { DeviceStorage } from "@splitter/app/device/storage/types";
 import { type Atom, atom, type Getter, type PrimitiveAtom, type Setter } from "jotai";
 import { atomWithDefault } from "jotai/utils";
-import type { Codec, Stored } from "./codecs";
+import type { Codec, Decoded } from "./codecs";
+import { committed } from "./replace-all";
+import { asideKey, readAside } from "./set-aside";
 
 export const storageAtom: PrimitiveAtom<DeviceStorage> = atom(deviceStorage);
+const committedAtom = atom((get) => committed(get(storageAtom)));
 
-/** What went wrong in reading a key. It outlasts the next save, so that the user can see it. */
-export type Damage = { recordCount?: number };
+type Snapshot<Value> = Decoded<Value> & { raw?: string; aside: string[]; readThrew?: true };
 
-type Snapshot<Value> = Stored<Value> & { damage?: Damage; readThrew?: true };
+const NO_TEXTS: readonly string[] = [];
 
-/** One storage key, and the atom that mirrors it. */
+/** One storage key, and the atoms that mirror it. */
 export type Slot<Value> = {
   valueAtom: Atom<Value>;
-  damageAtom: Atom<Damage | undefined>;
+  /** Every text of this key that could not be read, set aside or not, oldest first. */
+  unreadAtom: Atom<readonly string[]>;
+  readThrewAtom: Atom<boolean>;
   /** Reads the key again, since another tab may have saved. Throws if it cannot be read. */
   readLatest(get: Getter, set: Setter): Value;
   /** Follows `readLatest`. Stores first, so the screen never shows what was not saved. */
   write(get: Getter, set: Setter, next: Value): void;
-  hasEverBeenDamaged(get: Getter): boolean;
+  /** Follows `readLatest`. It needs no room, so it also works in a full store. */
+  discardUnread(get: Getter): void;
 };
 
-function asideKey(key: string, copy: number): string {
-  return `unread.${key}.${copy}`;
-}
-
-function setAside(storage: DeviceStorage, key: string, text: string): void {
-  for (let copy = 1; ; copy += 1) {
-    const kept = storage.get(asideKey(key, copy));
-    if (kept === undefined) storage.set(asideKey(key, copy), text);
-    if (kept === undefined || kept === text) return;
-  }
-}
-
 export function createSlot<Value>(key: string, codec: Codec<Value>): Slot<Value> {
-  function toSnapshot(raw: string | undefined): Snapshot<Value> {
-    if (raw === undefined) return { value: codec.empty };
-    const decoded = codec.decode(raw);
-    return { ...decoded, raw, damage: decoded.unread };
+  function read(storage: DeviceStorage, known?: Snapshot<Value>): Snapshot<Value> {
+    const raw = storage.get(key);
+    const aside = readAside(storage, key);
+    const isKnown =
+      known && !known.readThrew && raw === known.raw && aside.join() === known.aside.join();
+    if (isKnown) return known;
+    return { ...(raw === undefined ? { value: codec.empty } : codec.decode(raw)), raw, aside };
   }
 
   const snapshotAtom = atomWithDefault<Snapshot<Value>>((get) => {
     try {
-      return toSnapshot(get(storageAtom).get(key));
-    } catch {
-      return { value: codec.empty, damage: {}, readThrew: true };
+      return read(get(committedAtom));
+    } catch (error) {
+      console.warn(`Could not read ${key}`, error);
+      return { value: codec.empty, aside: [], readThrew: true };
     }
+  });
+
+  const unreadAtom = atom((get) => {
+    const { aside, unread } = get(snapshotAtom);
+    // A stop may have come between setting a text aside and overwriting it.
+    if (unread !== undefined && unread !== aside.at(-1)) return [...aside, unread];
+    return aside.length > 0 ? aside : NO_TEXTS;
   });
 
   return {
     valueAtom: atom((get) => get(snapshotAtom).value),
-    damageAtom: atom((get) => get(snapshotAtom).damage),
+    unreadAtom,
+    readThrewAtom: atom((get) => get(snapshotAtom).readThrew ?? false),
 
     readLatest(get, set) {
-      const known = get(snapshotAtom);
-      const raw = get(storageAtom).get(key);
-      if (raw !== known.raw || known.readThrew) set(snapshotAtom, toSnapshot(raw));
+      set(snapshotAtom, read(get(committedAtom), get(snapshotAtom)));
       return get(snapshotAtom).value;
     },
 
     write(get, set, next) {
-      const storage = get(storageAtom);
-      const before = get(snapshotAtom);
-      if (before.unread) setAside(storage, key, before.unread.text);
+      const storage = get(committedAtom);
+      const aside = [...get(unreadAtom)];
+      const index = get(snapshotAtom).aside.length;
+      const unread = aside[index];
+      if (unread !== undefined) storage.set(asideKey(key, index), unread);
       const raw = JSON.stringify(next);
       storage.set(key, raw);
-      set(snapshotAtom, { value: next, raw, damage: before.damage });
+      set(snapshotAtom, { value: next, raw, aside });
     },
 
-    hasEverBeenDamaged: (get) =>
-      get(snapshotAtom).damage !== undefined ||
-      get(storageAtom).get(asideKey(key, 1)) !== undefined,
+    discardUnread(get) {
+      const storage = get(committedAtom);
+      const { value, unread, aside } = get(snapshotAtom);
+      for (let index = aside.length - 1; index >= 0; index -= 1)
+        storage.remove(asideKey(key, index));
+      if (unread !== undefined) storage.set(key, JSON.stringify(value));
+    },
   };
 }

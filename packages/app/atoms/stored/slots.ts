@@ -1,43 +1,27 @@
 import {
-  type Calculation,
+  type Collections,
   calculationSchema,
-  type Dish,
   dishSchema,
-  type Ingredient,
   ingredientSchema,
-  type Participant,
   participantSchema,
   type Settings,
   settingsSchema,
 } from "@splitter/core";
 import * as z from "zod/mini";
-import { listCodec, singleCodec } from "./codecs";
+import { listCodec, objectCodec, singleCodec } from "./codecs";
 import { createSlot, type Slot } from "./slot";
 
-export const FORMAT_VERSION = 1;
+export type Stored = Collections & { formatVersion: number };
+export type StoredKey = keyof Stored;
 
-export type Collections = {
-  participants: readonly Participant[];
-  dishes: readonly Dish[];
-  ingredients: readonly Ingredient[];
-  calculations: readonly Calculation[];
-  settings: Settings;
-};
-
-export const slots: { [Key in keyof Collections]: Slot<Collections[Key]> } = {
+export const slots: { [Key in StoredKey]: Slot<Stored[Key]> } = {
   participants: createSlot("participants", listCodec(participantSchema)),
   dishes: createSlot("dishes", listCodec(dishSchema)),
   ingredients: createSlot("ingredients", listCodec(ingredientSchema)),
   calculations: createSlot("calculations", listCodec(calculationSchema)),
-  settings: createSlot("settings", singleCodec<Settings>(settingsSchema, { lastRoundingUnit: 1 })),
+  settings: createSlot("settings", objectCodec<Settings>(settingsSchema, { lastRoundingUnit: 1 })),
+  // Data without a version is version 1.
+  formatVersion: createSlot("formatVersion", singleCodec(z.int().check(z.gte(1)), 1)),
 };
 
-/** Data without a version is version 1. */
-export const versionSlot: Slot<number | undefined> = createSlot(
-  "formatVersion",
-  singleCodec<number | undefined>(z.number(), undefined),
-);
-
-export function isNewerFormat(version: number | undefined): boolean {
-  return version !== undefined && version > FORMAT_VERSION;
-}
+export const STORED_KEYS = Object.keys(slots) as StoredKey[];

@@ -1,30 +1,31 @@
+import { File, Paths } from "expo-file-system";
 import { Asset, requestPermissionsAsync } from "expo-media-library";
 import { shareAsync } from "expo-sharing";
 import { PixelRatio, Platform } from "react-native";
-import { captureRef, releaseCapture } from "react-native-view-shot";
-import { type Photos, PICTURE_PIXELS, PICTURE_POINTS, type Picture } from "./types";
+import { captureRef } from "react-native-view-shot";
+import { type Photos, PICTURE_PIXELS, PICTURE_POINTS } from "./types";
 
 const ANDROID_11 = 30;
-
-/** iOS captures to a bare path, Android to a file URL. */
-function fileUrlOf({ uri }: Picture): string {
-  return uri.startsWith("/") ? `file://${uri}` : uri;
-}
 
 export const photos: Photos = {
   get layoutWidth() {
     return Math.max(PICTURE_POINTS, Math.ceil(PICTURE_PIXELS / PixelRatio.get()));
   },
   canShare: true,
+  pixelHeightOf: async (view) => view.getBoundingClientRect().height * PixelRatio.get(),
 
   async capture(view, name) {
     // Without renderInContext, iOS returns a blank image of a very tall view.
-    const uri = await captureRef(view, {
+    const base64 = await captureRef(view, {
       format: "png",
-      fileName: `${name}-`,
+      result: "base64",
       useRenderInContext: true,
     });
-    return { uri, name };
+    // view-shot's own file has a random name. This one stays for the system to clear away, since
+    // an app that it is shared to may read it after the sheet has closed.
+    const file = new File(Paths.cache, `${name}.png`);
+    file.write(base64, { encoding: "base64" });
+    return { uri: file.uri, name, isEmpty: file.size === 0 };
   },
 
   async requestPermission() {
@@ -34,10 +35,9 @@ export const photos: Photos = {
     return granted ? "granted" : "denied";
   },
 
-  async save(picture) {
-    await Asset.create(fileUrlOf(picture));
+  async save({ uri }) {
+    await Asset.create(uri);
   },
 
-  share: (picture) => shareAsync(fileUrlOf(picture), { mimeType: "image/png", UTI: "public.png" }),
-  release: ({ uri }) => releaseCapture(uri),
+  share: ({ uri }) => shareAsync(uri, { mimeType: "image/png", UTI: "public.png" }),
 };

@@ -1,3 +1,4 @@
+import { download } from "@splitter/app/device/download";
 import { captureRef } from "react-native-view-shot";
 import { type Photos, PICTURE_PIXELS, PICTURE_POINTS, type Picture } from "./types";
 
@@ -25,23 +26,29 @@ export const photos: Photos = {
   layoutWidth: PICTURE_POINTS,
   canShare: navigator.canShare?.({ files: [new File([], "picture.png", PNG)] }) ?? false,
 
+  async pixelHeightOf(view) {
+    await document.fonts.ready;
+    // The capture rounds a part of a point up.
+    return ((view.getBoundingClientRect().height + 2) * PICTURE_PIXELS) / PICTURE_POINTS;
+  },
+
   async capture(view, name) {
     const element = view as unknown as HTMLElement;
     // view-shot draws at the screen's density and offers no scale, so the element is enlarged.
     const scale = PICTURE_PIXELS / (PICTURE_POINTS * window.devicePixelRatio);
     element.style.transformOrigin = "0 0";
-    element.style.transform = `scale(${Math.ceil(scale)})`;
-    await document.fonts.ready;
+    element.style.transform = `scale(${scale})`;
+
     for (const other of elementsBeside(element)) other.setAttribute(SKIP, "");
 
-    return { uri: await captureRef(view, { format: "png", result: "data-uri" }), name };
+    const uri = await captureRef(view, { format: "png", result: "data-uri" });
+    // A canvas that the browser could not make gives "data:,", and no error.
+    return { uri, name, isEmpty: !uri.startsWith("data:image/png") };
   },
 
   requestPermission: async () => "granted",
 
-  async save({ uri, name }) {
-    Object.assign(document.createElement("a"), { href: uri, download: `${name}.png` }).click();
-  },
+  save: async ({ uri, name }) => download(`${name}.png`, uri),
 
   async share(picture) {
     try {
@@ -51,7 +58,4 @@ export const photos: Photos = {
       if (!wasCancelled) throw error;
     }
   },
-
-  // A data URI holds nothing but memory.
-  release: () => undefined,
 };

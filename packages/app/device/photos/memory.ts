@@ -9,16 +9,11 @@ type MemoryPhotos = Photos & {
   failNext?: Step;
   readonly saved: Picture[];
   readonly shared: Picture[];
-  /** Captured and not yet released. */
-  readonly temporary: Set<Picture>;
 };
 
 /** The stand-in for tests. */
 export function createMemoryPhotos(): MemoryPhotos {
-  let captures = 0;
-
-  function begin(step: Step, picture?: Picture): void {
-    if (picture && !photos.temporary.has(picture)) throw new Error("The file is gone");
+  function begin(step: Step): void {
     if (photos.failNext !== step) return;
     photos.failNext = undefined;
     throw new Error(`${step} failed`);
@@ -31,13 +26,11 @@ export function createMemoryPhotos(): MemoryPhotos {
     permissionRequests: 0,
     saved: [],
     shared: [],
-    temporary: new Set(),
+
+    pixelHeightOf: async () => 2000,
     async capture(_view, name) {
       begin("capture");
-      captures += 1;
-      const picture = { uri: `memory://${captures}.png`, name };
-      photos.temporary.add(picture);
-      return picture;
+      return { uri: `memory://${name}.png`, name, isEmpty: false };
     },
     async requestPermission() {
       begin("requestPermission");
@@ -45,14 +38,13 @@ export function createMemoryPhotos(): MemoryPhotos {
       return photos.permission;
     },
     async save(picture) {
-      begin("save", picture);
+      begin("save");
       photos.saved.push(picture);
     },
     async share(picture) {
-      begin("share", picture);
+      begin("share");
       photos.shared.push(picture);
     },
-    release: (picture) => void photos.temporary.delete(picture),
   };
   return photos;
 }

@@ -7,8 +7,8 @@ type MemoryStorage = DeviceStorage & {
   failNextWrite(): void;
 };
 
-/** The stand-in for tests. */
-export function createMemoryStorage(): MemoryStorage {
+/** The stand-in for tests. Its quota is in characters, as a browser's is. */
+export function createMemoryStorage(quota: number = Number.POSITIVE_INFINITY): MemoryStorage {
   const values = new Map<string, string>();
   const unreadableKeys = new Set<string>();
   let failsNextWrite = false;
@@ -31,6 +31,12 @@ export function createMemoryStorage(): MemoryStorage {
     },
     set: (key, value) => {
       beginWrite();
+      const size = [...new Map(values).set(key, value)].reduce(
+        (sum, [name, text]) => sum + name.length + text.length,
+        0,
+      );
+      if (size > quota)
+        throw Object.assign(new Error("Store full"), { name: "QuotaExceededError" });
       values.set(key, value);
     },
     remove: (key) => {

@@ -7,5 +7,8 @@ const mmkv = createMMKV({ id: "splitter", recoveryStrategy: "recover-on-error" }
 export const mmkvStorage: DeviceStorage = {
   get: (key) => mmkv.getString(key),
   set: (key, value) => mmkv.set(key, value),
-  remove: (key) => void mmkv.remove(key),
+  remove: (key) => {
+    // It gives false both for a failure and for a key that was never there.
+    if (!mmkv.remove(key) && mmkv.contains(key)) throw new Error(`Could not remove ${key}`);
+  },
 };

@@ -4,3 +4,8 @@ export type DeviceStorage = {
   set(key: string, value: string): void;
   remove(key: string): void;
 };
+
+/** Only a browser says so. A phone's failed write names no cause. */
+export function isStoreFull(error: unknown): boolean {
+  return error instanceof Error && error.name === "QuotaExceededError";
+}

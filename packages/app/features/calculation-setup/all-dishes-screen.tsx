@@ -1,31 +1,33 @@
-import { dishesAtom } from "@splitter/app/atoms/dishes";
-import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
+import { t } from "@lingui/core/macro";
+import { dishesAtom, underDays } from "@splitter/app/atoms/dishes";
+import { tickedDishesAtom } from "@splitter/app/atoms/setup";
 import { links } from "@splitter/app/navigation/links";
 import { Button, List, Page, PageFooter } from "@splitter/ui";
 import { router } from "expo-router";
-import { useAtomValue, useSetAtom } from "jotai";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { CalculateFooter } from "./calculate-footer";
-import { DishChoiceRow, dishChoicesAtom } from "./dish-choices";
-import { tickDishes } from "./draft-edits";
-import { tickedDishesAtom } from "./setup-atoms";
+import { DishChoiceRow } from "./dish-choice-row";
+import { TickedTotal } from "./ticked-total";
+import { useTickDishes } from "./use-tick-dishes";
 
 function backToSetup(): void {
   router.dismissTo(links.setup);
 }
 
 export function AllDishesScreen(): ReactNode {
+  const dishes = useAtomValue(dishesAtom);
   return (
-    <Page title="All dishes" onBack={backToSetup} headerActions={<TickAllButton />}>
+    <Page title={t`All dishes`} onBack={backToSetup} headerActions={<TickAllButton />}>
       <List
-        data={useAtomValue(dishChoicesAtom)}
+        data={underDays(dishes)}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
         ItemSeparatorComponent={null}
         renderItem={({ item }) => <DishChoiceRow choice={item} />}
       />
       <PageFooter>
-        <CalculateFooter onDone={backToSetup} />
+        <TickedTotal />
+        <Button label={t`Done`} onPress={backToSetup} />
       </PageFooter>
     </Page>
   );
@@ -34,18 +36,16 @@ export function AllDishesScreen(): ReactNode {
 function TickAllButton(): ReactNode {
   const dishes = useAtomValue(dishesAtom);
   const isAllTicked = useAtomValue(tickedDishesAtom).length === dishes.length;
-  const editDraft = useSetAtom(editDraftAtom);
+  const tickDishes = useTickDishes();
   return (
     <Button
-      label={isAllTicked ? "Untick all" : "Tick all"}
+      label={isAllTicked ? t`Untick all` : t`Tick all`}
       variant="ghost"
       compact
       onPress={() =>
-        editDraft(
-          tickDishes(
-            dishes.map(({ id }) => id),
-            !isAllTicked,
-          ),
+        tickDishes(
+          dishes.map(({ id }) => id),
+          !isAllTicked,
         )
       }
     />

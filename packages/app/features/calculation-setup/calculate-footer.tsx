@@ -1,66 +1,72 @@
+import { t } from "@lingui/core/macro";
+import { dishByIdAtom } from "@splitter/app/atoms/dishes";
+import { reportAtom } from "@splitter/app/atoms/setup";
+import { markCalculatedAtom } from "@splitter/app/atoms/setup-actions";
+import { trySaving } from "@splitter/app/feedback/try-saving";
 import { links } from "@splitter/app/navigation/links";
-import { countOf, formatYen, totalSpentYen } from "@splitter/core";
-import { Button, Caption, FigureRow, LiveText, WrapRow } from "@splitter/ui";
+import { Button, FooterNote, LiveText, WrapRow } from "@splitter/ui";
 import { router } from "expo-router";
-import { atom, useAtomValue, useStore } from "jotai";
+import { atom, type Getter, useAtomValue, useStore } from "jotai";
 import { type ReactNode, useState } from "react";
-import {
-  absenteesAtom,
-  membersAtom,
-  requestAtom,
-  spendingAtom,
-  tickedDishesAtom,
-} from "./setup-atoms";
+import { View } from "react-native";
+import { newNameAtom } from "./new-name-atom";
+import { RoundingEffect, RoundingPicker } from "./rounding";
+import { TickedTotal } from "./ticked-total";
 
-const totalAtom = atom((get) => formatYen(totalSpentYen(get(spendingAtom))));
+function describeObstacle(get: Getter): string | undefined {
+  const name = get(newNameAtom).trim();
+  if (name !== "") return t`Tap Add to include ${name}, or clear that name`;
+  const report = get(reportAtom);
+  if (report.ok) return undefined;
+  switch (report.reason) {
+    case "no-dish":
+      return t`Tick at least one dish`;
+    case "no-share":
+      return t`Give at least one person a share`;
+    case "bad-ratio":
+      return t`Check the ratio for ${{ name: report.name }}`;
+    case "dish-unshared": {
+      const dishName = get(dishByIdAtom).get(report.dishId)?.name ?? "";
+      return t`Nobody shares “${dishName}”. Say who had it, or untick it`;
+    }
+  }
+}
 
-const summaryAtom = atom((get) => {
-  const dishes = countOf(get(tickedDishesAtom).length, "dish", "dishes");
-  const members = get(membersAtom).length;
-  const everyone = members + get(absenteesAtom).length;
-  const people = countOf(everyone, "person", "people");
-  return `${dishes} · ${members < everyone ? `${members} of ${people}` : people}`;
-});
-
-const obstacleAtom = atom((get) => {
-  const request = get(requestAtom);
-  return request.ok ? undefined : request.message;
-});
-
-export function CalculateFooter({ onDone }: { onDone?: () => void }): ReactNode {
+export function CalculateFooter(): ReactNode {
   const store = useStore();
-  const summary = useAtomValue(summaryAtom);
-  const total = useAtomValue(totalAtom);
+  // It holds translated text, so it lasts only as long as the screen.
+  const [obstacleAtom] = useState(() => atom(describeObstacle));
   const obstacle = useAtomValue(obstacleAtom);
   // An obstacle is named once Calculate has met it, and until it is cleared.
   const [metObstacle, setMetObstacle] = useState<string>();
   if (metObstacle !== undefined && metObstacle !== obstacle) setMetObstacle(undefined);
 
-  function calculate(): void {
-    const request = store.get(requestAtom);
-    if (request.ok) router.navigate(links.result(request.value));
-    else setMetObstacle(request.message);
+  function showResult(): void {
+    const report = store.get(reportAtom);
+    const met = store.get(obstacleAtom);
+    setMetObstacle(met);
+    if (met || !report.ok) return;
+    trySaving(() => store.set(markCalculatedAtom, report.value));
+    router.navigate(links.result);
   }
 
   return (
     <>
-      {metObstacle ? (
-        <LiveText strong color="error" size="base">
-          {metObstacle}
-        </LiveText>
-      ) : (
-        <FigureRow figure={total}>
-          <Caption>{summary}</Caption>
-        </FigureRow>
-      )}
-      <WrapRow>
-        <Button
-          label="Calculate"
-          variant={onDone ? "outline" : "solid"}
-          className="grow"
-          onPress={calculate}
-        />
-        {onDone && <Button label="Done" className="grow" onPress={onDone} />}
+      <FooterNote>
+        {metObstacle ? (
+          <LiveText strong color="error">
+            {metObstacle}
+          </LiveText>
+        ) : (
+          <RoundingEffect />
+        )}
+      </FooterNote>
+      <WrapRow className="-mt-1 items-end">
+        <RoundingPicker />
+        <View className="shrink grow basis-[8rem] gap-1">
+          <TickedTotal />
+          <Button label={t`Calculate`} onPress={showResult} />
+        </View>
       </WrapRow>
     </>
   );

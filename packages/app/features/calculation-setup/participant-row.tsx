@@ -1,38 +1,73 @@
-import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
-import { Button, Card, CloseIcon, Text } from "@splitter/ui";
-import { useSetAtom } from "jotai";
-import type { ReactNode } from "react";
+import { t } from "@lingui/core/macro";
+import { listedAtom, reportAtom, tickedDishesAtom } from "@splitter/app/atoms/setup";
+import { formatList, formatPercent, joinFacts } from "@splitter/app/wording/formats";
+import type { ListedParticipant } from "@splitter/core";
+import { formatYen } from "@splitter/core";
+import { Caption, Card, Disclosure, DisclosureArrow, Text } from "@splitter/ui";
+import { useAtomValue } from "jotai";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { includePeople } from "./draft-edits";
+import { ParticipantPanel } from "./participant-panel";
 import { RatioStepper } from "./ratio-stepper";
-import type { ListedParticipant } from "./setup-atoms";
-import { ShareCaption } from "./share-caption";
 
-export function ParticipantRow({ id, name, isBuyer }: ListedParticipant): ReactNode {
-  const editDraft = useSetAtom(editDraftAtom);
+const NAMED_DISHES = 4;
+
+export function ParticipantRow({ person }: { person: ListedParticipant }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
   return (
-    <Card className="flex-row flex-wrap items-center gap-x-2 px-3 py-2">
-      <View className="shrink grow basis-24">
-        <Text strong>{name}</Text>
-        <ShareCaption participantId={id} />
-      </View>
-      <RatioStepper
-        id={id}
-        name={name}
-        before={
-          !isBuyer && (
-            <Button
-              label={`Remove ${name}`}
-              icon={CloseIcon}
-              iconOnly
-              variant="ghost"
-              color="subtle"
-              className="-mr-1"
-              onPress={() => editDraft(includePeople([id], false))}
-            />
-          )
-        }
-      />
+    <Card testID="participant" className="flex-row flex-wrap items-center gap-x-2 px-3 py-2">
+      <Disclosure
+        isOpen={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+        className="shrink grow basis-[6rem]"
+      >
+        <View className="flex-row items-center gap-1">
+          <Text strong className="shrink">
+            {person.name}
+          </Text>
+          <DisclosureArrow isOpen={isOpen} />
+        </View>
+        <Caption tabular>
+          <ShareText participantId={person.id} />
+        </Caption>
+      </Disclosure>
+      <RatioStepper id={person.id} name={person.name} />
+      {isOpen ? <ParticipantPanel person={person} /> : <Exceptions person={person} />}
     </Card>
+  );
+}
+
+/** Bare text, which is far cheaper to render again for everyone than the caption around it. */
+function ShareText({ participantId }: { participantId: string }): ReactNode {
+  const report = useAtomValue(reportAtom);
+  const line = report.ok && report.value.lines.find((each) => each.participantId === participantId);
+  if (!line) return "–";
+  const { totalYen } = report.value;
+  const part =
+    line.ratio === 0
+      ? t`didn't eat`
+      : totalYen > 0 && formatPercent(Math.round(line.shareYen), totalYen);
+  return joinFacts(formatYen(line.shareYen), part);
+}
+
+function Exceptions({ person }: { person: ListedParticipant }): ReactNode {
+  const dishes = useAtomValue(tickedDishesAtom);
+  const name = useAtomValue(listedAtom).find(({ id }) => id === person.paysWithId)?.name;
+  const skips = new Set(person.skippedDishIds);
+  if (skips.size === 0 && !name) return null;
+
+  const hadFew = skips.size * 2 > dishes.length && skips.size < dishes.length;
+  const named = dishes.filter(({ id }) => skips.has(id) !== hadFew);
+  const dishNames = formatList(
+    named.map((dish) => dish.name),
+    NAMED_DISHES,
+  );
+  return (
+    <Caption color="primary" className="w-full">
+      {joinFacts(
+        name && t`Pays with ${name}`,
+        skips.size > 0 && (hadFew ? t`Had only ${dishNames}` : t`Skipped ${dishNames}`),
+      )}
+    </Caption>
   );
 }

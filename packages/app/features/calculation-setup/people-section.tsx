@@ -1,106 +1,107 @@
+import { t } from "@lingui/core/macro";
 import { historyAtom } from "@splitter/app/atoms/calculations";
-import { findOrAddParticipantAtom } from "@splitter/app/atoms/participants";
-import { editDraftAtom, peopleAt } from "@splitter/app/atoms/setup-draft";
+import { rosterAtom } from "@splitter/app/atoms/participants";
+import { listedAtom } from "@splitter/app/atoms/setup";
+import { addByNameAtom } from "@splitter/app/atoms/setup-actions";
 import { ParticipantNameForm } from "@splitter/app/components/participant-name-form";
-import { Button, Caption, Heading, HistoryIcon, PlusIcon, Text, WrapRow } from "@splitter/ui";
-import { useAtomValue, useSetAtom } from "jotai";
+import { addPeople, applyLastRatios, removePerson } from "@splitter/core";
+import { Button, Caption, Heading, HistoryIcon, Text, ToggleChip, WrapRow } from "@splitter/ui";
+import { useAtom, useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { includePeople } from "./draft-edits";
+import { newNameAtom } from "./new-name-atom";
 import { ParticipantRow } from "./participant-row";
-import { absenteesAtom, membersAtom, newNameAtom } from "./setup-atoms";
+import { useEditSetup } from "./use-edit-setup";
 
 export function PeopleSection(): ReactNode {
-  const members = useAtomValue(membersAtom);
-  const [last] = useAtomValue(historyAtom);
-  const editDraft = useSetAtom(editDraftAtom);
+  const listed = useAtomValue(listedAtom);
+  const history = useAtomValue(historyAtom);
+  const editSetup = useEditSetup();
 
   return (
-    <View className="mt-2 gap-2">
-      <View className="-mr-2 flex-row flex-wrap items-center justify-between">
-        <Heading>Who shares</Heading>
-        {last && (
+    <View className="gap-2">
+      <View className="-mr-2 min-h-11 flex-row flex-wrap items-center justify-between">
+        <Heading>{t`Who shares`}</Heading>
+        {history.length > 0 && (
           <Button
-            label="Use last ratios"
+            label={t`Use last ratios`}
             icon={HistoryIcon}
             variant="ghost"
             compact
-            onPress={() =>
-              editDraft(() =>
-                peopleAt(new Map(last.lines.map((line) => [line.participantId, line.ratio]))),
-              )
-            }
+            onPress={() => editSetup((setup) => applyLastRatios(setup, history))}
           />
         )}
       </View>
-      <Absentees />
-      <Caption>
-        A ratio is portions: a couple with a child might be one name at 2.5, and 0 means “didn't
-        eat”.
-      </Caption>
-
-      {members.map((member) => (
-        <ParticipantRow key={member.id} {...member} />
+      <View className="gap-2 rounded-lg bg-tint p-3">
+        <OtherPeople />
+        <NewPerson />
+      </View>
+      {listed.length > 0 && (
+        <Caption>
+          {t`A ratio is portions: a child might be 0.5, and 0 means “didn't eat”. Tap a name to leave out dishes or to pay as a family.`}
+        </Caption>
+      )}
+      {listed.map((person) => (
+        <ParticipantRow key={person.id} person={person} />
       ))}
-
-      <NewPerson />
     </View>
   );
 }
 
-function Absentees(): ReactNode {
-  const absentees = useAtomValue(absenteesAtom);
-  const editDraft = useSetAtom(editDraftAtom);
-  if (absentees.length === 0) return null;
+/** A name stays in its place once added, so that the next one is where the finger expects it. */
+function OtherPeople(): ReactNode {
+  const roster = useAtomValue(rosterAtom);
+  const listed = new Map(useAtomValue(listedAtom).map((person) => [person.id, person]));
+  const editSetup = useEditSetup();
+  const others = roster.filter(({ id }) => !listed.get(id)?.isRequired);
+  if (others.length === 0) return null;
   return (
-    <View className="gap-2 rounded-lg bg-tint p-3">
-      <Text strong>Who else ate?</Text>
-      <WrapRow>
-        {absentees.map(({ id, name }) => (
-          <Button
-            key={id}
-            label={name}
-            spokenLabel={`Add ${name}`}
-            icon={PlusIcon}
-            variant="outline"
-            compact
-            className="bg-card px-3"
-            onPress={() => editDraft(includePeople([id], true))}
-          />
-        ))}
+    <>
+      <View className="-my-2 -mr-2 flex-row flex-wrap items-center justify-between">
+        <Text strong>{t`Who else ate?`}</Text>
         <Button
-          label="Add everyone"
+          label={t`Add everyone`}
           variant="ghost"
           compact
           onPress={() =>
-            editDraft(
-              includePeople(
-                absentees.map(({ id }) => id),
-                true,
+            editSetup((setup) =>
+              addPeople(
+                setup,
+                others.map(({ id }) => id),
               ),
             )
           }
         />
+      </View>
+      <WrapRow>
+        {others.map(({ id, name }) => (
+          <ToggleChip
+            key={id}
+            label={name}
+            checked={listed.has(id)}
+            onChange={(isIn) =>
+              editSetup((setup) => (isIn ? addPeople(setup, [id]) : removePerson(setup, id)))
+            }
+          />
+        ))}
       </WrapRow>
-    </View>
+    </>
   );
 }
 
 function NewPerson(): ReactNode {
-  const editDraft = useSetAtom(editDraftAtom);
-  const findOrAddParticipant = useSetAtom(findOrAddParticipantAtom);
+  const [text, setText] = useAtom(newNameAtom);
+  const addByName = useSetAtom(addByNameAtom);
   return (
-    <View className="gap-2">
-      <ParticipantNameForm
-        label="Add someone new"
-        buttonLabel="Add"
-        value={useAtomValue(newNameAtom)}
-        onChangeText={(newName) => editDraft(() => ({ newName }))}
-        save={(name) => {
-          const include = includePeople([findOrAddParticipant(name).id], true);
-          editDraft((draft) => ({ ...include(draft), newName: "" }));
-        }}
-      />
-    </View>
+    <ParticipantNameForm
+      label={t`Add someone new`}
+      buttonLabel={t`Add`}
+      value={text}
+      onChangeText={setText}
+      save={(name) => {
+        addByName(name);
+        setText("");
+      }}
+    />
   );
 }

@@ -1,62 +1,70 @@
-import type { NamedParticipant } from "@splitter/app/atoms/participants";
-import { editDraftAtom } from "@splitter/app/atoms/setup-draft";
-import { MAX_RATIO, RATIO_STEP } from "@splitter/core";
+import { t } from "@lingui/core/macro";
+import { setupAtom } from "@splitter/app/atoms/setup";
+import { describeInputProblem } from "@splitter/app/wording/input-problems";
+import {
+  MAX_RATIO,
+  type NamedParticipant,
+  parseRatio,
+  ratioTextOf,
+  setRatioText,
+  stepRatio,
+} from "@splitter/core";
 import { Button, LiveText, MinusIcon, PlusIcon, TextField } from "@splitter/ui";
-import { useAtomValue, useSetAtom } from "jotai";
-import { type ReactNode, useId } from "react";
+import { atom, useAtomValue } from "jotai";
+import { type ReactNode, useId, useState } from "react";
 import { View } from "react-native";
-import { setRatioText, stepRatio } from "./draft-edits";
-import { typedRatioAtom } from "./setup-atoms";
-
-type RatioStepperProps = NamedParticipant & {
-  /** A button that stands to the left of the stepper. */
-  before?: ReactNode;
-};
+import { useEditSetup } from "./use-edit-setup";
 
 /** For a wrapping row: the controls keep to its right, and an error takes a line of its own. */
-export function RatioStepper({ id, name, before }: RatioStepperProps): ReactNode {
-  const editDraft = useSetAtom(editDraftAtom);
-  const { text, ratio } = useAtomValue(typedRatioAtom(id));
+export function RatioStepper({ id, name }: NamedParticipant): ReactNode {
+  const editSetup = useEditSetup();
+  const [textAtom] = useState(() => atom((get) => ratioTextOf(get(setupAtom), id)));
+  const text = useAtomValue(textAtom);
+  const ratio = parseRatio(text);
   const errorId = useId();
-  const setText = (typed: string) => editDraft(setRatioText(id, typed));
   return (
     <>
       <View className="ml-auto flex-row items-center gap-1">
-        {before}
-        <StepButton id={id} name={name} raises={false} disabled={ratio.ok && ratio.value === 0} />
+        <StepButton id={id} name={name} steps={-1} disabled={ratio.ok && ratio.value === 0} />
         <TextField
-          label={`Ratio for ${name}`}
+          label={t`Ratio for ${name}`}
           hideLabel
           numeric
           digitsWide
           enterKeyHint="done"
           value={text}
           outsideErrorId={ratio.ok ? undefined : errorId}
-          onChangeText={setText}
+          onChangeText={(typed) => editSetup((setup) => setRatioText(setup, id, typed))}
         />
-        <StepButton id={id} name={name} raises disabled={ratio.ok && ratio.value === MAX_RATIO} />
+        <StepButton
+          id={id}
+          name={name}
+          steps={1}
+          disabled={ratio.ok && ratio.value === MAX_RATIO}
+        />
       </View>
       {!ratio.ok && (
         <LiveText id={errorId} color="error" className="w-full">
-          {ratio.message}
+          {describeInputProblem(ratio)}
         </LiveText>
       )}
     </>
   );
 }
 
-type StepButtonProps = NamedParticipant & { raises: boolean; disabled: boolean };
+type StepButtonProps = NamedParticipant & { steps: 1 | -1; disabled: boolean };
 
-function StepButton({ id, name, raises, disabled }: StepButtonProps): ReactNode {
-  const editDraft = useSetAtom(editDraftAtom);
+function StepButton({ id, name, steps, disabled }: StepButtonProps): ReactNode {
+  const editSetup = useEditSetup();
   return (
     <Button
-      label={`${raises ? "Raise" : "Lower"} ratio for ${name}`}
-      icon={raises ? PlusIcon : MinusIcon}
+      label={steps > 0 ? t`Raise ratio for ${name}` : t`Lower ratio for ${name}`}
+      icon={steps > 0 ? PlusIcon : MinusIcon}
       iconOnly
       variant="secondary"
+      repeatable
       disabled={disabled}
-      onPress={() => editDraft(stepRatio(id, raises ? RATIO_STEP : -RATIO_STEP))}
+      onPress={() => editSetup((setup) => stepRatio(setup, id, steps))}
     />
   );
 }

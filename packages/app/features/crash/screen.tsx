@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { DeadEnd } from "@splitter/app/components/dead-end";
 import { links } from "@splitter/app/navigation/links";
 import { Appearance } from "@splitter/app/provider/appearance";
@@ -13,10 +14,10 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <Appearance>
       <DeadEnd
-        pageTitle="Sorry"
-        title="Something went wrong"
-        message="Everything you saved is still on this device."
-        wayBack={{ label: "Back to dishes", onPress: restart }}
+        pageTitle={t`Sorry`}
+        title={t`Something went wrong`}
+        message={t`Everything you saved is still on this device.`}
+        wayBack={{ label: t`Back to dishes`, onPress: restart }}
       />
     </Appearance>
   );

@@ -1,19 +1,32 @@
+import { t } from "@lingui/core/macro";
 import { nameOfAtom } from "@splitter/app/atoms/participants";
 import { links } from "@splitter/app/navigation/links";
-import { formatUsage, formatYen, type Ingredient, usedCostYen } from "@splitter/core";
-import { Caption, FigureRow, PressableCard, Text } from "@splitter/ui";
+import { formatUsage, joinFacts, withUnit } from "@splitter/app/wording/formats";
+import { formatYen, type Ingredient, usedCostYen } from "@splitter/core";
+import { Caption, FigureRow, Tappable, Text } from "@splitter/ui";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
+/** Only what the used cost does not say already. */
+function describeAmounts(row: Ingredient): string[] {
+  const price = formatYen(row.priceYen);
+  if (row.usedQty < row.purchasedQty) return [formatUsage(row), t`bought for ${price}`];
+  return row.purchasedQty === 1 && row.unit === "" ? [] : [withUnit(row.purchasedQty, row.unit)];
+}
+
 export function IngredientRow({ row }: { row: Ingredient }): ReactNode {
   const buyer = useAtomValue(nameOfAtom)(row.buyerId);
   return (
-    <PressableCard onPress={() => router.navigate(links.ingredient(row.id))}>
+    <Tappable
+      role="button"
+      className="border-border border-t py-2 active:opacity-70"
+      onPress={() => router.navigate(links.ingredient(row.id))}
+    >
       <FigureRow figure={formatYen(usedCostYen([row]))}>
-        <Text strong>{row.name}</Text>
+        <Text>{row.name}</Text>
       </FigureRow>
-      <Caption>{`${formatUsage(row)} · ${formatYen(row.priceYen)} paid by ${buyer}`}</Caption>
-    </PressableCard>
+      <Caption>{joinFacts(buyer, ...describeAmounts(row))}</Caption>
+    </Tappable>
   );
 }

@@ -1,13 +1,14 @@
+import { t } from "@lingui/core/macro";
 import { dishByIdAtom } from "@splitter/app/atoms/dishes";
 import { rowsOfDishAtom } from "@splitter/app/atoms/ingredients";
-import { DeadEnd } from "@splitter/app/components/dead-end";
+import { EmptyList } from "@splitter/app/components/empty-list";
+import { MissingRecord } from "@splitter/app/components/missing-record";
+import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { useDeleteDish } from "@splitter/app/hooks/use-delete-dish";
 import { links } from "@splitter/app/navigation/links";
-import { formatDate } from "@splitter/core";
+import { formatDate } from "@splitter/app/wording/formats";
 import {
   Button,
-  Caption,
-  EmptyState,
   Heading,
   List,
   Page,
@@ -16,6 +17,7 @@ import {
   PlusIcon,
   ReceiptIcon,
   TrashIcon,
+  WrapRow,
 } from "@splitter/ui";
 import { router, useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
@@ -30,65 +32,82 @@ function backToDishes(): void {
 
 export function DishDetailScreen(): ReactNode {
   const { id = "" } = useLocalSearchParams<{ id?: string }>();
-  return <DishDetail id={id} />;
+  return <DishDetail key={id} id={id} />;
 }
 
 function DishDetail({ id }: { id: string }): ReactNode {
   const dish = useAtomValue(dishByIdAtom).get(id);
   const rows = useAtomValue(rowsOfDishAtom)(id);
   const deleteDish = useDeleteDish();
-  if (!dish) return <DeadEnd title="This dish is gone" />;
+  if (!dish) return <MissingRecord title={t`This dish is gone`} />;
 
   return (
-    <Page title={dish.name} onBack={backToDishes}>
+    <Page
+      title={dish.name}
+      subtitle={formatDate(dish.date)}
+      onBack={backToDishes}
+      headerActions={
+        <>
+          <Button
+            label={t`Edit dish`}
+            icon={PencilIcon}
+            iconOnly
+            variant="ghost"
+            onPress={() => router.navigate(links.editDish(id))}
+          />
+          <Button
+            label={t`Delete dish`}
+            icon={TrashIcon}
+            iconOnly
+            variant="ghost"
+            color="subtle"
+            onPress={() => deleteDish(dish, backToDishes)}
+          />
+        </>
+      }
+    >
       <List
         data={rows}
         keyExtractor={(row) => row.id}
+        ItemSeparatorComponent={null}
         renderItem={({ item }) => <IngredientRow row={item} />}
         ListHeaderComponent={
-          <View className="-mt-2 gap-2 pb-2">
-            <View className="-mr-2 flex-row flex-wrap items-center">
-              <Caption className="grow">{formatDate(dish.date)}</Caption>
-              <View className="shrink flex-row flex-wrap">
-                <Button
-                  label="Edit dish"
-                  icon={PencilIcon}
-                  variant="ghost"
-                  compact
-                  onPress={() => router.navigate(links.editDish(id))}
-                />
-                <Button
-                  label="Delete dish"
-                  icon={TrashIcon}
-                  variant="ghost"
-                  color="destructive"
-                  compact
-                  onPress={() => deleteDish(dish, backToDishes)}
-                />
-              </View>
-            </View>
+          <View className="gap-4 pb-2">
+            <StorageNotice />
             {rows.length > 0 && (
               <>
                 <TotalsCard rows={rows} />
-                <Heading className="mt-4">Ingredients</Heading>
+                <Heading>{t`Ingredients`}</Heading>
               </>
             )}
           </View>
         }
         ListEmptyComponent={
-          <EmptyState
+          <EmptyList
+            of="ingredients"
             icon={ReceiptIcon}
-            title="No ingredients yet"
-            message="Add each line of the receipts, and say how much of it went into this dish."
+            title={t`No ingredients yet`}
+            message={t`Add each line of the receipts, and say how much of it went into this dish.`}
           />
         }
       />
       <PageFooter>
-        <Button
-          label="Add ingredient"
-          icon={PlusIcon}
-          onPress={() => router.navigate(links.newIngredient(id))}
-        />
+        <WrapRow>
+          {rows.length > 0 && (
+            <Button
+              label={t`Next dish`}
+              variant="outline"
+              className="grow"
+              onPress={() => router.navigate(links.nextDish(dish.date))}
+            />
+          )}
+          <Button
+            label={t`Add ingredient`}
+            icon={PlusIcon}
+            className="grow"
+            onPress={() => router.navigate(links.newIngredient(id))}
+          />
+        </WrapRow>
       </PageFooter>
     </Page>
   );

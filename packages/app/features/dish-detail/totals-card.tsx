@@ -1,6 +1,7 @@
+import { t } from "@lingui/core/macro";
 import { nameOfAtom } from "@splitter/app/atoms/participants";
 import { formatYen, groupBy, type Ingredient, usedCostYen } from "@splitter/core";
-import { Bar, Caption, Card, FigureRow, Text } from "@splitter/ui";
+import { Bar, Caption, Card, FigureRow, ShowMore, Text } from "@splitter/ui";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -19,19 +20,23 @@ export function TotalsCard({ rows }: { rows: readonly Ingredient[] }): ReactNode
   return (
     <Card testID="dish-totals" className="gap-3">
       <FigureRow figure={formatYen(totalYen)} size="2xl">
-        <Text color="subtle">Dish total</Text>
+        <Text color="subtle">{t`Dish total`}</Text>
       </FigureRow>
-      {buyers.map(({ id, yen }) => (
-        <View key={id}>
-          <FigureRow figure={formatYen(yen)} size="sm">
-            <Text size="sm">{nameOf(id)}</Text>
-          </FigureRow>
-          <Bar value={yen} max={totalYen} />
-        </View>
-      ))}
+      <ShowMore
+        items={buyers}
+        firstCount={8}
+        renderItem={({ id, yen }) => (
+          <View key={id}>
+            <FigureRow figure={formatYen(yen)} size="sm">
+              <Text size="sm">{nameOf(id)}</Text>
+            </FigureRow>
+            <Bar value={yen} max={totalYen} />
+          </View>
+        )}
+      />
       {!addsUp && (
         <Caption>
-          Rows show whole yen, but the total counts the fractions too, so they don't quite add up.
+          {t`Rows show whole yen, but the total counts the fractions too, so they don't quite add up.`}
         </Caption>
       )}
     </Card>

@@ -3,9 +3,9 @@ import { accept, dishSchema, type Parsed, parseFoodName, refuse } from "@splitte
 import * as z from "zod/mini";
 
 function parseDate(date: string): Parsed<string> {
-  if (!z.validate(dishSchema.shape.date, date)) return refuse("Choose a date");
+  if (!z.validate(dishSchema.shape.date, date)) return refuse("date-missing");
   // A browser's date field turns a year typed as 26 into 0026.
-  return date < "1900" ? refuse("Type the year with four digits") : accept(date);
+  return date < "1900" ? refuse("year-too-short") : accept(date);
 }
 
 export const dishFormSchema = z.pipe(

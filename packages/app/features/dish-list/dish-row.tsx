@@ -1,53 +1,29 @@
-import { useDeleteDish } from "@splitter/app/hooks/use-delete-dish";
 import { useDishTotal } from "@splitter/app/hooks/use-dish-total";
 import { links } from "@splitter/app/navigation/links";
-import { type Dish, formatDate } from "@splitter/core";
-import { Button, Caption, FigureRow, PressableCard, Text, WrapRow } from "@splitter/ui";
+import { countIngredients, formatDate, joinFacts } from "@splitter/app/wording/formats";
+import type { Dish } from "@splitter/core";
+import { Caption, FigureRow, PressableCard, Text } from "@splitter/ui";
 import { router } from "expo-router";
+import { useAtom } from "jotai";
 import type { ReactNode } from "react";
+import { heldDishIdAtom } from "./held-dish";
 
-type DishRowProps = {
-  dish: Dish;
-  offersDelete: boolean;
-  onOfferDelete: (dishId: string | undefined) => void;
-};
-
-export function DishRow({ dish, offersDelete, onOfferDelete }: DishRowProps): ReactNode {
-  const { count, total } = useDishTotal(dish.id);
-  const deleteDish = useDeleteDish();
+export function DishRow({ dish }: { dish: Dish }): ReactNode {
+  const { rowCount, total } = useDishTotal([dish.id]);
+  const [heldId, setHeldId] = useAtom(heldDishIdAtom);
   return (
-    <>
-      <PressableCard
-        onPress={() => {
-          onOfferDelete(undefined);
-          router.navigate(links.dish(dish.id));
-        }}
-        onLongPress={() => onOfferDelete(dish.id)}
-      >
-        <FigureRow figure={total} size="lg">
-          <Text strong>{dish.name}</Text>
-          <Caption>{`${formatDate(dish.date)} · ${count}`}</Caption>
-        </FigureRow>
-      </PressableCard>
-      {offersDelete && (
-        <WrapRow className="mt-2 mb-2">
-          <Button
-            label="Keep"
-            variant="outline"
-            className="grow"
-            onPress={() => onOfferDelete(undefined)}
-          />
-          <Button
-            label="Delete"
-            variant="destructive"
-            className="grow"
-            onPress={() => {
-              onOfferDelete(undefined);
-              deleteDish(dish);
-            }}
-          />
-        </WrapRow>
-      )}
-    </>
+    <PressableCard
+      className={heldId === dish.id ? "border-destructive" : undefined}
+      onPress={() => {
+        setHeldId(undefined);
+        router.navigate(links.dish(dish.id));
+      }}
+      onLongPress={() => setHeldId(dish.id)}
+    >
+      <FigureRow figure={total}>
+        <Text strong>{dish.name}</Text>
+        <Caption>{joinFacts(formatDate(dish.date), countIngredients(rowCount))}</Caption>
+      </FigureRow>
+    </PressableCard>
   );
 }

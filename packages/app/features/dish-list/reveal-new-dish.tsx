@@ -1,13 +1,12 @@
-import { dishesAtom, lastAddedDishIdAtom } from "@splitter/app/atoms/dishes";
-import type { Dish } from "@splitter/core";
+import { type DayOrDish, dishesAtom, lastAddedDishAtom } from "@splitter/app/atoms/dishes";
 import type { ListHandle } from "@splitter/ui";
 import { useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactNode, type RefObject, useEffect, useState } from "react";
 
 type RevealNewDishProps = {
-  shown: readonly Dish[];
-  list: RefObject<ListHandle<Dish> | null>;
+  shown: readonly DayOrDish[];
+  list: RefObject<ListHandle<DayOrDish> | null>;
   /** Called when a search hides the new dish. */
   onHidden: () => void;
 };
@@ -16,7 +15,7 @@ type RevealNewDishProps = {
 export function RevealNewDish({ shown, list, onHidden }: RevealNewDishProps): ReactNode {
   const isFocused = useIsFocused();
   const dishes = useAtomValue(dishesAtom);
-  const newestId = useAtomValue(lastAddedDishIdAtom);
+  const newestId = useAtomValue(lastAddedDishAtom)?.id;
   const [seenIds] = useState(() => new Set(dishes.map(({ id }) => id)));
 
   useEffect(() => {

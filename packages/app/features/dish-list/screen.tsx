@@ -1,5 +1,7 @@
+import { t } from "@lingui/core/macro";
 import { dishesAtom } from "@splitter/app/atoms/dishes";
-import { beginSetupAtom } from "@splitter/app/atoms/setup-draft";
+import { isDamagedAtom } from "@splitter/app/atoms/stored/damage";
+import { RestoreButton } from "@splitter/app/components/restore-button";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { links } from "@splitter/app/navigation/links";
 import {
@@ -11,12 +13,14 @@ import {
   PeopleIcon,
   PlusIcon,
   PotIcon,
+  SettingsIcon,
   WrapRow,
 } from "@splitter/ui";
 import { router } from "expo-router";
-import { useAtomValue, useSetAtom } from "jotai";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
+import { DeleteOffer } from "./held-dish";
 import { SearchableDishes } from "./searchable-dishes";
 
 function addDish(): void {
@@ -25,66 +29,74 @@ function addDish(): void {
 
 export function DishListScreen(): ReactNode {
   const hasDishes = useAtomValue(dishesAtom).length > 0;
-  const beginSetup = useSetAtom(beginSetupAtom);
+  const isDamaged = useAtomValue(isDamagedAtom)("dishes");
+  const isEmpty = !hasDishes && !isDamaged;
 
   return (
     <Page
-      title="Dishes"
+      title={t`Dishes`}
       headerActions={
         <>
           <Button
-            label="Participants"
+            label={t`Participants`}
             icon={PeopleIcon}
             variant="ghost"
             compact
             onPress={() => router.navigate(links.participants)}
           />
           <Button
-            label="History"
+            label={t`History`}
             icon={HistoryIcon}
             variant="ghost"
             compact
             onPress={() => router.navigate(links.history)}
           />
+          <Button
+            label={t`Settings`}
+            icon={SettingsIcon}
+            iconOnly
+            variant="ghost"
+            onPress={() => router.navigate(links.settings)}
+          />
         </>
       }
     >
-      {hasDishes ? (
-        <SearchableDishes />
-      ) : (
+      {isEmpty ? (
         <ScrollView contentContainerClassName="grow justify-center px-4">
           <StorageNotice />
           <EmptyState
             icon={PotIcon}
-            title="No dishes yet"
-            message="Add what you cooked, then type in the receipts to see who pays whom."
+            title={t`No dishes yet`}
+            message={t`Add what you cooked, then type in the receipts to see who pays whom.`}
           >
-            <Button label="Add dish" icon={PlusIcon} className="px-6" onPress={addDish} />
+            <Button label={t`Add dish`} icon={PlusIcon} className="px-6" onPress={addDish} />
+            <RestoreButton label={t`Restore a backup`} variant="ghost" color="subtle" compact />
           </EmptyState>
         </ScrollView>
+      ) : (
+        <SearchableDishes />
       )}
       <PageFooter>
-        <WrapRow>
-          {hasDishes && (
+        <DeleteOffer>
+          <WrapRow>
+            {!isEmpty && (
+              <Button
+                label={t`Add dish`}
+                icon={PlusIcon}
+                variant="outline"
+                className="grow"
+                onPress={addDish}
+              />
+            )}
             <Button
-              label="Add dish"
-              icon={PlusIcon}
-              variant="outline"
+              label={t`Calculate`}
+              variant={hasDishes ? "solid" : "secondary"}
+              disabled={!hasDishes}
               className="grow"
-              onPress={addDish}
+              onPress={() => router.navigate(links.setup)}
             />
-          )}
-          <Button
-            label="Calculate"
-            variant={hasDishes ? "solid" : "secondary"}
-            disabled={!hasDishes}
-            className="grow"
-            onPress={() => {
-              beginSetup();
-              router.navigate(links.setup);
-            }}
-          />
-        </WrapRow>
+          </WrapRow>
+        </DeleteOffer>
       </PageFooter>
     </Page>
   );

@@ -1,10 +1,12 @@
-import { dishesAtom } from "@splitter/app/atoms/dishes";
+import { t } from "@lingui/core/macro";
+import { type DayOrDish, dishesAtom, underDays } from "@splitter/app/atoms/dishes";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
-import { type Dish, foldForSearch } from "@splitter/core";
-import { EmptyState, List, type ListHandle, PotIcon, TextField } from "@splitter/ui";
+import { searchByName } from "@splitter/core";
+import { EmptyState, List, type ListHandle, PotIcon, TextField, useTextScale } from "@splitter/ui";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
+import { DayHeading } from "./day-heading";
 import { DishRow } from "./dish-row";
 import { RevealNewDish } from "./reveal-new-dish";
 
@@ -13,24 +15,21 @@ const BARS_HEIGHT = 200;
 
 export function SearchableDishes(): ReactNode {
   const dishes = useAtomValue(dishesAtom);
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const [query, setQuery] = useState("");
-  const [offeredId, setOfferedId] = useState<string>();
-  const list = useRef<ListHandle<Dish>>(null);
+  const list = useRef<ListHandle<DayOrDish>>(null);
+  const shown = underDays(searchByName(dishes, query));
+  const isLong = dishes.length * ROW_HEIGHT * useTextScale() > height - BARS_HEIGHT;
 
-  const search = foldForSearch(query);
-  const shown = search ? dishes.filter(({ name }) => foldForSearch(name).includes(search)) : dishes;
-
-  const isLong = dishes.length * ROW_HEIGHT * fontScale > height - BARS_HEIGHT;
   return (
     <>
       {(isLong || query !== "") && (
         <TextField
-          label="Search dishes"
+          label={t`Search dishes`}
           hideLabel
-          placeholder="Search dishes"
+          placeholder={t`Search dishes`}
           enterKeyHint="search"
-          className="px-4 pb-2"
+          className="px-4 pb-1"
           value={query}
           onChangeText={(text) => {
             setQuery(text);
@@ -42,14 +41,24 @@ export function SearchableDishes(): ReactNode {
       <List
         ref={list}
         data={shown}
-        extraData={offeredId}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <DishRow dish={item} offersDelete={item.id === offeredId} onOfferDelete={setOfferedId} />
-        )}
-        ListHeaderComponent={<StorageNotice className="mb-4" />}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item }) =>
+          item.kind === "day" ? (
+            <DayHeading date={item.date} dishIds={item.dishIds} />
+          ) : (
+            <DishRow dish={item.dish} />
+          )
+        }
+        ListHeaderComponent={<StorageNotice className="mb-2" />}
         ListEmptyComponent={
-          <EmptyState icon={PotIcon} title="No dish has that name" message="Try fewer letters." />
+          query === "" ? null : (
+            <EmptyState
+              icon={PotIcon}
+              title={t`No dish has that name`}
+              message={t`Try fewer letters.`}
+            />
+          )
         }
       />
     </>

@@ -1,11 +1,20 @@
-import { deleteCalculationAtom } from "@splitter/app/atoms/calculations";
+import { t } from "@lingui/core/macro";
+import { deleteCalculationAtom, replacedIdsAtom } from "@splitter/app/atoms/calculations";
+import { dishStateAtom } from "@splitter/app/atoms/dishes";
 import { useConfirmDelete } from "@splitter/app/feedback/use-confirm-delete";
-import { useDishNames } from "@splitter/app/hooks/use-dish-names";
 import { links } from "@splitter/app/navigation/links";
-import { type Calculation, formatDate, formatYen } from "@splitter/core";
+import {
+  countPeople,
+  formatDateRange,
+  formatList,
+  formatTime,
+  joinFacts,
+} from "@splitter/app/wording/formats";
+import { markDishName } from "@splitter/app/wording/sharing";
+import { type Calculation, formatYen } from "@splitter/core";
 import { Button, Caption, Card, FigureRow, Tappable, Text, TrashIcon } from "@splitter/ui";
 import { router } from "expo-router";
-import { useSetAtom } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 
 const NAMED_DISHES = 5;
@@ -13,9 +22,22 @@ const NAMED_DISHES = 5;
 export function HistoryRow({ entry }: { entry: Calculation }): ReactNode {
   const confirmDelete = useConfirmDelete();
   const deleteCalculation = useSetAtom(deleteCalculationAtom);
-  const dishNames = useDishNames(entry.dishes, NAMED_DISHES);
-  const date = formatDate(entry.createdAt);
-  const name = `the calculation of ${date}`;
+  const stateOf = useAtomValue(dishStateAtom);
+  const isReplaced = useAtomValue(replacedIdsAtom).has(entry.id);
+
+  // Those that are gone come first, so that a shortened list still shows the mark.
+  const dishNames = entry.dishes
+    .map(({ dishId, name }) => ({ name, state: stateOf(dishId) }))
+    .sort((a, b) => Number(a.state === "present") - Number(b.state === "present"))
+    .map(({ name, state }) => markDishName(name, state));
+  const dishList = formatList(dishNames, NAMED_DISHES);
+  const dates = formatDateRange(entry.dishes);
+  const time = formatTime(entry.createdAt);
+  const total = formatYen(entry.totalYen);
+  const facts = joinFacts(countPeople(entry.lines.length), t`Saved ${time}`);
+  const standing = isReplaced
+    ? t`Replaced by a later correction`
+    : entry.replacedIds && t`Correction`;
 
   return (
     <Card className="flex-row items-center p-0 pr-1">
@@ -24,21 +46,33 @@ export function HistoryRow({ entry }: { entry: Calculation }): ReactNode {
         onPress={() => router.navigate(links.saved(entry.id))}
         className="flex-1 py-3 pr-2 pl-4 active:opacity-70"
       >
-        <FigureRow figure={formatYen(entry.totalYen)}>
-          <Text strong>{date}</Text>
+        <FigureRow figure={total} color={isReplaced ? "subtle" : "foreground"}>
+          <Text strong color={isReplaced ? "subtle" : "foreground"}>
+            {dates}
+          </Text>
         </FigureRow>
-        <Caption>{dishNames}</Caption>
+        <Text size="sm" color={isReplaced ? "subtle" : "foreground"}>
+          {dishList}
+        </Text>
+        <Caption>{facts}</Caption>
+        {standing && (
+          <Caption strong color={isReplaced ? "destructive" : "primary"}>
+            {standing}
+          </Caption>
+        )}
       </Tappable>
       <Button
-        label={`Delete ${name}`}
+        label={t`Delete the calculation for ${dates}, saved ${time}`}
         icon={TrashIcon}
         iconOnly
         variant="ghost"
-        color="destructive"
+        color="subtle"
         onPress={() =>
           confirmDelete({
-            name,
-            consequence: "Its dishes stay.",
+            title: t`Delete the calculation for ${dates}?`,
+            message: [dishList, joinFacts(total, facts, standing), "", t`Its dishes stay.`].join(
+              "\n",
+            ),
             remove: () => deleteCalculation(entry.id),
           })
         }

@@ -1,23 +1,29 @@
+import { t } from "@lingui/core/macro";
 import { historyAtom } from "@splitter/app/atoms/calculations";
+import { EmptyList } from "@splitter/app/components/empty-list";
+import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { links } from "@splitter/app/navigation/links";
-import { EmptyState, HistoryIcon, List, Page } from "@splitter/ui";
+import { HistoryIcon, List, Page } from "@splitter/ui";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { HistoryRow } from "./history-row";
 
 export function HistoryScreen(): ReactNode {
+  const history = useAtomValue(historyAtom);
   return (
-    <Page title="History" onBack={() => router.dismissTo(links.dishes)}>
+    <Page title={t`History`} onBack={() => router.dismissTo(links.dishes)}>
       <List
-        data={useAtomValue(historyAtom)}
+        data={[...history].reverse()}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <HistoryRow entry={item} />}
+        ListHeaderComponent={<StorageNotice className="mb-4" />}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyList
+            of="calculations"
             icon={HistoryIcon}
-            title="No saved calculations yet"
-            message="Tap “Save calculation” on a result to keep it here."
+            title={t`No saved calculations yet`}
+            message={t`A result is kept here when you save it or send it.`}
           />
         }
       />

@@ -1,101 +1,84 @@
-import {
-  formatPercent,
-  formatQuantity,
-  formatUsage,
-  formatYen,
-  type Purchase,
-  quantityLeft,
-  usedCostYen,
-} from "@splitter/core";
+import { t } from "@lingui/core/macro";
+import { formatPercent, joinFacts, withUnit } from "@splitter/app/wording/formats";
+import { formatQuantity, formatYen, quantityLeft, usedCostYen } from "@splitter/core";
 import { Caption, FigureRow, LiveText, Text } from "@splitter/ui";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import type { EarlierPurchases } from "./earlier-purchases";
-import { findBuyer } from "./form-values";
-import { type IngredientForm, useReading } from "./use-ingredient-form";
+import { useFormState } from "react-hook-form";
+import { type FormValues, TEXT_FIELDS } from "./form-values";
+import { labelOf } from "./labels";
+import type { Reading } from "./read-form";
+import { useReading } from "./use-ingredient-form";
 
-type CostPreviewProps = {
-  form: IngredientForm;
-  earlier: EarlierPurchases;
-  /** Shown in the preview's place until the next row is begun. */
-  justAdded?: string;
-};
+type Preview = { formula: string; cost: string; details: string; doubt?: string };
 
 function operand(quantity: number): string {
   const text = formatQuantity(quantity);
   return text.includes("/") ? `(${text})` : text;
 }
 
-function findDoubt(purchase: Purchase, unit: string, otherUses: number[]): string | undefined {
-  const { usedQty, purchasedQty } = purchase;
-  const left = quantityLeft(purchasedQty, [usedQty, ...otherUses]);
-  if (left < 0) {
-    const together = formatUsage({
-      usedQty: quantityLeft(purchasedQty, [left]),
-      purchasedQty,
-      unit,
-    });
-    return `With matching rows, that uses ${together}: more than was bought.`;
-  }
-  const isTiny = usedQty > 0 && usedQty * 100 < purchasedQty;
-  return isTiny ? "Are both amounts in the same unit?" : undefined;
+function previewOf(reading: Reading): Preview | undefined {
+  const { buyer, others, unit, conversions } = reading;
+  if (!reading.price.ok || !reading.bought.ok || !reading.used.ok) return undefined;
+  const row = {
+    priceYen: reading.price.value.priceYen,
+    purchasedQty: reading.bought.value,
+    usedQty: reading.used.value,
+  };
+  const left = quantityLeft(row.purchasedQty, [row, ...others]);
+
+  const price = formatYen(row.priceYen);
+  const used = operand(row.usedQty);
+  const bought = operand(row.purchasedQty);
+  const percent = formatPercent(row.usedQty, row.purchasedQty);
+  const rest = formatYen(usedCostYen([{ ...row, usedQty: Math.max(0, left) }]));
+  const isTiny =
+    conversions.length === 0 && row.usedQty > 0 && row.usedQty * 100 < row.purchasedQty;
+  return {
+    formula: t`Used cost = ${price} × ${used} ÷ ${bought}`,
+    cost: formatYen(usedCostYen([row])),
+    details: joinFacts(
+      ...conversions.map(({ typed, quantity }) => `${typed} = ${withUnit(quantity, unit)}`),
+      t`${percent} used`,
+      left > 0 &&
+        (buyer.ok
+          ? t`${rest} stays with ${{ name: buyer.value }}`
+          : t`${rest} stays with the buyer`),
+    ),
+    ...(isTiny && { doubt: t`Are both amounts in the same unit?` }),
+    ...(left < 0 && { doubt: t`With the other dishes, that is more than was bought` }),
+  };
 }
 
-export function CostPreview({ form, earlier, justAdded }: CostPreviewProps): ReactNode {
-  const { values, reading } = useReading(form);
-  const { price, bought, used, buyer } = reading;
-  const buyerName = buyer.ok ? buyer.value : undefined;
+/** What Save would charge, or why it is disabled. `justAdded` shows until the next row is begun. */
+export function CostPreview({ justAdded }: { justAdded?: string }): ReactNode {
+  const { errors, isDirty } = useFormState<FormValues>();
+  const preview = useReading(previewOf);
 
-  if (!price.ok || !bought.ok || !used.ok) {
+  const faulty = TEXT_FIELDS.find((name) => errors[name]);
+  if (faulty) {
+    const field = labelOf(faulty);
+    const problem = errors[faulty]?.message ?? "";
+    return <Text size="sm" strong color="error">{t`${field}: ${problem}`}</Text>;
+  }
+  if (justAdded && !isDirty) {
     return (
-      <View testID="cost-preview" className="min-h-11 justify-center">
-        {justAdded && values.name === "" ? (
-          <LiveText role="status" strong color="primary" numberOfLines={2}>
-            {justAdded}
-          </LiveText>
-        ) : (
-          <Caption>Used cost = price × used ÷ purchased</Caption>
-        )}
-        {buyerName && <Caption numberOfLines={1}>{`Bought by ${buyerName}`}</Caption>}
-      </View>
+      <LiveText role="status" strong color="primary">
+        {justAdded}
+      </LiveText>
     );
   }
-
-  const purchase = { priceYen: price.value, purchasedQty: bought.value, usedQty: used.value };
-  const costYen = usedCostYen([purchase]);
-  const buyerId = findBuyer(values, form.surroundings.roster)?.id ?? "";
-  const otherUses = earlier.usesOf({ ...purchase, name: values.name, buyerId });
-  const doubt = findDoubt(
-    purchase,
-    values.unit.trim(),
-    otherUses.map((row) => row.usedQty),
-  );
-  const leftYen = Math.max(0, price.value - usedCostYen([purchase, ...otherUses]));
-  const rest =
-    used.value === bought.value
-      ? buyerName && `bought by ${buyerName}`
-      : `${formatYen(leftYen)} stays with ${buyerName ?? "the buyer"}${otherUses.length > 0 ? " after other dishes" : ""}`;
-
+  if (!preview) return <Caption>{t`Used cost = price × used ÷ purchased`}</Caption>;
   return (
-    <View testID="cost-preview" className="min-h-11 justify-center">
-      <FigureRow
-        figure={formatYen(costYen)}
-        color="primary"
-        size="lg"
-        className="flex-wrap-reverse"
-      >
-        <Text size="sm">
-          {`Used cost = ${formatYen(price.value)} × ${operand(used.value)} ÷ ${operand(bought.value)}`}
-        </Text>
+    <>
+      <FigureRow figure={preview.cost} color="primary" className="flex-wrap-reverse">
+        <Text size="sm">{preview.formula}</Text>
       </FigureRow>
-      <Caption numberOfLines={2}>
-        {[`${formatPercent(used.value, bought.value)} used`, rest].filter(Boolean).join(" · ")}
-      </Caption>
-      {doubt && (
+      <Caption>{preview.details}</Caption>
+      {preview.doubt && (
         <LiveText strong color="destructive">
-          {doubt}
+          {preview.doubt}
         </LiveText>
       )}
-    </View>
+    </>
   );
 }

@@ -1,26 +1,33 @@
 import type { IngredientEntry } from "@splitter/app/atoms/ingredients";
 import { fieldReader } from "@splitter/app/forms/field-reader";
+import { parsePrice, parseUnit } from "@splitter/core";
 import * as z from "zod/mini";
-import { type FormSurroundings, type FormValues, isBuyerTyped, readForm } from "./form-values";
-
-export type FormOutput = Omit<IngredientEntry, "id">;
+import type { FormValues } from "./form-values";
+import type { Reading } from "./read-form";
 
 export function ingredientFormSchema(
-  surroundings: FormSurroundings,
-): z.ZodMiniType<FormOutput, FormValues> {
+  readValues: (values: FormValues) => Reading,
+): z.ZodMiniType<IngredientEntry, FormValues> {
   return z.transform((values: FormValues, context) => {
     const read = fieldReader(context);
-    const reading = readForm(values, surroundings);
-    const buyerField =
-      surroundings.roster.length === 0 || isBuyerTyped(values) ? "newBuyer" : "buyerId";
+    const { price, purchaseId, ...reading } = readValues(values);
+    const isPercentAtFault =
+      !price.ok && price.reason === "not-a-percent" && parsePrice(values.price).ok;
+    const { priceYen, preTaxYen, taxPercent } = read(
+      isPercentAtFault ? "percentOff" : "price",
+      price,
+    );
     return {
+      id: values.rowId,
       dishId: values.dishId,
       name: read("name", reading.name),
-      priceYen: read("price", reading.price),
+      priceYen,
       purchasedQty: read("bought", reading.bought),
       usedQty: read("used", reading.used),
-      unit: read("unit", reading.unit),
-      buyerName: read(buyerField, reading.buyer),
+      unit: read("unit", parseUnit(reading.unit)),
+      buyerName: read("buyer", reading.buyer),
+      ...(purchaseId !== values.rowId && { purchaseId }),
+      ...(taxPercent && { preTaxYen, taxPercent }),
     };
   });
 }

@@ -1,91 +1,90 @@
-import { ingredientsAtom } from "@splitter/app/atoms/ingredients";
-import { FormTextField } from "@splitter/app/forms/form-text-field";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { t } from "@lingui/core/macro";
+import { ERROR_DELAY_MS } from "@splitter/app/forms/form-text-field";
 import { links } from "@splitter/app/navigation/links";
-import type { Ingredient } from "@splitter/core";
-import { FormScroll, Page, WrapRow } from "@splitter/ui";
+import type { Dish, Ingredient } from "@splitter/core";
+import { FooterNote, FormScroll, Page, WrapRow } from "@splitter/ui";
 import { router } from "expo-router";
-import { atom, useAtomValue, useStore } from "jotai";
+import { atom, useStore } from "jotai";
 import { type ReactNode, useRef, useState } from "react";
-import { useWatch } from "react-hook-form";
-import { ScrollView, View } from "react-native";
+import { FormProvider, useForm } from "react-hook-form";
 import { AmountFields } from "./amount-fields";
-import { BuyerFields } from "./buyer-fields";
+import { BuyerField } from "./buyer-field";
 import { CostPreview } from "./cost-preview";
 import { DishPicker } from "./dish-picker";
-import { earlierPurchasesAtom } from "./earlier-purchases";
 import { DeleteButton, SaveButton } from "./form-buttons";
 import { FormGuard, type FormGuardHandle } from "./form-guard";
-import { blankValues, valuesOf } from "./form-values";
+import { ingredientFormSchema } from "./form-schema";
+import type { FormValues } from "./form-values";
 import { NameField } from "./name-field";
 import { PriceField } from "./price-field";
-import { useIngredientForm } from "./use-ingredient-form";
+import { purchaseBookAtom } from "./purchase-book";
+import { readForm } from "./read-form";
+import { SharedPurchase } from "./shared-purchase";
+import { InputsContext } from "./use-ingredient-form";
 import { useSaveRow } from "./use-save-row";
 
-export function IngredientEditor({ dishId, row }: { dishId: string; row?: Ingredient }): ReactNode {
-  const store = useStore();
-  const [initialValues] = useState(() =>
-    row ? valuesOf(row) : blankValues(dishId, store.get(ingredientsAtom).at(-1)?.buyerId ?? ""),
-  );
-  const form = useIngredientForm(initialValues);
-  const guard = useRef<FormGuardHandle>(null);
-  const close = (): void => guard.current?.finish(links.dish(dishId));
-  const { save, saveAndAddAnother, justAdded } = useSaveRow(form, row, close);
+type Subject = { dish: Dish; row?: Ingredient };
 
-  const chosenDishId = useWatch({ control: form.control, name: "dishId" });
-  const earlier = useAtomValue(earlierPurchasesAtom(chosenDishId, row?.id));
+export function IngredientEditor({
+  initialValues,
+  ...subject
+}: Subject & { initialValues: FormValues }): ReactNode {
+  const store = useStore();
+  const [inputs] = useState(() => new Map());
+  const form = useForm({
+    resolver: zodResolver(
+      ingredientFormSchema((values) => readForm(values, store.get(purchaseBookAtom))),
+    ),
+    defaultValues: initialValues,
+    mode: "onChange",
+    delayError: ERROR_DELAY_MS,
+    shouldFocusError: false,
+  });
+  return (
+    <FormProvider {...form}>
+      <InputsContext value={inputs}>
+        <IngredientPage {...subject} />
+      </InputsContext>
+    </FormProvider>
+  );
+}
+
+function IngredientPage({ dish, row }: Subject): ReactNode {
+  const store = useStore();
+  const guard = useRef<FormGuardHandle>(null);
+  const close = (): void => guard.current?.finish(links.dish(dish.id));
+  const { save, saveAndAddAnother, justAdded } = useSaveRow(row, close);
   const [suggestingAtom] = useState(() => atom(false));
   const stopSuggesting = (): void => store.set(suggestingAtom, false);
 
   return (
     <Page
-      title={row ? "Edit ingredient" : "New ingredient"}
-      onBack={() => router.dismissTo(links.dish(dishId))}
+      title={row ? t`Edit ingredient` : t`New ingredient`}
+      subtitle={dish.name}
+      onBack={() => router.dismissTo(links.dish(dish.id))}
     >
-      <FormGuard ref={guard} control={form.control} />
+      <FormGuard ref={guard} />
       <FormScroll
         footer={
           <>
-            {/* Capped, so that at a large text size it leaves room for the fields and buttons. */}
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              className="max-h-28 grow-0"
-            >
-              <CostPreview form={form} earlier={earlier} justAdded={justAdded} />
-            </ScrollView>
+            <FooterNote testID="cost-preview">
+              <CostPreview justAdded={justAdded} />
+            </FooterNote>
             <WrapRow>
               {row && <DeleteButton row={row} onDeleted={close} />}
-              <SaveButton
-                control={form.control}
-                label="Save"
-                isPrimary={row !== undefined}
-                onPress={save}
-              />
-              {!row && (
-                <SaveButton
-                  control={form.control}
-                  label="Save and add another"
-                  isPrimary
-                  onPress={saveAndAddAnother}
-                />
-              )}
+              <SaveButton label={t`Save`} variant={row ? "solid" : "outline"} onPress={save} />
+              {!row && <SaveButton label={t`Save and add another`} onPress={saveAndAddAnother} />}
             </WrapRow>
           </>
         }
       >
-        <NameField form={form} earlier={earlier} suggestingAtom={suggestingAtom} />
-        <PriceField form={form} onFocus={stopSuggesting} />
-        <AmountFields form={form} onFocus={stopSuggesting} />
-        <View className="gap-2">
-          <FormTextField
-            {...form.wire("unit")}
-            label="Unit"
-            placeholder="Optional: pcs, g, ml"
-            autoCapitalize="none"
-          />
-        </View>
-        <BuyerFields form={form} onDone={save} />
-        {row && <DishPicker control={form.control} />}
+        <BuyerField />
+        <NameField isStoredRow={row !== undefined} suggestingAtom={suggestingAtom} />
+        <PriceField onFocus={stopSuggesting} />
+        <AmountFields onFocus={stopSuggesting} onDone={save} />
+        <SharedPurchase />
+        {row && <DishPicker />}
       </FormScroll>
     </Page>
   );

@@ -1,43 +1,73 @@
+import { t } from "@lingui/core/macro";
 import { FormTextField } from "@splitter/app/forms/form-text-field";
-import { formatYen, hasOperator, TAX_PERCENTS, type TaxPercent } from "@splitter/core";
-import { Chips, type Choice } from "@splitter/ui";
+import { formatYen, TAX_PERCENTS } from "@splitter/core";
+import { Button, Chips, Text, WrapRow } from "@splitter/ui";
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { type IngredientForm, useReading } from "./use-ingredient-form";
+import type { TaxChoice } from "./form-values";
+import { useIngredientForm, useReading } from "./use-ingredient-form";
 
-const TAX_CHOICES: Choice<TaxPercent>[] = TAX_PERCENTS.map((value) => ({
-  value,
-  label: value === 0 ? "Tax included" : `+${value}%`,
-}));
-
-export function PriceField({
-  form,
-  onFocus,
-}: {
-  form: IngredientForm;
-  onFocus: () => void;
-}): ReactNode {
-  const { values, reading } = useReading(form);
-  const { price, tax } = reading;
-  // Typing a sum or adding tax gives a price that the user has not seen yet.
-  const isWorkedOut = price.ok && (tax > 0 || hasOperator(values.price));
+export function PriceField({ onFocus }: { onFocus: () => void }): ReactNode {
+  const form = useIngredientForm();
+  const { control } = form;
+  const tax = useWatch({ control, name: "tax" });
+  const hasDiscount = useWatch({ control, name: "percentOff", compute: (text) => text !== null });
   return (
     <View className="gap-2">
-      <FormTextField
-        {...form.wire("price")}
-        label="Price paid"
-        numeric
-        prefix="¥"
-        note={isWorkedOut ? `= ${formatYen(price.value)}` : undefined}
-        onFocus={onFocus}
-        onTyped={() => form.setValue("priceIsStored", false)}
-      />
-      <Chips
-        label="Tax"
-        choices={TAX_CHOICES}
-        selected={tax}
-        onSelect={(taxChoice) => form.fill({ taxChoice })}
-      />
+      <WrapRow>
+        <FormTextField
+          {...form.wire("price", "bought")}
+          numeric
+          prefix="¥"
+          note={<FinalPrice />}
+          className="shrink grow basis-[10rem]"
+          onFocus={onFocus}
+        />
+        {hasDiscount && (
+          <FormTextField
+            {...form.wire("percentOff", "bought")}
+            numeric
+            autoFocus
+            suffix="%"
+            className="max-w-full basis-[6rem]"
+            onFocus={onFocus}
+            onTyped={() => form.fill({})}
+          />
+        )}
+      </WrapRow>
+      <WrapRow>
+        <Chips<TaxChoice>
+          label={t`Tax`}
+          choices={[
+            { value: 0, label: t`Tax included` },
+            ...TAX_PERCENTS.map((value) => ({ value, label: `+${value}%` })),
+          ]}
+          selected={tax}
+          className="shrink grow"
+          onSelect={(choice) => {
+            form.setValue("tax", choice, { shouldTouch: true });
+            form.fill({ tax: choice });
+          }}
+        />
+        <Button
+          label={t`% off`}
+          variant="ghost"
+          compact
+          aria-expanded={hasDiscount}
+          onPress={() => form.fill({ percentOff: hasDiscount ? null : "" })}
+        />
+      </WrapRow>
     </View>
   );
+}
+
+/** Shown unless the field already says it in plain digits. */
+function FinalPrice(): ReactNode {
+  const yen = useReading(({ price }, values) =>
+    price.ok && String(price.value.priceYen) !== values.price.trim()
+      ? price.value.priceYen
+      : undefined,
+  );
+  return yen !== undefined && <Text size="sm" strong tabular>{`= ${formatYen(yen)}`}</Text>;
 }

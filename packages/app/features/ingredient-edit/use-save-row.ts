@@ -1,69 +1,111 @@
+import { t } from "@lingui/core/macro";
 import { dishByIdAtom } from "@splitter/app/atoms/dishes";
-import { saveIngredientAtom } from "@splitter/app/atoms/ingredients";
+import {
+  type IngredientEntry,
+  rowsOfDishAtom,
+  saveIngredientAtom,
+} from "@splitter/app/atoms/ingredients";
 import { newId } from "@splitter/app/atoms/new-id";
-import { rosterAtom } from "@splitter/app/atoms/participants";
 import { showSuccess } from "@splitter/app/feedback/toast";
 import { trySaving } from "@splitter/app/feedback/try-saving";
-import { useSingleFlight } from "@splitter/app/hooks/use-single-flight";
-import { findByName, foldName, formatYen, type Ingredient, usedCostYen } from "@splitter/core";
+import { formatUsage } from "@splitter/app/wording/formats";
+import {
+  foldName,
+  formatYen,
+  type Ingredient,
+  quantityLeft,
+  shareOut,
+  usedCostYen,
+} from "@splitter/core";
+import { usePrompt } from "@splitter/ui";
 import { useStore } from "jotai";
-import { useRef, useState } from "react";
-import type { FormOutput } from "./form-schema";
-import { blankValues } from "./form-values";
-import { type IngredientForm, TEXT_FIELDS, taxByBuyerAtom } from "./use-ingredient-form";
+import { useState } from "react";
+import { blankValues, TEXT_FIELDS } from "./form-values";
+import { purchaseBookAtom } from "./purchase-book";
+import { readForm } from "./read-form";
+import { useIngredientForm } from "./use-ingredient-form";
+import { chosenTaxAtom, usualTaxAtom } from "./usual-tax";
 
 type RowSaver = { save: () => void; saveAndAddAnother: () => void; justAdded?: string };
+type OnEntry = (entry: IngredientEntry) => void;
 
-export function useSaveRow(
-  form: IngredientForm,
-  row: Ingredient | undefined,
-  close: () => void,
-): RowSaver {
+export function useSaveRow(row: Ingredient | undefined, close: () => void): RowSaver {
   const store = useStore();
-  const { run } = useSingleFlight();
+  const form = useIngredientForm();
+  const ask = usePrompt();
   const [justAdded, setJustAdded] = useState<string>();
-  // Kept until the form is cleared, so that a retry or a second tap writes the same row.
-  const rowId = useRef(row?.id);
+  const dishNameOf = (dishId: string): string => store.get(dishByIdAtom).get(dishId)?.name ?? "";
 
-  function write(entry: FormOutput): void {
-    rowId.current ??= newId();
-    store.set(saveIngredientAtom, { id: rowId.current, ...entry });
-    const tax = form.getValues("taxChoice");
-    if (!row && tax !== null) {
-      store.set(taxByBuyerAtom, (taxes) => new Map(taxes).set(foldName(entry.buyerName), tax));
+  /** A purchase is never charged for more than it cost, so an overuse has to be explained. */
+  function fitIntoPurchase(entry: IngredientEntry, write: OnEntry): void {
+    const rows = [entry, ...readForm(form.getValues(), store.get(purchaseBookAtom)).others];
+    if (quantityLeft(entry.purchasedQty, rows) >= 0) {
+      write(entry);
+      return;
     }
-  }
-
-  function submit(onSaved: (entry: FormOutput) => void): void {
-    run(
-      "save",
-      form.handleSubmit(
-        (entry) => {
-          if (trySaving(() => write(entry))) onSaved(entry);
-        },
-        (errors) => form.focus(TEXT_FIELDS.find((name) => errors[name]) ?? "newBuyer"),
+    const shares = shareOut(rows).map(({ dishId, usedQty }) => {
+      const dishName = dishNameOf(dishId);
+      const usage = formatUsage({ ...entry, usedQty });
+      return t`${dishName}: ${usage}`;
+    });
+    const price = formatYen(entry.priceYen);
+    ask({
+      title: t`That is more than was bought`,
+      message: [t`If it was all one purchase, the dishes can share it like this:`, ...shares].join(
+        "\n",
       ),
-    );
+      answers: [
+        {
+          label: t`Another pack for ${price}`,
+          variant: "secondary",
+          onPress: () => write({ ...entry, purchaseId: newId() }),
+        },
+        { label: t`Share the purchase`, onPress: () => write({ ...entry, sharesOut: true }) },
+      ],
+    });
   }
 
-  function finish({ dishId }: FormOutput): void {
-    if (row && row.dishId !== dishId) {
-      showSuccess(`Moved to ${store.get(dishByIdAtom).get(dishId)?.name}`);
-    }
+  function submit(onSaved: OnEntry): void {
+    const write: OnEntry = (entry) => {
+      if (!trySaving(() => store.set(saveIngredientAtom, entry))) return;
+      if (!row && (form.isTouched("tax") || form.getValues("tax") !== 0)) {
+        store.set(chosenTaxAtom, (taxes) =>
+          new Map(taxes).set(foldName(entry.buyerName), form.getValues("tax")),
+        );
+      }
+      onSaved(entry);
+    };
+    form.handleSubmit(
+      (entry) => fitIntoPurchase(entry, write),
+      (errors) => form.focus(TEXT_FIELDS.find((name) => errors[name]) ?? "name"),
+    )();
+  }
+
+  function finish({ dishId }: IngredientEntry): void {
+    const dishName = dishNameOf(dishId);
+    if (row && row.dishId !== dishId) showSuccess(t`Moved to ${dishName}`);
     close();
   }
 
-  function startNextRow(entry: FormOutput): void {
-    rowId.current = undefined;
-    const buyerId = findByName(store.get(rosterAtom), entry.buyerName)?.id ?? "";
-    form.reset(blankValues(entry.dishId, buyerId));
+  function startNextRow(entry: IngredientEntry): void {
+    const line = { dishId: entry.dishId, buyer: entry.buyerName };
+    form.reset(blankValues({ ...line, rowId: newId(), tax: store.get(usualTaxAtom)(line) }));
     form.focus("name");
-    setJustAdded(`Added ${entry.name}, ${formatYen(usedCostYen([entry]))}`);
+    const { name } = entry;
+    const cost = formatYen(
+      usedCostYen(
+        store
+          .get(rowsOfDishAtom)(entry.dishId)
+          .filter(({ id }) => id === entry.id),
+      ),
+    );
+    setJustAdded(t`Added ${name}, ${cost}`);
   }
 
   // After "Save and add another" the blank form is no mistake: the receipt has ended.
   const isBetweenRows = (): boolean =>
-    justAdded !== undefined && form.getValues([...TEXT_FIELDS]).every((text) => text === "");
+    justAdded !== undefined &&
+    TEXT_FIELDS.every((name) => name === "buyer" || !form.getValues(name));
 
   return {
     justAdded,

@@ -1,83 +1,93 @@
-import {
-  deleteParticipantAtom,
-  type NamedParticipant,
-  rosterAtom,
-  whyNotDeletableAtom,
-} from "@splitter/app/atoms/participants";
-import { trySaving } from "@splitter/app/feedback/try-saving";
-import { useConfirmDelete } from "@splitter/app/feedback/use-confirm-delete";
+import { t } from "@lingui/core/macro";
+import { rosterAtom, saveParticipantAtom } from "@splitter/app/atoms/participants";
+import { EmptyList } from "@splitter/app/components/empty-list";
+import { ParticipantNameForm } from "@splitter/app/components/participant-name-form";
+import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { links } from "@splitter/app/navigation/links";
-import {
-  Button,
-  Card,
-  EmptyState,
-  List,
-  Page,
-  PencilIcon,
-  PeopleIcon,
-  Text,
-  TrashIcon,
-  usePrompt,
-} from "@splitter/ui";
+import { discardQuestion, useLeaveGuard } from "@splitter/app/navigation/use-leave-guard";
+import type { NamedParticipant, Participant } from "@splitter/core";
+import { Button, List, type ListHandle, Page, PeopleIcon, usePrompt } from "@splitter/ui";
 import { router } from "expo-router";
-import { useAtomValue, useStore } from "jotai";
-import { type ReactNode, useState } from "react";
-import { NameEditor } from "./name-editor";
+import { useAtomValue, useSetAtom } from "jotai";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { View } from "react-native";
+import { ParticipantRow } from "./participant-row";
 
 export function ParticipantsScreen(): ReactNode {
-  const store = useStore();
   const roster = useAtomValue(rosterAtom);
-  const explain = usePrompt();
-  const confirmDelete = useConfirmDelete();
-  const [renamedId, setRenamedId] = useState<string>();
+  const saveParticipant = useSetAtom(saveParticipantAtom);
+  const ask = usePrompt();
+  // The two are kept apart, so that a half-typed name is still there after a rename.
+  const [newName, setNewName] = useState("");
+  const [renaming, setRenaming] = useState<NamedParticipant>();
+  const oldName = roster.find(({ id }) => id === renaming?.id)?.name;
+  const hasRenamed = oldName !== undefined && renaming?.name.trim() !== oldName;
+  useLeaveGuard(hasRenamed || newName.trim() !== "");
 
-  function askToDelete(person: NamedParticipant): void {
-    const reason = store.set(whyNotDeletableAtom, person);
-    if (reason) explain({ title: `Can't delete ${person.name}`, message: reason });
-    else {
-      confirmDelete({
-        name: person.name,
-        consequence: "Saved calculations keep their name.",
-        remove: () => store.set(deleteParticipantAtom, person),
-      });
-    }
-  }
+  const list = useRef<ListHandle<Participant>>(null);
+  const [addedCount, setAddedCount] = useState(0);
+  useEffect(() => {
+    if (addedCount > 0) list.current?.scrollToEnd();
+  }, [addedCount]);
+
+  const rename = (person: NamedParticipant): void => {
+    if (person.id === renaming?.id) return;
+    if (hasRenamed) ask(discardQuestion(() => setRenaming(person)));
+    else setRenaming(person);
+  };
 
   return (
-    <Page title="Participants" onBack={() => router.dismissTo(links.dishes)}>
-      <NameEditor
-        key={renamedId}
-        renamed={roster.find(({ id }) => id === renamedId)}
-        onDone={() => setRenamedId(undefined)}
-      />
+    <Page title={t`Participants`} onBack={() => router.dismissTo(links.dishes)}>
+      {/* Above the list, where no keyboard covers it. */}
+      <View className="gap-1 px-4 py-2">
+        {renaming && oldName !== undefined ? (
+          <>
+            <ParticipantNameForm
+              key={renaming.id}
+              label={t`New name for ${oldName}`}
+              buttonLabel={t`Save`}
+              autoFocus
+              value={renaming.name}
+              onChangeText={(name) => setRenaming({ ...renaming, name })}
+              save={(name) => {
+                saveParticipant(name, renaming.id);
+                setRenaming(undefined);
+              }}
+            />
+            <Button
+              label={t`Cancel`}
+              variant="ghost"
+              compact
+              className="-ml-2 self-start"
+              onPress={() => setRenaming(undefined)}
+            />
+          </>
+        ) : (
+          <ParticipantNameForm
+            label={t`Name`}
+            buttonLabel={t`Add`}
+            value={newName}
+            onChangeText={setNewName}
+            save={(name) => {
+              saveParticipant(name);
+              setNewName("");
+              setAddedCount(addedCount + 1);
+            }}
+          />
+        )}
+      </View>
       <List
+        ref={list}
         data={roster}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <Card className="flex-row items-center py-1 pr-1">
-            <Text className="flex-1">{item.name}</Text>
-            <Button
-              label={`Rename ${item.name}`}
-              icon={PencilIcon}
-              iconOnly
-              variant="ghost"
-              onPress={() => setRenamedId(item.id)}
-            />
-            <Button
-              label={`Delete ${item.name}`}
-              icon={TrashIcon}
-              iconOnly
-              variant="ghost"
-              color="destructive"
-              onPress={() => trySaving(() => askToDelete(item))}
-            />
-          </Card>
-        )}
+        renderItem={({ item }) => <ParticipantRow person={item} onRename={rename} />}
+        ListHeaderComponent={<StorageNotice className="mb-4" />}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyList
+            of="participants"
             icon={PeopleIcon}
-            title="No participants yet"
-            message="Add everyone who bought or ate."
+            title={t`No participants yet`}
+            message={t`Add everyone who bought or ate.`}
           />
         }
       />

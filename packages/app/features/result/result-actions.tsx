@@ -1,46 +1,68 @@
+import { t } from "@lingui/core/macro";
+import { copyText } from "@splitter/app/device/clipboard";
 import { photos } from "@splitter/app/device/photos";
 import { showFailure, showSuccess } from "@splitter/app/feedback/toast";
-import { useDishNames } from "@splitter/app/hooks/use-dish-names";
-import type { Report } from "@splitter/core";
+import { useSingleFlight } from "@splitter/app/hooks/use-single-flight";
 import { Button, CopyIcon, Notice, PageFooter, ShareIcon, WrapRow } from "@splitter/ui";
-import { setStringAsync } from "expo-clipboard";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { Linking } from "react-native";
-import { PictureSheet } from "./picture-sheet";
-import { usePictureExport } from "./use-picture-export";
-import { NAMED_DISHES, pictureNameOf, reportAsText } from "./words";
+import { exportPicture, type PictureProblem, type PictureTask } from "./export-picture";
+import { PictureSheet, type SheetRequest } from "./picture-sheet";
+import { useWhenComplete } from "./use-when-complete";
+import { type Bill, billAsText, pictureNameOf } from "./words";
 
-export function ResultActions({
-  report,
-  children,
-}: {
-  report: Report;
-  children?: ReactNode;
-}): ReactNode {
-  const picture = usePictureExport(pictureNameOf(report));
-  const dishNames = useDishNames(report.dishes, NAMED_DISHES);
+export type ResultActionsProps = {
+  bill: Bill;
+  /** Runs just before the bill goes out, in whatever form. */
+  onSend?: () => void;
+  /** Stands above the buttons. */
+  notice?: ReactNode;
+  /** Stands beside Save image. */
+  button: ReactNode;
+};
 
-  async function copyAsText(): Promise<void> {
-    const isCopied = await setStringAsync(reportAsText(report, dishNames)).catch(() => false);
-    if (isCopied) showSuccess("Copied");
-    else showFailure("Couldn't copy, try again", "The clipboard refused the text");
-  }
+export function ResultActions({ bill, onSend, notice, button }: ResultActionsProps): ReactNode {
+  const whenComplete = useWhenComplete();
+  const { busyWith, run } = useSingleFlight<PictureTask | "copy">();
+  const [sheet, showSheet] = useState<SheetRequest>();
+  const [problem, showProblem] = useState<PictureProblem>();
+
+  const copy = (): Promise<void> =>
+    copyText(billAsText(bill)).then(
+      () => showSuccess(t`Copied`),
+      (error) => showFailure(t`Couldn't copy, try again`, error),
+    );
+  const send = (task: PictureTask | "copy"): void =>
+    whenComplete(() =>
+      run(task, () => {
+        onSend?.();
+        return task === "copy"
+          ? copy()
+          : exportPicture(task, pictureNameOf(bill), { showSheet, showProblem });
+      }),
+    );
 
   return (
     <>
       <PageFooter>
-        {picture.isDenied && (
-          <Notice message="Allow photo access in settings to save images">
+        {notice}
+        {problem === "too-tall" && (
+          <Notice
+            message={t`There are too many transfers for one image. Use “Copy as text” instead.`}
+          />
+        )}
+        {problem === "denied" && (
+          <Notice message={t`Allow photo access in settings to save images`}>
             <WrapRow>
               <Button
-                label="Share again"
+                label={t`Share again`}
                 variant="secondary"
                 compact
                 className="grow"
-                onPress={picture.share}
+                onPress={() => send("share")}
               />
               <Button
-                label="Open Settings"
+                label={t`Open Settings`}
                 variant="secondary"
                 compact
                 className="grow"
@@ -51,36 +73,36 @@ export function ResultActions({
         )}
         <WrapRow className="-my-1 gap-y-0">
           <Button
-            label="Copy as text"
+            label={t`Copy as text`}
             icon={CopyIcon}
             variant="ghost"
             compact
             className="grow"
-            onPress={copyAsText}
+            onPress={() => send("copy")}
           />
           {photos.canShare && (
             <Button
-              label="Share"
+              label={t`Share`}
               icon={ShareIcon}
               variant="ghost"
               compact
-              busy={picture.busyWith === "share"}
+              busy={busyWith === "share"}
               className="grow"
-              onPress={picture.share}
+              onPress={() => send("share")}
             />
           )}
         </WrapRow>
         <WrapRow>
-          {children}
+          {button}
           <Button
-            label="Save image"
-            busy={picture.busyWith === "save"}
+            label={t`Save image`}
+            busy={busyWith === "save"}
             className="grow"
-            onPress={picture.save}
+            onPress={() => send("save")}
           />
         </WrapRow>
       </PageFooter>
-      {picture.onSheetDrawn && <PictureSheet report={report} onDrawn={picture.onSheetDrawn} />}
+      {sheet && <PictureSheet bill={bill} {...sheet} />}
     </>
   );
 }

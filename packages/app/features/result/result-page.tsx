@@ -1,48 +1,102 @@
+import { dishStateAtom } from "@splitter/app/atoms/dishes";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
-import type { Report } from "@splitter/core";
-import { Button, ChevronDownIcon, Page } from "@splitter/ui";
+import { markDishName } from "@splitter/app/wording/sharing";
+import {
+  Disclosure,
+  DisclosureArrow,
+  Notice,
+  Page,
+  Text,
+  TextBlock,
+  TYPE_SCALE,
+  useContentWidth,
+  useTextScale,
+} from "@splitter/ui";
 import { type Href, router } from "expo-router";
-import { type ReactNode, useRef } from "react";
-import { ScrollView } from "react-native";
-import { PeopleCard } from "./people-card";
-import { ResultActions } from "./result-actions";
-import { SummaryCard } from "./summary-card";
+import { useAtomValue } from "jotai";
+import { type ReactNode, useRef, useState } from "react";
+import { ScrollView, View } from "react-native";
+import { DishesCard } from "./dishes-card";
+import { PaymentsCard } from "./payments-card";
+import { describePerson, PeopleTable, PersonFigures, type PersonProps } from "./people-table";
+import { PersonDetails } from "./person-details";
+import { ResultActions, type ResultActionsProps } from "./result-actions";
+import { Summary } from "./summary";
+import { columnsFor } from "./table-layout";
 import { TransfersCard } from "./transfers-card";
+import { type Bill, footnotesOf } from "./words";
 
-type ResultPageProps = { report: Report; isFresh: boolean; back: Href; extraAction?: ReactNode };
+type ResultPageProps = ResultActionsProps & { title: string; back: Href; warning?: string };
 
-export function ResultPage({ report, isFresh, back, extraAction }: ResultPageProps): ReactNode {
+export function ResultPage({
+  title,
+  back,
+  warning,
+  bill: unmarked,
+  ...actions
+}: ResultPageProps): ReactNode {
+  const stateOf = useAtomValue(dishStateAtom);
+  const dishes = unmarked.dishes.map((dish) => ({
+    ...dish,
+    name: markDishName(dish.name, stateOf(dish.dishId)),
+  }));
+  const bill = { ...unmarked, dishes };
+  const columns = columnsFor(
+    bill.lines,
+    useContentWidth(),
+    TYPE_SCALE.sm.fontSize * useTextScale(),
+  );
   const scrollView = useRef<ScrollView>(null);
+  const heightAboveTransfers = useRef(0);
 
   return (
-    <Page title={isFresh ? "Result" : "Saved result"} onBack={() => router.dismissTo(back)}>
-      {/* A saved result holds no control, so a keyboard needs the view itself to scroll it. */}
-      <ScrollView
-        ref={scrollView}
-        tabIndex={isFresh ? undefined : 0}
-        contentContainerClassName="gap-4 px-4 pt-2 pb-4"
-      >
-        {isFresh && <StorageNotice />}
-        <SummaryCard
-          report={report}
-          action={
-            report.transfers.length > 0 && (
-              <Button
-                label="Show"
-                spokenLabel="Show who pays whom"
-                icon={ChevronDownIcon}
-                variant="ghost"
-                compact
-                className="-mr-2"
-                onPress={() => scrollView.current?.scrollToEnd()}
-              />
-            )
-          }
-        />
-        <PeopleCard report={report} isTraceable={isFresh} />
-        <TransfersCard report={report} />
+    <Page title={title} onBack={() => router.dismissTo(back)}>
+      <ScrollView ref={scrollView} contentContainerClassName="gap-2 px-4 pb-4">
+        <TextBlock size="sm">
+          <View
+            className="gap-2"
+            onLayout={({ nativeEvent }) => {
+              heightAboveTransfers.current = nativeEvent.layout.height;
+            }}
+          >
+            <StorageNotice />
+            {warning && <Notice message={warning} />}
+            <Summary
+              report={bill}
+              onShowTransfers={() =>
+                scrollView.current?.scrollTo({ y: heightAboveTransfers.current })
+              }
+            />
+            <PeopleTable
+              lines={bill.lines}
+              columns={columns}
+              renderPerson={(person) => <OpenablePerson {...person} bill={bill} />}
+            />
+          </View>
+          <TransfersCard bill={bill} density="roomy" />
+          <PaymentsCard report={bill} />
+          <DishesCard report={bill} firstCount={20} />
+          <Text color="subtle">{footnotesOf(bill).join("\n")}</Text>
+        </TextBlock>
       </ScrollView>
-      <ResultActions report={report}>{extraAction}</ResultActions>
+      <ResultActions bill={bill} {...actions} />
     </Page>
+  );
+}
+
+function OpenablePerson({ bill, ...person }: PersonProps & { bill: Bill }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Disclosure
+        aria-label={describePerson(person)}
+        isOpen={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+        className="-my-0.5"
+      >
+        <PersonFigures {...person} arrow={<DisclosureArrow isOpen={isOpen} />} />
+      </Disclosure>
+      {isOpen && <PersonDetails report={bill} line={person.line} household={person.household} />}
+    </>
   );
 }

@@ -1,18 +1,23 @@
+import { plural, t } from "@lingui/core/macro";
+import { formatDateRange, formatList, formatTime } from "@splitter/app/wording/formats";
+import { describeShift } from "@splitter/app/wording/sharing";
 import {
-  countOf,
-  formatDateRange,
+  type Calculation,
   formatYen,
+  groupBy,
+  type Household,
+  householdsOf,
   largestShift,
-  type Outcome,
   outcomeOf,
   type Report,
+  sumOfRatios,
+  type Transfer,
 } from "@splitter/core";
 
-export const NAMED_DISHES = 8;
+const NAMED_DISHES = 8;
 
-export function datesOf({ dishes }: Report): string {
-  return formatDateRange(dishes.map(({ date }) => date));
-}
+/** A report as guests read it: with when it was made, and its deleted dishes marked by name. */
+export type Bill = Omit<Calculation, "id">;
 
 /** Dishes are listed oldest first, so this takes the latest date. */
 export function pictureNameOf({ dishes }: Report): string {
@@ -20,51 +25,119 @@ export function pictureNameOf({ dishes }: Report): string {
 }
 
 /** Whether the cost is shared evenly, and why there are no transfers if there are none. */
-export function verdictOf(report: Report): { title: string; detail: string } {
-  const widestGap = formatYen(Math.abs(largestShift(report).shiftYen));
-  const verdicts: Record<Outcome, [title: string, detail: string]> = {
-    transfers: [
-      "Not shared evenly yet",
-      `It takes ${countOf(report.transfers.length, "transfer")} to settle.`,
-    ],
-    "nothing-to-settle": ["Nothing to settle", "The used cost of these dishes is ¥0."],
-    "one-person": [
-      "Only one participant",
-      "There is nobody to share the cost with, so no transfers.",
-    ],
-    even: ["Already shared evenly", "Everyone has paid their fair share."],
-    "rounded-away": [
-      "Rounded away",
-      `Rounding to ${formatYen(report.roundingUnit)} leaves no transfers, though people are up to ${widestGap} from their fair share.`,
-    ],
+export function verdictOf(report: Report): { title: string; detail?: string } {
+  const count = report.transfers.length;
+  const unit = formatYen(report.roundingUnit);
+  switch (outcomeOf(report)) {
+    case "transfers":
+      return {
+        title: plural(count, { one: "# payment to even out", other: "# payments to even out" }),
+      };
+    case "paid-up":
+      return { title: t`All paid`, detail: t`The payments already made settle everything.` };
+    case "nothing-to-settle":
+      return { title: t`Nothing to settle`, detail: t`The used cost of these dishes is ¥0.` };
+    case "one-person":
+      return { title: t`Only one participant`, detail: t`There is nobody to share the cost with.` };
+    case "one-household":
+      return {
+        title: t`Only one household`,
+        detail: t`Everyone pays together, so no money changes hands.`,
+      };
+    case "even":
+      return { title: t`Already shared evenly`, detail: t`Everyone has paid their fair share.` };
+    case "rounded-away":
+      return {
+        title: t`No payments after rounding`,
+        detail: t`What each person owes is too small to pay in units of ${unit}, so nobody is paid back.`,
+      };
+  }
+}
+
+export function describeBalance({ head, unroundedYen }: Household): {
+  label: string;
+  amount?: string;
+} {
+  if (head.balanceYen === 0) return { label: unroundedYen === 0 ? t`even` : t`no transfer` };
+  return {
+    label: head.balanceYen > 0 ? t`receives` : t`pays`,
+    amount: formatYen(Math.abs(head.balanceYen)),
   };
-  const [title, detail] = verdicts[outcomeOf(report)];
-  return { title, detail };
 }
 
-type NamedTransfer = { key: string; from: string; to: string; amount: string };
+export type NamedTransfer = Record<"key" | "payer" | "receiver" | "amount", string> & {
+  isPayersFirst: boolean;
+};
 
-export function namedTransfers({ lines, transfers }: Report): NamedTransfer[] {
+/** One payer's transfers stand together, so that nobody misses their second. */
+export function nameTransfers(
+  { lines }: Report,
+  transfers: readonly Transfer[] = [],
+): NamedTransfer[] {
   const names = new Map(lines.map((line) => [line.participantId, line.nameSnapshot]));
-  return transfers.map(({ fromId, toId, amountYen }) => ({
-    key: `${fromId} ${toId}`,
-    from: names.get(fromId) ?? "",
-    to: names.get(toId) ?? "",
-    amount: formatYen(amountYen),
-  }));
+  return [...groupBy(transfers, ({ fromId }) => fromId).values()].flatMap((ofPayer) =>
+    ofPayer.map(({ fromId, toId, amountYen }, index) => ({
+      key: `${fromId} ${index}`,
+      payer: names.get(fromId) ?? "",
+      receiver: names.get(toId) ?? "",
+      amount: formatYen(amountYen),
+      isPayersFirst: index === 0,
+    })),
+  );
 }
 
-export function transferSentence({ from, to, amount }: NamedTransfer): string {
-  return `${from} pays ${to} ${amount}`;
+export function describeTransfer({ payer, receiver, amount }: NamedTransfer): string {
+  return t`${payer} pays ${receiver} ${amount}`;
+}
+
+export function describePayment({ payer, receiver, amount }: NamedTransfer): string {
+  return t`${payer} has already paid ${receiver} ${amount}`;
+}
+
+export function describeCorrection({ createdAt, replacedTotalYen }: Bill): string | undefined {
+  if (replacedTotalYen === undefined) return undefined;
+  const time = formatTime(createdAt);
+  const total = formatYen(replacedTotalYen);
+  return t`Corrected ${time}. Replaces the bill for ${total}.`;
+}
+
+/** Names everyone whom rounding moves by a whole unit or more. */
+function describeLargeShifts(report: Report): string[] {
+  // Shifts are in whole yen, so one of ¥1 is mostly half a yen.
+  const largeYen = Math.max(2, report.roundingUnit);
+  const isAllRoundedAway = outcomeOf(report) === "rounded-away";
+  return householdsOf(report.lines)
+    .filter(({ shiftYen }) => Math.abs(shiftYen) >= largeYen || (isAllRoundedAway && shiftYen < 0))
+    .map(({ head, shiftYen }) => describeShift({ name: head.nameSnapshot, shiftYen }));
+}
+
+export function footnotesOf(report: Report): string[] {
+  const ratioSum = sumOfRatios(report.lines);
+  const unit = formatYen(report.roundingUnit);
+  const amount = formatYen(Math.max(1, Math.abs(largestShift(report.lines).shiftYen)));
+  return [
+    t`Paid counts only what was used. The ratios add up to ${ratioSum}.`,
+    t`Rounded to ${unit}, which moves nobody by more than ${amount}.`,
+    ...describeLargeShifts(report),
+  ];
 }
 
 /** For pasting into a chat. */
-export function reportAsText(report: Report, dishNames: string): string {
-  const transfers = namedTransfers(report).map(transferSentence);
+export function billAsText(bill: Bill): string {
+  const dates = formatDateRange(bill.dishes);
+  const dishNames = formatList(
+    bill.dishes.map(({ name }) => name),
+    NAMED_DISHES,
+  );
+  const total = formatYen(bill.totalYen);
+  const { title, detail } = verdictOf(bill);
   return [
-    `${datesOf(report)}: ${dishNames}`,
-    `Total ${formatYen(report.totalYen)}`,
-    "",
-    ...(transfers.length > 0 ? transfers : [verdictOf(report).title]),
-  ].join("\n");
+    [t`${dates}: ${dishNames}`, t`Total ${total}`, describeCorrection(bill)],
+    detail ? [title, detail] : nameTransfers(bill, bill.transfers).map(describeTransfer),
+    nameTransfers(bill, bill.payments).map(describePayment),
+    describeLargeShifts(bill),
+  ]
+    .map((paragraph) => paragraph.filter(Boolean).join("\n"))
+    .filter(Boolean)
+    .join("\n\n");
 }

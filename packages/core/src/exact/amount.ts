@@ -1,53 +1,81 @@
 import type { CostSum } from "./cost-sum";
 import { type Sign, signOfSum } from "./sign-of-sum";
 
-/** An exact amount of yen: Σ weight × sum ÷ divisor, with integer weights and divisor. */
+/** weight × sum ÷ divisor, with an integer weight and divisor. */
+export type Part = { readonly sum: CostSum; readonly weight: number; readonly divisor: number };
+
+/** An exact amount of yen. The estimate answers nearly every question, and the parts the rest. */
 export type Amount = {
-  readonly sums: readonly CostSum[];
-  readonly weights: readonly number[];
-  readonly divisor: number;
+  readonly estimate: number;
+  /** The most that the estimate can be off by. */
+  readonly error: number;
+  parts(): readonly Part[];
 };
 
-export function totalOf(sums: readonly CostSum[]): Amount {
-  return { sums, weights: sums.map(() => 1), divisor: 1 };
-}
-
-/** Both amounts must be over the same sums and divisor. */
-export function minus(a: Amount, b: Amount): Amount {
-  return { ...a, weights: a.weights.map((weight, index) => weight - (b.weights[index] ?? 0)) };
-}
-
-function approximate({ sums, weights, divisor }: Amount): { value: number; error: number } {
-  let value = 0;
-  let error = 0;
-  for (let index = 0; index < sums.length; index += 1) {
-    const { estimate, purchases } = sums[index] as CostSum;
-    const weight = weights[index] ?? 0;
-    value += weight * estimate;
-    error += Math.abs(weight) * (estimate * (sums.length + 4) + purchases.length);
+/** The sum of positive parts, times a whole number. */
+export function amountOf(parts: readonly Part[], factor: number = 1): Amount {
+  let estimate = 0;
+  let roundings = 0;
+  for (const { sum, weight, divisor } of parts) {
+    estimate += (sum.estimate * weight) / divisor;
+    roundings += (sum.count * weight) / divisor;
   }
-  return { value: value / divisor, error: (error * Number.EPSILON) / divisor };
+  return {
+    estimate: estimate * factor,
+    error: (estimate * (parts.length + 8) + roundings) * factor * Number.EPSILON,
+    parts: () => parts.map((part) => ({ ...part, weight: part.weight * factor })),
+  };
+}
+
+export function totalOf(sums: readonly CostSum[]): Amount {
+  return amountOf(sums.map((sum) => ({ sum, weight: 1, divisor: 1 })));
+}
+
+export function plus(a: Amount, b: Amount): Amount {
+  const estimate = a.estimate + b.estimate;
+  return {
+    estimate,
+    error: a.error + b.error + Math.abs(estimate) * Number.EPSILON,
+    parts: () => [...a.parts(), ...b.parts()],
+  };
+}
+
+export function minus(a: Amount, b: Amount): Amount {
+  const parts = (): Part[] => b.parts().map((part) => ({ ...part, weight: -part.weight }));
+  return plus(a, { estimate: -b.estimate, error: b.error, parts });
+}
+
+/** Two guests with equal shares tie exactly, which this finds without looking at any row. */
+function cancelOut(parts: readonly Part[]): Part[] {
+  const weights = new Map<CostSum, Map<number, number>>();
+  for (const { sum, weight, divisor } of parts) {
+    const byDivisor = weights.get(sum) ?? new Map<number, number>();
+    weights.set(sum, byDivisor.set(divisor, (byDivisor.get(divisor) ?? 0) + weight));
+  }
+  return [...weights].flatMap(([sum, byDivisor]) =>
+    [...byDivisor].flatMap(([divisor, weight]) => (weight === 0 ? [] : { sum, weight, divisor })),
+  );
 }
 
 /** The exact sign of amount − yen, where yen is whole or ends in a half. */
-export function compareToYen(amount: Amount, yen: number): Sign {
-  const { value, error } = approximate(amount);
-  if (error === 0 || Math.abs(value - yen) > error) return Math.sign(value - yen) as Sign;
+export function compareToYen({ estimate, error, parts }: Amount, yen: number): Sign {
+  if (error === 0 || Math.abs(estimate - yen) > error) return Math.sign(estimate - yen) as Sign;
 
-  const terms = new Map<bigint, bigint>([[1n, -BigInt(2 * yen) * BigInt(amount.divisor)]]);
-  amount.sums.forEach((sum, index) => {
-    const weight = BigInt(2 * (amount.weights[index] ?? 0));
-    if (weight === 0n) return;
-    for (const { top, bottom } of sum.exactTerms()) {
-      terms.set(bottom, (terms.get(bottom) ?? 0n) + weight * top);
+  const terms = new Map<bigint, bigint>([[1n, -BigInt(2 * yen)]]);
+  for (const part of cancelOut(parts())) {
+    const weight = BigInt(2 * part.weight);
+    const divisor = BigInt(part.divisor);
+    for (const term of part.sum.exactTerms()) {
+      const bottom = term.bottom * divisor;
+      terms.set(bottom, (terms.get(bottom) ?? 0n) + weight * term.top);
     }
-  });
+  }
   return signOfSum(terms);
 }
 
 /** The nearest multiple of the unit, halves away from zero. */
 export function roundToUnit(amount: Amount, unit: number): number {
-  const below = Math.floor(approximate(amount).value / unit);
+  const below = Math.floor(amount.estimate / unit);
   const side = compareToYen(amount, (below + 0.5) * unit);
   const roundsUp = side > 0 || (side === 0 && below >= 0);
   return (below + (roundsUp ? 1 : 0)) * unit;
@@ -57,5 +85,5 @@ export function roundToUnit(amount: Amount, unit: number): number {
 export function toUnroundedYen(amount: Amount): number {
   const whole = roundToUnit(amount, 1);
   const justUnderHalf = (whole + 0.5) * (1 - 2 * Number.EPSILON);
-  return Math.min(Math.max(approximate(amount).value, whole - 0.5), justUnderHalf);
+  return Math.min(Math.max(amount.estimate, whole - 0.5), justUnderHalf);
 }

@@ -1,21 +1,21 @@
-import type { Purchase } from "../model";
+import type { Usage } from "../model";
 import { type Fraction, fromQuantity } from "./fraction";
 
 /**
- * The used costs of some purchases, added up. A double answers nearly every question about the
+ * The used costs of some rows, added up. A double answers nearly every question about the
  * sum; the exact terms are worked out only when it is too close to call.
  */
 export type CostSum = {
-  readonly purchases: readonly Purchase[];
-  /** Off by at most 3 ε of itself, plus ε for each purchase. The same in any order. */
+  readonly count: number;
+  /** Off by at most 3 ε of itself, plus ε for each row. The same in any order. */
   readonly estimate: number;
   exactTerms(): readonly Fraction[];
 };
 
-export function sumCosts(purchases: readonly Purchase[]): CostSum {
+export function sumCosts(rows: readonly Usage[]): CostSum {
   let yen = 0;
   let partOfYen = 0;
-  for (const { priceYen, usedQty, purchasedQty } of purchases) {
+  for (const { priceYen, usedQty, purchasedQty } of rows) {
     const cost = priceYen * (usedQty / purchasedQty);
     const whole = Math.floor(cost);
     // Passing through 1 snaps the part to a multiple of ε, so adding parts never rounds.
@@ -29,20 +29,20 @@ export function sumCosts(purchases: readonly Purchase[]): CostSum {
 
   let terms: Fraction[] | undefined;
   return {
-    purchases,
+    count: rows.length,
     estimate: yen + partOfYen,
     exactTerms: () => {
-      terms ??= toExactTerms(purchases);
+      terms ??= toExactTerms(rows);
       return terms;
     },
   };
 }
 
 /** Prices are added per pair of quantities first, which keeps BigInt work off most rows. */
-function toExactTerms(purchases: readonly Purchase[]): Fraction[] {
+function toExactTerms(rows: readonly Usage[]): Fraction[] {
   let fullyUsedYen = 0;
   const prices = new Map<number, Map<number, number>>();
-  for (const { priceYen, usedQty, purchasedQty } of purchases) {
+  for (const { priceYen, usedQty, purchasedQty } of rows) {
     if (usedQty === purchasedQty) {
       fullyUsedYen += priceYen;
       continue;

@@ -1,8 +1,10 @@
 import fc from "fast-check";
+import receipts from "../../../../test/cases/receipts.json";
 import typed from "../../../../test/cases/typed-input.json";
 import {
   formatQuantity,
   formatYen,
+  parseAmounts,
   parsePrice,
   parseQuantity,
   parseRatio,
@@ -12,10 +14,23 @@ import {
 const SEEDED = { seed: 20260314, numRuns: 2000 };
 
 const readingOf = (value) =>
-  value === null ? { ok: false, message: expect.stringMatching(/\w+ \w+/) } : { ok: true, value };
+  value === null
+    ? expect.objectContaining({ ok: false, reason: expect.any(String) })
+    : { ok: true, value };
 
 test.each([
   ...typed.price,
+  ...receipts.price,
+  ["¥298 − 30 %", 208],
+  ["298円 3割引", 208],
+  ["298 30% off", 208],
+  ["299半額", 149],
+  ["298-30%+100", 308],
+  ["1000-20%-10%", 720],
+  ["1000-12.5%", 875],
+  ["298-100%", 0],
+  ["1 000/4", 250],
+  ["1 050/75", 14],
   ["\\1,280", 1280],
   ["1280 yen", 1280],
   ["¥698 − ¥140", 558],
@@ -46,7 +61,16 @@ test.each([
   ["2×350", 700],
   ["0.1+0.2", 0.3],
   ["2*1 1/2", 3],
+  ["１・１／２", 1.5],
+  ["1・1・2", 1.5],
+  ["1と½", 1.5],
+  ["2 and 1/2", 2.5],
+  ["3分の1", 1 / 3],
+  ["半分", 0.5],
+  ["500-120", 380],
   ["1-1/2", null],
+  ["1.1/2", null],
+  ["1、1/2", null],
   ["1 2", null],
   ["300g", null],
   ["0.0000001", null],
@@ -56,17 +80,62 @@ test.each([
 });
 
 test.each([
-  [parsePrice, "100.5", /whole number of yen/],
-  [parsePrice, "12,80", /commas only between thousands/],
-  [parsePrice, "100-140", /less than 0/],
-  [parsePrice, "-140", /negative/],
-  [parsePrice, "198+", /missing/],
-  [parsePrice, "10000000", /¥9,999,999/],
-  [parseQuantity, "1/0", /divide by 0/],
-  [parseQuantity, "0.3kg", /unit has its own field/],
-  [parseQuantity, "1000000", /999,999/],
-])("%p names the cause for %j", (parse, text, cause) => {
-  expect(parse(text).message).toMatch(cause);
+  [parsePrice, "100.5", "price-not-whole"],
+  [parsePrice, "298*0.7", "product-not-whole"],
+  [parsePrice, "12,80", "unclear-separator"],
+  [parsePrice, "100-140", "below-zero"],
+  [parsePrice, "-140", "negative"],
+  [parsePrice, "198+", "number-missing"],
+  [parsePrice, "10000000", "price-too-high"],
+  [parsePrice, "298+8%", "misplaced-percent"],
+  [parsePrice, "100+298-30%", "percent-after-sum"],
+  [parsePrice, "298-120%", "not-a-percent"],
+  [parseQuantity, "1/0", "divided-by-zero"],
+  [parseQuantity, "1000000", "amount-too-high"],
+])("%p names the cause for %j", (parse, text, reason) => {
+  expect(parse(text).reason).toBe(reason);
+});
+
+test.each([
+  ...receipts.amounts,
+  ["４００ｇ", "１００グラム", 0.25],
+  ["350ml×2", "175cc", 0.25],
+  ["2 x 350 ml", "0.35ℓ", 0.5],
+  ["2 boxes", "1 box", 0.5],
+  ["2ケース", "1ケース", 0.5],
+  ["3本", "1本半", 0.5],
+  ["1玉", "半玉", 0.5],
+  ["4個", "1コ", 0.25],
+  ["300ml", "大さじ1と1/3", 1 / 15],
+  ["450ml", "大さじ1杯半", 0.05],
+  ["1.8L", "2合", 0.2],
+  ["2㎏", "500g", 0.25],
+  ["400g", "25%", 0.25],
+  ["400g", "全部", 1],
+])("of %j, %j is %j", (boughtText, usedText, part) => {
+  const { bought, used } = parseAmounts({ bought: boughtText, used: usedText, unit: "" });
+  expect(used.ok ? used.value / bought.value : null).toEqual(part && expect.closeTo(part, 12));
+});
+
+test.each([
+  [["6", "2-3個", ""], { reason: "range" }],
+  [["500g", "100g〜150g", ""], { reason: "range" }],
+  [["500g", "2個", ""], { reason: "units-differ", unit: "個", otherUnit: "g" }],
+  [["500", "大さじ1", "g"], { reason: "units-differ", unit: "大さじ", otherUnit: "g" }],
+  [["1000", "大さじ2", ""], { reason: "bought-unit-missing", unit: "大さじ" }],
+  [["2kg", "1kg200g", ""], { reason: "not-an-amount" }],
+  [["5000", "1e3", ""], { reason: "not-an-amount" }],
+])("the amounts %j are refused: %j", ([bought, used, unit], problem) => {
+  expect(parseAmounts({ bought, used, unit }).used).toMatchObject(problem);
+});
+
+test("the Unit field outranks the amounts' own units", () => {
+  expect(parseAmounts({ bought: "5kg", used: "450", unit: "g" })).toEqual({
+    bought: { ok: true, value: 5000 },
+    used: { ok: true, value: 450 },
+    unit: "g",
+    conversions: [{ typed: "5kg", quantity: 5000 }],
+  });
 });
 
 test.each([
@@ -86,7 +155,7 @@ test.each([
   [parsePrice, formatYen, 9_999_999],
   [parseQuantity, formatQuantity, 999_999],
 ])("%p gives any text a message, or a value that reads back the same", (parse, format, max) => {
-  const keys = fc.constantFrom(..."0011223456789９.,。 /-+*×¥円½⅓e'");
+  const keys = fc.constantFrom(..."0011223456789９.,。 /-+*×¥円½⅓e'%・と半");
   const text = fc.oneof(fc.string({ unit: "binary" }), fc.string({ unit: keys, maxLength: 8 }));
   fc.assert(
     fc.property(text, (input) => {

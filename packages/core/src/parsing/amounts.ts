@@ -1,62 +1,83 @@
-import { toNumber } from "../exact/fraction";
-import { formatQuantity, formatYen, groupThousands } from "../format";
-import { MAX_PRICE_YEN, MAX_QUANTITY, MAX_RATIO, RATIO_STEP } from "../model";
-import { evaluate, GROUPED_NUMBER, toPlainArithmetic } from "./arithmetic";
+import { portionOf } from "../used-cost";
+import { MAX_LENGTH, toNarrow } from "./arithmetic";
 import { accept, type Parsed, refuse } from "./parsed";
+import { checkQuantity, parseQuantity, toPlainFractions } from "./quantity";
+import { convert, isKitchenMeasure } from "./units";
 
-const MIN_QUANTITY = 0.000001;
-export const PRICE_TOO_HIGH_MESSAGE = `Price can't exceed ${formatYen(MAX_PRICE_YEN)}`;
+const UNIT_BEFORE = /^([大小](?:さじ|サジ|匙)|おおさじ|こさじ|カップ) ?(.+?)杯?(半)?$/;
+/** A word after a digit, which ends the text or stands before a sign: "400g", "350ml×2". */
+const UNIT_AFTER =
+  /(\d) ?([a-wyzÀ-ÖØ-öø-\u1fffℓぁ-ヺ\u3300-\ud7ff][^-+*/×÷~\d]*?)(?=$| ?[-+*/×÷~−]| ?x ?\d)/gi;
 
-// Japanese keyboards type ¥ as a backslash.
-const CURRENCY_BEFORE = /(^|[-+*])(?:[¥\\]|jpy|jp¥) ?/gi;
-const CURRENCY_AFTER = / ?(?:円|えん|yen|jpy|¥)(?=$|[-+*/])/gi;
+type Measure = { number: string; unit: string };
 
-/** "1.000" and "12,00" each have two readings as a price. */
-function hasUnclearSeparator(number: string): boolean {
-  return /[1-9]\d*\.\d{3}/.test(number) || (number.includes(",") && !GROUPED_NUMBER.test(number));
+function splitUnit(text: string): Measure {
+  if (text.length > MAX_LENGTH) return { number: text, unit: "" };
+  const [, leading, rest = "", half = ""] = toNarrow(text).match(UNIT_BEFORE) ?? [];
+  if (leading) return { number: rest + half, unit: leading };
+
+  let unit = "";
+  const number = toPlainFractions(text).replace(
+    UNIT_AFTER,
+    (found, digit: string, word: string) => {
+      unit ||= word;
+      // A second unit is left in, which gets the text refused.
+      return word === unit ? digit : found;
+    },
+  );
+  return { number, unit };
 }
 
-/** Whether the text is a sum or product, in any of the signs that the parsers read. */
-export function hasOperator(text: string): boolean {
-  return /[-+*/]/.test(toPlainArithmetic(text));
+export type TypedAmounts = Record<"bought" | "used" | "unit", string>;
+
+/** The unit that the amounts themselves name, or "". */
+export function unitIn({ bought, used }: Omit<TypedAmounts, "unit">): string {
+  const usedUnit = splitUnit(used).unit;
+  return splitUnit(bought).unit || (isKitchenMeasure(usedUnit) ? "" : usedUnit);
 }
 
-export function parsePrice(text: string): Parsed<number> {
-  const plain = toPlainArithmetic(text).replace(CURRENCY_BEFORE, "$1").replace(CURRENCY_AFTER, "");
-  if (plain === "") return refuse("Enter the price");
-  const sum = evaluate(plain, "Use digits for the price, such as 298 or 698-140");
-  if (!sum.ok) return sum;
-  if (plain.split(/[-+*/]/).some(hasUnclearSeparator)) {
-    return refuse("Use whole yen, with commas only between thousands: 1,280");
+/** "All", "half" and "30%" speak of the purchase, whatever its unit. */
+function partNamedBy(text: string): number | undefined {
+  const word = toNarrow(text).toLowerCase();
+  if (/^(|all|全部|ぜんぶ|すべて|全て)$/.test(word)) return 1;
+  if (/^(half|半分|はんぶん)$/.test(word)) return 1 / 2;
+  const percent = word.endsWith("%") ? parseQuantity(word.slice(0, -1)) : undefined;
+  return percent?.ok ? portionOf(percent.value, 1 / 100) : undefined;
+}
+
+export type Conversion = { typed: string; quantity: number };
+
+export type Amounts = Record<"bought" | "used", Parsed<number>> & {
+  /** Both amounts are in this. */
+  unit: string;
+  conversions: Conversion[];
+};
+
+/** Reads a row's two amounts, each of which may have a unit. Blank means all of one. */
+export function parseAmounts(typed: TypedAmounts): Amounts {
+  const unit = typed.unit.trim() || unitIn(typed);
+  const conversions: Conversion[] = [];
+
+  function read(text: string): Parsed<number> {
+    const measure = splitUnit(text);
+    const number = parseQuantity(measure.number);
+    if (!number.ok || measure.unit === "") return number;
+    if (unit === "") return refuse("bought-unit-missing", { unit: measure.unit });
+    const quantity = convert(number.value, measure.unit, unit);
+    if (quantity === undefined)
+      return refuse("units-differ", { unit: measure.unit, otherUnit: unit });
+    if (quantity !== number.value) conversions.push({ typed: text.trim(), quantity });
+    return checkQuantity(quantity);
   }
-  if (sum.value.bottom !== 1n) return refuse("Price must be a whole number of yen");
-  const yen = Number(sum.value.top);
-  return yen > MAX_PRICE_YEN ? refuse(PRICE_TOO_HIGH_MESSAGE) : accept(yen);
-}
 
-export function parseQuantity(text: string): Parsed<number> {
-  const plain = toPlainArithmetic(text);
-  if (plain === "") return refuse("Enter an amount");
-  // Recipes write 1½ as 1-1/2.
-  if (/^\d+-\d+\/\d+$/.test(plain)) {
-    return refuse("For a mixed number use a space, not a dash: 1 1/2");
+  function readUsed(bought: Parsed<number>): Parsed<number> {
+    const part = partNamedBy(typed.used);
+    const used =
+      part === undefined ? read(typed.used) : accept(bought.ok ? portionOf(bought.value, part) : 0);
+    return used.ok && bought.ok && used.value > bought.value ? refuse("used-exceeds-bought") : used;
   }
-  const sum = evaluate(plain, "Use a number, such as 2, 0.5 or 1/3. The unit has its own field");
-  if (!sum.ok) return sum;
-  const value = toNumber(sum.value);
-  if (value > MAX_QUANTITY) return refuse(`Amount can't exceed ${groupThousands(MAX_QUANTITY)}`);
-  if (sum.value.top > 0n && value < MIN_QUANTITY) {
-    return refuse(`Amount can't be below ${formatQuantity(MIN_QUANTITY)}`);
-  }
-  return accept(value);
-}
 
-export function isRatio(value: number): boolean {
-  return value >= 0 && value <= MAX_RATIO && Number.isInteger(value / RATIO_STEP);
-}
-
-export function parseRatio(text: string): Parsed<number> {
-  const ratio = parseQuantity(text);
-  if (ratio.ok && isRatio(ratio.value)) return ratio;
-  return refuse(`Use a ratio from 0 to ${MAX_RATIO}, in steps of ${RATIO_STEP}`);
+  let bought = toNarrow(typed.bought) === "" ? accept(1) : read(typed.bought);
+  if (bought.ok && bought.value === 0) bought = refuse("nothing-bought");
+  return { bought, used: readUsed(bought), unit, conversions };
 }

@@ -1,12 +1,51 @@
-export type Parsed<Value> = { ok: true; value: Value } | { ok: false; message: string };
+type PlainReason =
+  | "name-missing"
+  | "buyer-missing"
+  | "date-missing"
+  | "year-too-short"
+  | "number-missing"
+  | "number-too-long"
+  | "negative"
+  | "below-zero"
+  | "divided-by-zero"
+  | "price-missing"
+  | "not-a-price"
+  | "unclear-separator"
+  | "price-not-whole"
+  | "product-not-whole"
+  | "price-too-high"
+  | "taxed-price-too-high"
+  | "misplaced-percent"
+  | "percent-after-sum"
+  | "not-a-percent"
+  | "amount-missing"
+  | "not-an-amount"
+  | "unclear-mixed-number"
+  | "range"
+  | "amount-too-high"
+  | "amount-too-low"
+  | "nothing-bought"
+  | "used-exceeds-bought"
+  | "not-a-ratio";
 
-export function accept<Value>(value: Value): Parsed<Value> {
+/** Why typed text was refused. The app puts it into words. */
+export type InputProblem =
+  | { reason: PlainReason }
+  | { reason: "text-too-long"; length: number; maxLength: number }
+  | { reason: "unclear-number"; text: string }
+  | { reason: "bought-unit-missing"; unit: string }
+  | { reason: "units-differ"; unit: string; otherUnit: string };
+
+export type Parsed<Value, Problem = InputProblem> =
+  { ok: true; value: Value } | ({ ok: false } & Problem);
+
+export function accept<Value>(value: Value): { ok: true; value: Value } {
   return { ok: true, value };
 }
 
-export function refuse(message: string): Parsed<never> {
-  return { ok: false, message };
+export function refuse<const Reason extends string, Details extends object = object>(
+  reason: Reason,
+  details?: Details,
+): { ok: false; reason: Reason } & NoInfer<Details> {
+  return { ok: false, reason, ...(details as Details) };
 }
-
-/** Zero-width and direction marks, which ride along with pasted text. */
-export const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;

@@ -12,7 +12,8 @@ const settleAt = (paid) => (roundingUnit) =>
     })),
   });
 
-const gentlerThan = (unit, party) => findGentlerUnit(unit, largestShift(party(unit)), party);
+const gentlerThan = (unit, party) =>
+  findGentlerUnit(unit, largestShift(party(unit).lines), (other) => party(other).lines);
 
 test.each([
   [[0, 0], 1, "nothing-to-settle"],
@@ -26,8 +27,8 @@ test.each([
 
 test("a unit that costs someone a whole unit or more comes with a gentler one", () => {
   const party = settleAt([3200, 0, 0, 0, 0, 0, 0, 0]);
-  expect(largestShift(party(1000))).toEqual({ name: "p0", shiftYen: -2800 });
-  expect(gentlerThan(1000, party)).toEqual({ unit: 500, name: "p7", shiftYen: 400 });
+  expect(largestShift(party(1000).lines)).toEqual({ name: "p0", shiftYen: -2800 });
+  expect(gentlerThan(1000, party)).toBe(500);
 });
 
 test("no gentler unit is offered for a small shift, or below one yen", () => {

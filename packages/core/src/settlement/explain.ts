@@ -1,54 +1,97 @@
-import { type CalcLine, ROUNDING_UNITS, type RoundingUnit, type Settlement } from "../model";
+import { groupBy } from "../group-by";
+import {
+  type CalcLine,
+  type Report,
+  ROUNDING_UNITS,
+  type RoundingUnit,
+  type Settlement,
+} from "../model";
+import { type BoughtUsage, tallySpending } from "./spending";
 
-/** What rounding gave a person (positive) or cost them (negative), in whole yen. */
-export function roundingShiftYen({ paidYen, shareYen, balanceYen }: CalcLine): number {
-  const shift = balanceYen - (paidYen - shareYen);
-  // Lifts an exact half that the doubles hold a hair short.
-  const slack = (paidYen + shareYen) * 32 * Number.EPSILON;
-  const size = Math.round(Math.abs(shift) + slack);
-  return shift < 0 ? 0 - size : size;
+/** Those who have one balance between them. Most often that is one person. */
+export type Household = {
+  head: CalcLine;
+  /** Who pays with the head. */
+  others: CalcLine[];
+  /** The balance before rounding to the unit, in whole yen. */
+  unroundedYen: number;
+  /** What rounding gave them (positive) or cost them (negative), in whole yen. */
+  shiftYen: number;
+};
+
+export function householdsOf(lines: readonly CalcLine[]): Household[] {
+  const byHead = groupBy(lines, (line) => line.paysWithId);
+  return (byHead.get(undefined) ?? []).map((head) => {
+    const others = byHead.get(head.participantId) ?? [];
+    const paid = others.reduce((sum, line) => sum + line.paidYen, head.paidYen);
+    const share = others.reduce((sum, line) => sum + line.shareYen, head.shareYen);
+    const toWholeYen = (yen: number): number => {
+      // Lifts an exact half that the doubles hold a hair short.
+      const size = Math.round(Math.abs(yen) + (paid + share) * 32 * Number.EPSILON);
+      return yen < 0 ? 0 - size : size;
+    };
+    const shiftYen = toWholeYen(head.balanceYen - (paid - share));
+    return { head, others, unroundedYen: toWholeYen(paid - share), shiftYen };
+  });
 }
 
-export function sumOfRatios(people: readonly { ratio: number }[]): number {
-  return people.reduce((sum, { ratio }) => sum + ratio, 0);
+export type Outcome =
+  | "transfers"
+  | "paid-up"
+  | "nothing-to-settle"
+  | "one-person"
+  | "one-household"
+  | "even"
+  | "rounded-away";
+
+export function outcomeOf(report: Settlement & Pick<Report, "payments">): Outcome {
+  if (report.transfers.length > 0) return "transfers";
+  if (report.totalYen === 0) return "nothing-to-settle";
+  if (report.payments?.length) return "paid-up";
+  if (report.lines.length === 1) return "one-person";
+  const households = householdsOf(report.lines);
+  if (households.length === 1) return "one-household";
+  return households.every(({ shiftYen }) => shiftYen === 0) ? "even" : "rounded-away";
 }
 
-export type Outcome = "transfers" | "nothing-to-settle" | "one-person" | "even" | "rounded-away";
-
-export function outcomeOf({ totalYen, lines, transfers }: Settlement): Outcome {
-  if (transfers.length > 0) return "transfers";
-  if (totalYen === 0) return "nothing-to-settle";
-  if (lines.length === 1) return "one-person";
-  return lines.every((line) => roundingShiftYen(line) === 0) ? "even" : "rounded-away";
-}
-
-export type LargestShift = { name: string; shiftYen: number };
+export type Shift = { name: string; shiftYen: number };
 
 /** Who rounding moves most. Ties: someone who loses by it, then earlier in the list. */
-export function largestShift({ lines }: Pick<Settlement, "lines">): LargestShift {
-  return lines.reduce(
-    (most, line) => {
-      const shiftYen = roundingShiftYen(line);
+export function largestShift(lines: readonly CalcLine[]): Shift {
+  return householdsOf(lines).reduce(
+    (most, { head, shiftYen }) => {
       const lead = Math.abs(shiftYen) - Math.abs(most.shiftYen) || most.shiftYen - shiftYen;
-      return lead > 0 ? { name: line.nameSnapshot, shiftYen } : most;
+      return lead > 0 ? { name: head.nameSnapshot, shiftYen } : most;
     },
     { name: "", shiftYen: 0 },
   );
 }
 
-export type GentlerUnit = LargestShift & { unit: RoundingUnit };
-
 /** When someone is moved by a whole unit or more: the largest smaller unit that moves less. */
 export function findGentlerUnit(
   unit: RoundingUnit,
-  { shiftYen }: LargestShift,
-  settleAt: (unit: RoundingUnit) => Settlement,
-): GentlerUnit | undefined {
+  { shiftYen }: Shift,
+  linesAt: (unit: RoundingUnit) => readonly CalcLine[],
+): RoundingUnit | undefined {
   const worst = Math.abs(shiftYen);
   if (worst < unit) return undefined;
-  for (const smaller of ROUNDING_UNITS.filter((candidate) => candidate < unit).reverse()) {
-    const shift = largestShift(settleAt(smaller));
-    if (Math.abs(shift.shiftYen) < worst) return { ...shift, unit: smaller };
-  }
-  return undefined;
+  return ROUNDING_UNITS.filter((candidate) => candidate < unit)
+    .reverse()
+    .find((smaller) => Math.abs(largestShift(linesAt(smaller)).shiftYen) < worst);
+}
+
+/** Whether today's rows still give a report's dish totals, and what each person paid. */
+export function stillAddsUp(
+  report: Report,
+  rowsOf: (dishId: string) => readonly BoughtUsage[],
+): boolean {
+  const { byBuyer, byDish } = tallySpending(report.dishIds.flatMap((id) => rowsOf(id)));
+  return (
+    report.dishes.every(
+      (dish) => Math.round(byDish().get(dish.dishId)?.yen ?? 0) === dish.totalYen,
+    ) &&
+    report.lines.every(
+      (line) => Math.abs((byBuyer.get(line.participantId)?.yen ?? 0) - line.paidYen) < 0.001,
+    )
+  );
 }

@@ -8,12 +8,12 @@ const CARD = "rounded-lg border border-border bg-card px-4 py-3";
 const FAINT_SHADOW: ViewStyle = { boxShadow: "0 1px 2px rgba(0, 0, 0, 0.05)" };
 
 export function Card({ className, ...props }: ViewProps): ReactNode {
-  const { isPicture } = useTheme();
+  const { pictureScale } = useTheme();
   return (
     <View
       {...props}
       className={mergeClasses(CARD, className)}
-      style={isPicture ? undefined : FAINT_SHADOW}
+      style={pictureScale ? undefined : FAINT_SHADOW}
     />
   );
 }

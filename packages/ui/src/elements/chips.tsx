@@ -12,11 +12,22 @@ type ChipsProps<Value> = {
   choices: readonly Choice<Value>[];
   selected: Value | undefined;
   onSelect: (value: Value) => void;
+  className?: string;
 };
 
-export function Chips<Value>({ label, choices, selected, onSelect }: ChipsProps<Value>): ReactNode {
+export function Chips<Value>({
+  label,
+  choices,
+  selected,
+  onSelect,
+  className,
+}: ChipsProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={clsx("flex-row flex-wrap rounded-md border border-border", className)}
+    >
       {choices.map((choice) => {
         const isSelected = choice.value === selected;
         const select = (): void => onSelect(choice.value);
@@ -29,8 +40,8 @@ export function Chips<Value>({ label, choices, selected, onSelect }: ChipsProps<
             onPress={select}
             {...pressOnSpace(select)}
             className={clsx(
-              "min-h-11 min-w-11 grow items-center justify-center rounded-md border px-3 active:opacity-70",
-              isSelected ? "border-primary bg-tint" : "border-border",
+              "min-h-11 min-w-11 grow items-center justify-center rounded-md border px-2 active:opacity-70",
+              isSelected ? "border-primary bg-tint" : "border-background",
             )}
           >
             <Text strong={isSelected} color={isSelected ? "primary" : "subtle"}>

@@ -1,6 +1,7 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { i18n } from "../text/i18n";
 import { useTheme } from "../theme/theme-scope";
 import { type DateControlProps, toPickerValue } from "./date-value";
 import { controlFrame } from "./field";
@@ -12,6 +13,7 @@ export function DateControl(props: DateControlProps): ReactNode {
       <DateTimePicker
         accessibilityLabel={props.label}
         mode="date"
+        locale={i18n.locale}
         display="compact"
         themeVariant={scheme}
         accentColor={colors.primary}

@@ -9,7 +9,7 @@ export function DateControl({ label, value, onChange, errorId }: DateControlProp
       aria-label={label}
       {...ariaValidity({ errorId })}
       max="9999-12-31"
-      defaultValue={value}
+      value={value}
       onChange={(event) => onChange(event.target.value)}
       className={controlFrame({ errorId }, "w-full px-3 font-sans text-base text-foreground")}
     />

@@ -27,7 +27,7 @@ export type FieldProps = { label: string; error?: string; className?: string };
 type LabelledProps = FieldProps & {
   outsideErrorId?: string;
   hideLabel?: boolean;
-  note?: string;
+  note?: ReactNode;
   beside?: ReactNode;
   children: (validity: Validity) => ReactNode;
 };
@@ -52,16 +52,12 @@ export function Field({
           <Text aria-hidden size="sm" strong color="primary">
             {label}
           </Text>
-          {note !== undefined && (
-            <Text size="sm" strong tabular>
-              {note}
-            </Text>
-          )}
+          {note}
         </View>
       )}
       {beside ? (
-        <View className="flex-row gap-2">
-          <View className="shrink grow">{control}</View>
+        <View className="flex-row flex-wrap gap-2">
+          <View className="shrink grow basis-[5.5rem]">{control}</View>
           {beside}
         </View>
       ) : (

@@ -1,23 +1,32 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
-import { View, type ViewProps } from "react-native";
+import { useWindowDimensions, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BackIcon } from "../icons";
+import { PHONE_WIDTH } from "../theme/tokens";
 import { KeyboardAvoidingView } from "../utils/keyboard";
 import { mergeClasses } from "../utils/merge-classes";
 import { Button } from "./button";
-import { Heading } from "./text";
+import { Caption, Heading } from "./text";
 
-export const HEADER_HEIGHT = 48;
+/** With a subtitle, at the usual text size. */
+export const HEADER_HEIGHT = 56;
+
+/** How wide a page's content is, inside its padding. */
+export function useContentWidth(): number {
+  return Math.min(useWindowDimensions().width, PHONE_WIDTH) - 32;
+}
 
 type PageProps = {
   title: string;
+  subtitle?: string;
   onBack?: () => void;
   headerActions?: ReactNode;
   children: ReactNode;
 };
 
 /** Every screen's frame: inside the safe area, above the keyboard, and no wider than a phone. */
-export function Page({ title, onBack, headerActions, children }: PageProps): ReactNode {
+export function Page({ title, subtitle, onBack, headerActions, children }: PageProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -30,15 +39,14 @@ export function Page({ title, onBack, headerActions, children }: PageProps): Rea
         <View className="w-full max-w-phone flex-1 self-center">
           <View className="min-h-12 flex-row flex-wrap items-center px-2">
             {onBack && (
-              <Button label="Back" icon={BackIcon} iconOnly variant="ghost" onPress={onBack} />
+              <Button label={t`Back`} icon={BackIcon} iconOnly variant="ghost" onPress={onBack} />
             )}
-            <Heading
-              level={1}
-              numberOfLines={2}
-              className={onBack ? "shrink grow basis-20 py-1 pr-2" : "grow pl-2"}
-            >
-              {title}
-            </Heading>
+            <View className={onBack ? "shrink grow basis-20 py-1 pr-2" : "max-w-full grow pl-2"}>
+              <Heading level={1} numberOfLines={2}>
+                {title}
+              </Heading>
+              {subtitle !== undefined && <Caption numberOfLines={1}>{subtitle}</Caption>}
+            </View>
             {headerActions && <View className="shrink flex-row flex-wrap">{headerActions}</View>}
           </View>
           {children}

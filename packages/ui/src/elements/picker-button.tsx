@@ -9,6 +9,7 @@ type PickerButtonProps = Validity & {
   label: string;
   text: string;
   icon: Glyph;
+  iconOnly?: boolean;
   onPress: () => void;
 };
 
@@ -17,6 +18,7 @@ export function PickerButton({
   label,
   text,
   icon,
+  iconOnly,
   errorId,
   onPress,
 }: PickerButtonProps): ReactNode {
@@ -29,9 +31,13 @@ export function PickerButton({
         Keyboard.dismiss();
         onPress();
       }}
-      className={controlFrame({ errorId }, "gap-2 px-3 active:opacity-70")}
+      className={
+        iconOnly
+          ? "h-11 w-12 items-center justify-center active:opacity-70"
+          : controlFrame({ errorId }, "gap-2 px-3 active:opacity-70")
+      }
     >
-      <Text className="flex-1">{text}</Text>
+      {!iconOnly && <Text className="flex-1">{text}</Text>}
       <Icon glyph={icon} color="subtle" />
     </Tappable>
   );

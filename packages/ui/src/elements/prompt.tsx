@@ -1,8 +1,9 @@
+import { t } from "@lingui/core/macro";
 import * as AlertDialog from "@rn-primitives/alert-dialog";
 import { createContext, type ReactNode, useContext, useEffect, useState } from "react";
 import { Animated, Keyboard, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { OUT_OF_REACH, rememberFocus } from "../utils/background";
-import { Button } from "./button";
+import { Button, type ButtonProps } from "./button";
 import { WrapRow } from "./page";
 import { Heading, Text } from "./text";
 
@@ -10,8 +11,8 @@ export type Question = {
   title: string;
   message: string;
   dismissLabel?: string;
-  /** Without one, the dialog only explains. */
-  action?: { label: string; onConfirm: () => void };
+  /** Without any, the dialog only explains. */
+  answers?: Pick<ButtonProps, "label" | "variant" | "onPress">[];
 };
 
 const PromptContext = createContext<(question: Question) => void>(() => undefined);
@@ -57,7 +58,7 @@ function Fade({ children }: { children: ReactNode }): ReactNode {
 function PromptDialog({
   title,
   message,
-  action,
+  answers,
   dismissLabel,
   onClose,
 }: Question & { onClose: () => void }): ReactNode {
@@ -75,26 +76,30 @@ function PromptDialog({
                   <Text color="subtle">{message}</Text>
                 </AlertDialog.Description>
               </ScrollView>
-              <WrapRow>
+              <WrapRow
+                className={
+                  answers && answers.length > 1 ? "flex-col-reverse flex-nowrap" : undefined
+                }
+              >
                 <AlertDialog.Cancel asChild>
                   <Button
-                    label={dismissLabel ?? (action ? "Cancel" : "OK")}
+                    label={dismissLabel ?? (answers ? t`Cancel` : t`OK`)}
                     variant="outline"
                     className="grow"
                     onPress={onClose}
                   />
                 </AlertDialog.Cancel>
-                {action && (
+                {answers?.map((answer) => (
                   <Button
-                    label={action.label}
-                    variant="destructive"
+                    key={answer.label}
+                    {...answer}
                     className="grow"
                     onPress={() => {
                       onClose();
-                      action.onConfirm();
+                      answer.onPress();
                     }}
                   />
-                )}
+                ))}
               </WrapRow>
             </View>
           </AlertDialog.Content>

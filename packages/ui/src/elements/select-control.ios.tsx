@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactNode, useState } from "react";
 import { Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -22,6 +23,7 @@ export function SelectControl(props: SelectControlProps): ReactNode {
         text={props.choices.find(({ value }) => value === props.value)?.label ?? ""}
         errorId={props.errorId}
         icon={ChevronDownIcon}
+        iconOnly={props.arrowOnly}
         onPress={() => setIsOpen(true)}
       />
       <Modal transparent animationType="fade" visible={isOpen} onRequestClose={close}>
@@ -29,7 +31,7 @@ export function SelectControl(props: SelectControlProps): ReactNode {
         <View className="bg-card px-4 pt-2" style={{ paddingBottom: insets.bottom }}>
           <View className="flex-row items-center justify-between">
             <Heading>{props.label}</Heading>
-            <Button label="Done" variant="ghost" onPress={close} />
+            <Button label={t`Done`} variant="ghost" onPress={close} />
           </View>
           <SelectOptions {...props} itemStyle={{ color: colors.foreground }} />
         </View>

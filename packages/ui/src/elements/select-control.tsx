@@ -8,11 +8,11 @@ import { type SelectControlProps, SelectOptions } from "./select-options";
 export function SelectControl(props: SelectControlProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View className={controlFrame(props)}>
+    <View className={props.arrowOnly ? "h-11 w-12 flex-row items-center" : controlFrame(props)}>
       <SelectOptions
         {...props}
         dropdownIconColor={colors.subtle}
-        style={{ flex: 1, color: colors.foreground }}
+        style={{ flex: 1, color: props.arrowOnly ? "transparent" : colors.foreground }}
       />
     </View>
   );

@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
 import { type TextStyle, View } from "react-native";
 import { ChevronDownIcon } from "../icons";
+import { tailwindTheme } from "../theme/tailwind-theme";
 import { controlFrame } from "./field";
 import { Icon } from "./icon";
 import { type SelectControlProps, SelectOptions } from "./select-options";
 
 const SELECT_CSS: object = {
   appearance: "none",
+  fontFamily: tailwindTheme.extend.fontFamily.sans.join(),
   width: "100%",
   minHeight: 46,
   paddingLeft: 12,
@@ -19,7 +21,7 @@ const SELECT_CSS: object = {
 
 export function SelectControl(props: SelectControlProps): ReactNode {
   return (
-    <View className={controlFrame(props)}>
+    <View className={props.arrowOnly ? "w-12 flex-row items-center" : controlFrame(props)}>
       <SelectOptions {...props} style={SELECT_CSS as TextStyle} />
       <View className="pointer-events-none absolute right-3">
         <Icon glyph={ChevronDownIcon} color="subtle" />

@@ -8,6 +8,8 @@ export type SelectControlProps = Validity & {
   choices: readonly Choice<string>[];
   value: string;
   onChange: (value: string) => void;
+  /** Only the arrow, to stand inside the frame of a field that shows the choice. */
+  arrowOnly?: boolean;
 };
 
 /** The picker itself, which each platform frames in its own way. */
@@ -17,13 +19,15 @@ export function SelectOptions({
   value,
   onChange,
   errorId,
+  arrowOnly: _,
   ...look
 }: SelectControlProps & Pick<PickerProps, "style" | "itemStyle" | "dropdownIconColor">): ReactNode {
   return (
     <Picker
       accessibilityLabel={label}
       selectedValue={value}
-      onValueChange={(chosen) => onChange(chosen)}
+      // Android's picker also reports a selection that the app made.
+      onValueChange={(chosen) => chosen !== value && onChange(chosen)}
       {...ariaValidity({ errorId })}
       {...look}
     >

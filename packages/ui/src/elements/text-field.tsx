@@ -1,8 +1,12 @@
+import { t } from "@lingui/core/macro";
 import { type ReactNode, type Ref, useState } from "react";
 import { Platform, TextInput, type TextInputProps, View } from "react-native";
+import { KeyboardIcon } from "../icons";
+import { languageFont } from "../theme/language-font";
 import { useTheme } from "../theme/theme-scope";
 import { mergeClasses } from "../utils/merge-classes";
 import { useInputText } from "../utils/use-input-text";
+import { Button } from "./button";
 import { ariaValidity, controlFrame, Field, type FieldProps } from "./field";
 import { Text } from "./text";
 
@@ -28,12 +32,18 @@ export type TextFieldProps = FieldProps &
     outsideErrorId?: string;
     hideLabel?: boolean;
     numeric?: boolean;
+    /** For a number that a unit may follow. */
+    takesLetters?: boolean;
+    /** Typing replaces what is there, as it always does in a numeric field. */
+    selectsText?: boolean;
     /** Just wide enough for a short number, which is centred. */
     digitsWide?: boolean;
     /** Stands opposite the label. */
-    note?: string;
+    note?: ReactNode;
     prefix?: string;
     suffix?: string;
+    /** A control inside the frame, after the text. */
+    trailing?: ReactNode;
     /** A button that stands to the right of the input. */
     beside?: ReactNode;
   };
@@ -45,6 +55,9 @@ export function TextField({
   outsideErrorId,
   className,
   numeric = false,
+  takesLetters,
+  selectsText,
+  trailing,
   digitsWide,
   note,
   prefix,
@@ -57,7 +70,9 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const { textProps, noteTyped, endTyping } = useInputText(value, numeric && isFocused);
+  const [showsLetters, setShowsLetters] = useState(false);
+  const selects = selectsText ?? numeric;
+  const { textProps, noteTyped, endTyping } = useInputText(value, selects && isFocused);
   return (
     <Field
       label={label}
@@ -83,8 +98,9 @@ export function TextField({
             blurOnSubmit={!inputProps.onSubmitEditing}
             placeholderTextColor={colors.subtle}
             // A browser places the caret after the focus event, which would undo our selection.
-            selectTextOnFocus={Platform.OS === "web" && numeric && value !== ""}
+            selectTextOnFocus={Platform.OS === "web" && selects && value !== ""}
             {...(numeric && NUMERIC)}
+            {...(showsLetters && { keyboardType: "default" })}
             {...inputProps}
             {...textProps}
             onChangeText={(text) => {
@@ -97,19 +113,31 @@ export function TextField({
             }}
             onBlur={() => {
               setIsFocused(false);
+              setShowsLetters(false);
               endTyping();
             }}
             className={mergeClasses(
               "min-h-11 w-0 grow self-stretch px-3 py-1 font-sans text-[1rem]",
               digitsWide && "w-[3rem] px-0 text-center font-semibold",
             )}
-            style={{ color: colors.foreground }}
+            style={{ color: colors.foreground, ...languageFont() }}
           />
           {suffix !== undefined && suffix !== "" && (
             <Text color="subtle" numberOfLines={1} className="max-w-[40%] pr-3">
               {suffix}
             </Text>
           )}
+          {/* Only Android's keypad has no key of its own that leads to the letters. */}
+          {takesLetters && isFocused && Platform.OS === "android" && (
+            <Button
+              label={showsLetters ? t`Type digits` : t`Type letters`}
+              icon={KeyboardIcon}
+              iconOnly
+              variant="ghost"
+              onPress={() => setShowsLetters(!showsLetters)}
+            />
+          )}
+          {trailing}
         </View>
       )}
     </Field>

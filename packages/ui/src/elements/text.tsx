@@ -5,13 +5,16 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from "react-native";
+import { languageFont } from "../theme/language-font";
 import { useTheme } from "../theme/theme-scope";
 import { type ColorName, TYPE_SCALE } from "../theme/tokens";
 import { mergeClasses } from "../utils/merge-classes";
 
-const textStyles = cva("min-w-0 font-sans", {
+const textStyles = cva("min-w-0 text-left font-sans", {
   variants: {
     size: {
+      "2xs": "text-2xs",
+      xs: "text-xs",
       sm: "text-sm",
       base: "text-base",
       lg: "text-lg",
@@ -45,20 +48,21 @@ export function Text(own: TextProps): ReactNode {
     className,
     ...props
   } = { ...inherited, ...own };
-  const { colors, isPicture } = useTheme();
+  const { colors, pictureScale } = useTheme();
   const step = size ?? "base";
-  // Page titles and totals are large already. Doubled, they would crowd a small screen out.
-  const isFixed = isPicture || step === "xl" || step === "2xl";
+  const { fontSize, lineHeight } = TYPE_SCALE[step];
   return (
     <NativeText
       {...props}
-      allowFontScaling={!isFixed}
+      allowFontScaling={!pictureScale}
       className={mergeClasses(textStyles({ size: step, strong }), className)}
       style={{
         color: colors[color],
-        ...(isFixed && TYPE_SCALE[step]),
+        ...languageFont(),
         // A browser's capture lays out tabular figures but draws proportional ones.
-        ...(tabular && !isPicture && TABULAR),
+        ...(pictureScale
+          ? { fontSize: fontSize * pictureScale, lineHeight: lineHeight * pictureScale }
+          : tabular && TABULAR),
       }}
     />
   );

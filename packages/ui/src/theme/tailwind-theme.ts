@@ -1,4 +1,4 @@
-import { FONT_FAMILY, PALETTES, TYPE_SCALE } from "./tokens";
+import { FONT_FAMILY, PALETTES, PHONE_WIDTH, TYPE_SCALE } from "./tokens";
 
 const rem = (pixels: number): string => `${pixels / 16}rem`;
 const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 3, 4, 6, 8, 11, 12, 14, 16, 20, 24, 28, 32];
@@ -15,8 +15,18 @@ export const tailwindTheme = {
   ),
   borderRadius: { sm: "4px", md: "6px", lg: "8px", full: "9999px" },
   extend: {
-    fontFamily: { sans: [FONT_FAMILY, "system-ui", "sans-serif"] },
+    // Japanese faces come before the system's, which may draw kanji in their Chinese forms.
+    fontFamily: {
+      sans: [
+        FONT_FAMILY,
+        "Hiragino Sans",
+        "Noto Sans CJK JP",
+        "Yu Gothic UI",
+        "system-ui",
+        "sans-serif",
+      ],
+    },
     letterSpacing: { tight: "-0.4px" },
-    maxWidth: { phone: "480px", dialog: "400px" },
+    maxWidth: { phone: `${PHONE_WIDTH}px`, dialog: "400px" },
   },
 };

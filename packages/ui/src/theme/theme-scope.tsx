@@ -3,30 +3,23 @@ import { createContext, type ReactNode, useContext } from "react";
 import { View, type ViewProps } from "react-native";
 import { PALETTES, type Palette, type Scheme } from "./tokens";
 
-type Theme = { scheme: Scheme; colors: Palette; isPicture: boolean };
+type ThemeChoice = {
+  scheme: Scheme;
+  /** Set for content that is captured as an image: its text takes this scale, not the device's. */
+  pictureScale?: number;
+};
+type Theme = ThemeChoice & { colors: Palette };
 
-const ThemeContext = createContext<Theme>({
-  scheme: "light",
-  colors: PALETTES.light,
-  isPicture: false,
-});
+const ThemeContext = createContext<Theme>({ scheme: "light", colors: PALETTES.light });
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-type ThemeScopeProps = ViewProps & {
-  scheme: Scheme;
-  /** For content that is captured as an image, which must not follow the device's text size. */
-  isPicture?: boolean;
-};
-
-export function ThemeScope({ scheme, isPicture = false, ...props }: ThemeScopeProps): ReactNode {
-  const theme = { scheme, colors: PALETTES[scheme], isPicture };
-  const variables = vars(PALETTES[scheme]);
+export function ThemeScope({ scheme, pictureScale, ...props }: ViewProps & ThemeChoice): ReactNode {
   return (
-    <ThemeContext value={theme}>
-      <View {...props} style={variables} />
+    <ThemeContext value={{ scheme, pictureScale, colors: PALETTES[scheme] }}>
+      <View {...props} style={vars(PALETTES[scheme])} />
     </ThemeContext>
   );
 }

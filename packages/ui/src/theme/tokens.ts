@@ -35,7 +35,7 @@ const dark: Palette = {
   subtle: "hsl(0, 0%, 70%)",
   border: "hsl(214, 5%, 27%)",
   input: "hsl(214, 5%, 46%)",
-  ring: "hsl(217, 9%, 47%)",
+  ring: "hsl(192, 70%, 44%)",
   scrim: "rgba(0, 0, 0, 0.7)",
 };
 
@@ -45,9 +45,14 @@ export type Scheme = keyof typeof PALETTES;
 export const FONT_FAMILY = "Inter";
 
 export const TYPE_SCALE = {
+  "2xs": { fontSize: 12, lineHeight: 16 },
+  xs: { fontSize: 13, lineHeight: 18 },
   sm: { fontSize: 14, lineHeight: 20 },
   base: { fontSize: 16, lineHeight: 24 },
   lg: { fontSize: 18, lineHeight: 26 },
   xl: { fontSize: 22, lineHeight: 28 },
   "2xl": { fontSize: 30, lineHeight: 38 },
 };
+
+/** The most that a page is wide. */
+export const PHONE_WIDTH = 480;

@@ -1,0 +1,69 @@
+import { t } from "@lingui/core/macro";
+import { restoreBackupAtom } from "@splitter/app/atoms/backup";
+import { historyAtom } from "@splitter/app/atoms/calculations";
+import { dishesAtom } from "@splitter/app/atoms/dishes";
+import { ingredientsAtom } from "@splitter/app/atoms/ingredients";
+import { rosterAtom } from "@splitter/app/atoms/participants";
+import { hasUnreadAtom } from "@splitter/app/atoms/stored/damage";
+import { files } from "@splitter/app/device/files";
+import { showFailure, showSuccess } from "@splitter/app/feedback/toast";
+import { trySaving } from "@splitter/app/feedback/try-saving";
+import { nextPaint } from "@splitter/app/hooks/next-paint";
+import { useSingleFlight } from "@splitter/app/hooks/use-single-flight";
+import { describeBackupProblem, describeRestore } from "@splitter/app/wording/backup";
+import { type Backup, MAX_BACKUP_MEGABYTES, parseBackup, refuse } from "@splitter/core";
+import { Button, type ButtonProps, RestoreIcon, usePrompt } from "@splitter/ui";
+import { useStore } from "jotai";
+import type { ReactNode } from "react";
+
+/** Picks a backup file, checks it, asks, and restores it. */
+export function RestoreButton(look: Omit<ButtonProps, "onPress">): ReactNode {
+  const store = useStore();
+  const ask = usePrompt();
+  const { busyWith, run } = useSingleFlight();
+
+  async function restore(backup: Backup): Promise<void> {
+    await nextPaint();
+    if (trySaving(() => store.set(restoreBackupAtom, backup))) showSuccess(t`Backup restored`);
+  }
+
+  async function chooseFile(): Promise<void> {
+    const file = await files.pick();
+    if (!file) return;
+    const isTooLarge = file.byteCount > MAX_BACKUP_MEGABYTES * 1e6;
+    const backup = isTooLarge ? refuse("too-large") : parseBackup(await file.readText());
+    if (!backup.ok)
+      return ask({ title: t`Can't restore this file`, message: describeBackupProblem(backup) });
+
+    const current = {
+      participants: store.get(rosterAtom),
+      dishes: store.get(dishesAtom),
+      ingredients: store.get(ingredientsAtom),
+      calculations: store.get(historyAtom),
+    };
+    ask({
+      title: t`Restore this backup?`,
+      message: describeRestore(backup.value, current, store.get(hasUnreadAtom)),
+      answers: [
+        {
+          label: t`Restore`,
+          variant: current.dishes.length > 0 ? "destructive" : "solid",
+          onPress: () => run("restore", () => restore(backup.value)),
+        },
+      ],
+    });
+  }
+
+  return (
+    <Button
+      {...look}
+      icon={RestoreIcon}
+      busy={busyWith !== undefined}
+      onPress={() =>
+        run("choose", () =>
+          chooseFile().catch((error) => showFailure(t`Couldn't read the file, try again`, error)),
+        )
+      }
+    />
+  );
+}

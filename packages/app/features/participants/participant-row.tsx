@@ -1,0 +1,55 @@
+import { t } from "@lingui/core/macro";
+import { deleteParticipantAtom, whyNotDeletableAtom } from "@splitter/app/atoms/participants";
+import { trySaving } from "@splitter/app/feedback/try-saving";
+import { useConfirmDelete } from "@splitter/app/feedback/use-confirm-delete";
+import { describeWriteProblem } from "@splitter/app/wording/write-problems";
+import type { NamedParticipant } from "@splitter/core";
+import { Button, Card, PencilIcon, Text, TrashIcon, usePrompt } from "@splitter/ui";
+import { useStore } from "jotai";
+import type { ReactNode } from "react";
+
+type ParticipantRowProps = {
+  person: NamedParticipant;
+  onRename: (person: NamedParticipant) => void;
+};
+
+export function ParticipantRow({ person, onRename }: ParticipantRowProps): ReactNode {
+  const store = useStore();
+  const explain = usePrompt();
+  const confirmDelete = useConfirmDelete();
+  const { name } = person;
+
+  function askToDelete(): void {
+    const problem = store.set(whyNotDeletableAtom, person);
+    if (problem)
+      explain({ title: t`Can't delete ${name}`, message: describeWriteProblem(problem) });
+    else {
+      confirmDelete({
+        title: t`Delete ${name}?`,
+        message: t`Saved calculations keep their name.`,
+        remove: () => store.set(deleteParticipantAtom, person),
+      });
+    }
+  }
+
+  return (
+    <Card className="flex-row items-center py-1 pr-1">
+      <Text className="flex-1">{name}</Text>
+      <Button
+        label={t`Rename ${name}`}
+        icon={PencilIcon}
+        iconOnly
+        variant="ghost"
+        onPress={() => onRename(person)}
+      />
+      <Button
+        label={t`Delete ${name}`}
+        icon={TrashIcon}
+        iconOnly
+        variant="ghost"
+        color="subtle"
+        onPress={() => trySaving(askToDelete)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import { t } from "@lingui/core/macro";
+import { I18nProvider, useLingui } from "@lingui/react";
+import { languageChoiceAtom } from "@splitter/app/atoms/settings";
+import { messages as en } from "@splitter/app/locales/en.po";
+import { messages as ja } from "@splitter/app/locales/ja.po";
+import { LANGUAGES } from "@splitter/core";
+import { i18n } from "@splitter/ui";
+import { useLocales } from "expo-localization";
+import { useAtomValue } from "jotai";
+import { Fragment, type ReactNode, useLayoutEffect, useState } from "react";
+import { labelPage } from "./page-label";
+
+type Children = { children: ReactNode };
+
+i18n.load({ en, ja });
+i18n.activate("en");
+
+/** The language chosen in Settings, or else the phone's. */
+export function LanguageProvider({ children }: Children): ReactNode {
+  const [{ languageCode }] = useLocales();
+  const choice = useAtomValue(languageChoiceAtom);
+  const language = choice ?? LANGUAGES.find((known) => known === languageCode) ?? "en";
+
+  // Before the first screen is drawn, so that it is drawn once.
+  useState(() => i18n.activate(language));
+  useLayoutEffect(() => {
+    i18n.activate(language);
+    labelPage(language, t`Cooking Party Cost Splitter`);
+  }, [language]);
+
+  return <I18nProvider i18n={i18n}>{children}</I18nProvider>;
+}
+
+/** Draws a screen afresh when the language changes, since its translated text is memoised. */
+export function InLanguage({ children }: Children): ReactNode {
+  return <Fragment key={useLingui().i18n.locale}>{children}</Fragment>;
+}

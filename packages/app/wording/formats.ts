@@ -1,0 +1,83 @@
+import { plural, t } from "@lingui/core/macro";
+import {
+  formatQuantity,
+  formatYen,
+  type Ingredient,
+  type Language,
+  type RoundingUnit,
+} from "@splitter/core";
+import { i18n, isolate } from "@splitter/ui";
+import dayjs from "dayjs";
+
+const CONVENTIONS: Record<Language, Record<"date" | "time" | "comma", string>> = {
+  en: { date: "MMM D, YYYY", time: "MMM D, YYYY, H:mm", comma: ", " },
+  ja: { date: "YYYY年M月D日", time: "YYYY年M月D日 H:mm", comma: "、" },
+};
+
+function conventions(): (typeof CONVENTIONS)[Language] {
+  return CONVENTIONS[i18n.locale as Language];
+}
+
+/** Takes a YYYY-MM-DD date, which reads the same in every time zone, or a timestamp. */
+export function formatDate(date: string): string {
+  return dayjs(date).format(conventions().date);
+}
+
+export function formatTime(timestamp: string): string {
+  return dayjs(timestamp).format(conventions().time);
+}
+
+export function formatDateRange(dated: readonly { date: string }[]): string {
+  const dates = dated.map(({ date }) => date).sort();
+  if (dates.length === 0) return "";
+  const first = formatDate(dates[0] ?? "");
+  const last = formatDate(dates.at(-1) ?? "");
+  return first === last ? first : t`${first} – ${last}`;
+}
+
+/** "Curry, Gyoza and 3 more" */
+export function formatList(items: readonly string[], limit: number = items.length): string {
+  const names = items.slice(0, limit).map(isolate).join(conventions().comma);
+  const count = items.length - limit;
+  return count > 0 ? t`${names} and ${count} more` : names;
+}
+
+/** Sets separate facts side by side. Each is a whole message, or a user's text. */
+export function joinFacts(...facts: (string | false | undefined)[]): string {
+  return facts.flatMap((fact) => (fact ? isolate(fact) : [])).join(" · ");
+}
+
+export function withUnit(quantity: number, unit: string): string {
+  const number = formatQuantity(quantity);
+  return unit === "" ? number : t`${number} ${unit}`;
+}
+
+/** "2 of 3 pcs" */
+export function formatUsage(row: Pick<Ingredient, "usedQty" | "purchasedQty" | "unit">): string {
+  const used = formatQuantity(row.usedQty);
+  const bought = withUnit(row.purchasedQty, row.unit);
+  return t`${used} of ${bought}`;
+}
+
+/** Reads 0% or 100% only when the part is exactly none or all. */
+export function formatPercent(part: number, whole: number): string {
+  const percent = (part * 100) / whole;
+  if (percent > 0 && percent < 1) return "<1%";
+  return `${part < whole ? Math.min(99, Math.round(percent)) : 100}%`;
+}
+
+export function roundingUnitLabel(unit: RoundingUnit): string {
+  return unit === 1 ? t`None (1 yen)` : formatYen(unit);
+}
+
+export function countDishes(count: number): string {
+  return plural(count, { one: "# dish", other: "# dishes" });
+}
+
+export function countIngredients(count: number): string {
+  return plural(count, { one: "# ingredient", other: "# ingredients" });
+}
+
+export function countPeople(count: number): string {
+  return plural(count, { one: "# person", other: "# people" });
+}

@@ -1,0 +1,23 @@
+import { plural, t } from "@lingui/core/macro";
+import type { WriteProblem } from "@splitter/app/atoms/stored/refusal";
+
+export function describeWriteProblem(problem: WriteProblem): string {
+  switch (problem.reason) {
+    case "newer-format":
+      return t`Update the app to make changes`;
+    case "dish-deleted":
+      return t`That dish has been deleted`;
+    case "purchase-overused":
+      return t`With the other dishes, that is more than was bought`;
+    case "name-taken":
+      return t`${{ name: problem.name }} is already a participant`;
+    case "already-listed":
+      return t`${{ name: problem.name }} is already listed`;
+    case "still-buyer": {
+      const { name, rowCount, dishName } = problem;
+      return dishName === undefined
+        ? t`${name} is the buyer of ${plural(rowCount, { one: "# ingredient", other: "# ingredients" })} in a dish that could not be read.`
+        : t`${name} is the buyer of ${plural(rowCount, { one: "# ingredient", other: "# ingredients" })}. Change the buyer or delete those first. Start with “${dishName}”.`;
+    }
+  }
+}

@@ -1,0 +1,61 @@
+import { type Amount, amountOf, type Part, roundToUnit } from "../exact/amount";
+import { sumCosts } from "../exact/cost-sum";
+import { RATIO_STEP, type Usage } from "../model";
+import { accept, type Parsed, refuse } from "../parsing/parsed";
+import type { Spending } from "./spending";
+
+type Portion = { ratio: number; skippedDishIds?: readonly string[] };
+export type SharingProblem = { reason: "no-share" } | { reason: "dish-unshared"; dishId: string };
+
+export function sumOfRatios(people: readonly Portion[]): number {
+  return people.reduce((sum, { ratio }) => sum + ratio, 0);
+}
+
+export function skipped({ skippedDishIds }: Omit<Portion, "ratio">, dishId: string): boolean {
+  return skippedDishIds?.includes(dishId) ?? false;
+}
+
+/** Each person's exact share: every dish goes by ratio to those who did not skip it. */
+export function exactShares(
+  spending: Spending,
+  people: readonly Portion[],
+): Parsed<Amount[], SharingProblem> {
+  // Ratios are counted in steps, which makes them whole.
+  const allSteps = sumOfRatios(people) / RATIO_STEP;
+  if (allSteps === 0) return refuse("no-share");
+
+  const skips = people.map(({ skippedDishIds }) => new Set(skippedDishIds));
+  const skippedSteps = new Map<string, number>();
+  people.forEach(({ ratio }, index) => {
+    skips[index]?.forEach((dishId) => {
+      skippedSteps.set(dishId, (skippedSteps.get(dishId) ?? 0) + ratio / RATIO_STEP);
+    });
+  });
+
+  // Where all share everything, any way of splitting up the total will do.
+  const outlays = skippedSteps.size > 0 ? spending.byDish() : spending.byBuyer;
+  const costsOfAStep: (Part & { key: string })[] = [];
+  for (const [key, { costs, yen }] of outlays) {
+    const divisor = allSteps - (skippedSteps.get(key) ?? 0);
+    if (divisor > 0) costsOfAStep.push({ key, sum: costs, weight: 1, divisor });
+    else if (yen > 0) return refuse("dish-unshared", { dishId: key });
+  }
+  return accept(
+    people.map(({ ratio }, index) => {
+      const own = skips[index];
+      const parts = own?.size ? costsOfAStep.filter(({ key }) => !own.has(key)) : costsOfAStep;
+      return amountOf(parts, ratio / RATIO_STEP);
+    }),
+  );
+}
+
+/** What one dish costs someone with this ratio, in whole yen. */
+export function dishShareYen(
+  rows: readonly Usage[],
+  ratio: number,
+  whoHadIt: readonly Portion[],
+): number {
+  if (ratio === 0) return 0;
+  const divisor = sumOfRatios(whoHadIt) / RATIO_STEP;
+  return roundToUnit(amountOf([{ sum: sumCosts(rows), weight: ratio / RATIO_STEP, divisor }]), 1);
+}

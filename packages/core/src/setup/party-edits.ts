@@ -1,0 +1,93 @@
+import { couldBeOneParty } from "../dates";
+import type { Calculation, Dish, Report, Setup } from "../model";
+import { standingEntries } from "./corrections";
+import { addPeople, changePeople, choicesIn, withMembership } from "./people-edits";
+
+export const BLANK_SETUP: Setup = { dishIds: [], people: {}, paid: {} };
+
+/** Once listed, a buyer stays in the split even if their receipt proves to be someone else's. */
+export function keepBuyers(setup: Setup, buyerIds: Iterable<string>): Setup {
+  return changePeople(setup, buyerIds, (choices) =>
+    choices.presence ? choices : { ...choices, presence: "buyer" },
+  );
+}
+
+/** Whether newly ticked dishes belong to the party that was last calculated. */
+export function whichParty(
+  { party }: Setup,
+  dishes: readonly Dish[],
+  today: string,
+): "same" | "new" | "unclear" {
+  if (!party || party.extendedOn === today) return "same";
+  if (dishes.every(({ id }) => party.dishIds.includes(id))) return "same";
+  const isLater = ({ date }: Dish): boolean =>
+    party.dates.every((partyDate) => date > partyDate && !couldBeOneParty(date, partyDate));
+  return party.isSaved && dishes.every(isLater) ? "new" : "unclear";
+}
+
+export function extendParty(setup: Setup, today: string): Setup {
+  return { ...setup, party: setup.party && { ...setup.party, extendedOn: today } };
+}
+
+/** Ticking a settled dish in an untouched setup brings back the choices that it was settled with. */
+export function tickDishes(
+  setup: Setup,
+  ids: readonly string[],
+  history: readonly Calculation[],
+): Setup {
+  const dishIds = withMembership(setup.dishIds, ids, true);
+  const isUntouched = !setup.party && setup.dishIds.length === 0;
+  const entry = standingEntries(isUntouched ? history : [])
+    .reverse()
+    .find((saved) => ids.some((id) => saved.dishIds.includes(id)));
+  if (!entry) return { ...setup, dishIds };
+  const saved = { ...setupOf(entry), dishIds };
+  return changePeople(saved, Object.keys(setup.people), (choices, id) => ({
+    ...choices,
+    ...setup.people[id],
+  }));
+}
+
+export function untickDishes(
+  setup: Setup,
+  ids: readonly string[],
+  theirBuyerIds: Iterable<string>,
+): Setup {
+  const unticked = { ...setup, dishIds: withMembership(setup.dishIds, ids, false) };
+  return changePeople(unticked, theirBuyerIds, (choices) => {
+    const { presence, ...rest } = choices;
+    return presence === "buyer" ? rest : choices;
+  });
+}
+
+/** Notes that a result was shown for these choices, and under which id if it is in History. */
+export function markCalculated(setup: Setup, report: Report, savedId?: string): Setup {
+  return {
+    ...addPeople(
+      setup,
+      report.lines.map((line) => line.participantId),
+    ),
+    party: {
+      dishIds: report.dishIds,
+      dates: [...new Set(report.dishes.map(({ date }) => date))],
+      savedId: savedId ?? setup.party?.savedId,
+      isSaved: savedId !== undefined,
+    },
+  };
+}
+
+/** The whole setup that an entry was calculated with. Its payments follow from the entry itself. */
+export function setupOf(entry: Calculation): Setup {
+  const people = Object.fromEntries(
+    entry.lines.map((line) => [
+      line.participantId,
+      { ...choicesIn(line), skippedDishIds: line.skippedDishIds ?? [] },
+    ]),
+  );
+  return markCalculated({ dishIds: entry.dishIds, people, paid: {} }, entry, entry.id);
+}
+
+/** Whether starting afresh would lose something that History does not hold. */
+export function hasUnsavedChoices({ party, people }: Setup): boolean {
+  return !party?.isSaved && Object.values(people).some(({ presence }) => presence === "added");
+}

@@ -1,0 +1,94 @@
+import {
+  type CalcLine,
+  type Calculation,
+  type PersonChoices,
+  RATIO_STEP,
+  type Setup,
+} from "../model";
+import { isRatio, parseRatio } from "../parsing/quantity";
+import { DEFAULT_RATIO_TEXT, ratioTextOf } from "./calculate";
+
+export function withMembership(
+  list: readonly string[],
+  ids: readonly string[],
+  isIn: boolean,
+): string[] {
+  const changed = new Set(ids);
+  const rest = list.filter((id) => !changed.has(id));
+  return isIn ? [...rest, ...changed] : rest;
+}
+
+export function changePeople(
+  setup: Setup,
+  ids: Iterable<string>,
+  change: (choices: PersonChoices, id: string) => PersonChoices,
+): Setup {
+  const people = { ...setup.people };
+  for (const id of ids) people[id] = change(people[id] ?? {}, id);
+  return { ...setup, people };
+}
+
+/** Saying anything about someone also says that they were there. */
+function choose(setup: Setup, id: string, choices: PersonChoices): Setup {
+  return changePeople(setup, [id], (before) => ({ ...before, presence: "added", ...choices }));
+}
+
+export function addPeople(setup: Setup, ids: readonly string[]): Setup {
+  return changePeople(setup, ids, (choices) => ({ ...choices, presence: "added" }));
+}
+
+function moveHousehold(setup: Setup, fromId: string, toId: string | null): Setup {
+  return changePeople(setup, Object.keys(setup.people), (choices) =>
+    choices.paysWithId === fromId ? { ...choices, paysWithId: toId } : choices,
+  );
+}
+
+export function removePerson(setup: Setup, id: string): Setup {
+  return choose(moveHousehold(setup, id, null), id, { presence: "removed" });
+}
+
+export function setRatioText(setup: Setup, id: string, ratioText: string): Setup {
+  return choose(setup, id, { ratioText });
+}
+
+/** Text that is no ratio steps back to the default. */
+export function stepRatio(setup: Setup, id: string, steps: number): Setup {
+  const ratio = parseRatio(ratioTextOf(setup, id));
+  if (!ratio.ok) return setRatioText(setup, id, DEFAULT_RATIO_TEXT);
+  const stepped = ratio.value + steps * RATIO_STEP;
+  return isRatio(stepped) ? setRatioText(setup, id, String(stepped)) : setup;
+}
+
+export function setHad(setup: Setup, id: string, dishId: string, had: boolean): Setup {
+  const skips = setup.people[id]?.skippedDishIds ?? [];
+  return choose(setup, id, { skippedDishIds: withMembership(skips, [dishId], !had) });
+}
+
+/** Anyone who paid with this person comes along, so that no chain forms. */
+export function setPaysWith(setup: Setup, id: string, headId: string | null): Setup {
+  if (headId === null) return choose(setup, id, { paysWithId: null });
+  const joined = choose(moveHousehold(setup, id, headId), id, { paysWithId: headId });
+  return choose(joined, headId, { paysWithId: null });
+}
+
+export function choicesIn({ ratio, paysWithId }: CalcLine): PersonChoices {
+  return { ratioText: String(ratio), paysWithId: paysWithId ?? null };
+}
+
+/**
+ * Brings in the last party's guests, and gives everyone their own last ratio and household, which
+ * wait for those who are not listed yet. Nothing that the organiser has said is changed.
+ */
+export function applyLastRatios(setup: Setup, history: readonly Calculation[]): Setup {
+  const remembered = new Map<string, PersonChoices>();
+  for (const entry of history) {
+    for (const line of entry.lines) {
+      const wasAtLast = entry === history.at(-1);
+      remembered.set(line.participantId, {
+        ...choicesIn(line),
+        ...(wasAtLast && { presence: "added" }),
+      });
+    }
+  }
+  return changePeople(setup, remembered.keys(), (said, id) => ({ ...remembered.get(id), ...said }));
+}

@@ -1,0 +1,212 @@
+import { screen } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+import { Linking } from "react-native";
+import { familiesSetUp, setUp, storeOfSpending } from "../party";
+import {
+  button,
+  doubleTap,
+  expectNoText,
+  expectText,
+  openApp,
+  personRow,
+  restartApp,
+  settleDown,
+  tap,
+  taps,
+  transfers,
+  type,
+} from "./support/app";
+import { devices, stored } from "./support/devices";
+
+const openResult = (spending, ...choices) =>
+  openApp("/result", setUp(storeOfSpending(spending), ...choices));
+const THREE = { Aki: 1000, Ben: null, Chie: null };
+
+async function copied() {
+  await tap("Copy as text");
+  return setStringAsync.mock.lastCall[0];
+}
+
+test("it shows the totals and each person's figures, and on a tap what rounding did", async () => {
+  await openResult({ ...THREE, Dai: null }, 50, (index) => index === 3 && { ratioText: "0" });
+  expectText(
+    "¥1,000",
+    "Sum of ratios: 3",
+    "2 payments to even out",
+    /Rounded to ¥50, which moves nobody by more than ¥33/,
+  );
+  expect(personRow(0)).toHaveTextContent("Aki1¥1,000¥333receives¥650");
+  expect(personRow(3)).toHaveTextContent("Dai0¥0¥0even");
+  await tap(/^Chie/);
+  expectText("Rounding saves Chie ¥33.");
+  expect(screen.getAllByTestId("bar", { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test("households stand together, and a saved result still shows purchases and shares by dish", async () => {
+  await openApp("/result", familiesSetUp);
+  await tap("Save calculation");
+  await restartApp(`/saved?id=${stored("calculations")[0].id}`);
+  expectText("Not 佐藤 ひな, 鈴木 あおい, Leo Carter");
+  expect(personRow(6)).toHaveTextContent("+ Leo Carter0.5¥0¥559");
+  await taps(/^Emma Carter ·/, /^Leo Carter ·/);
+  expect(personRow(5)).toHaveTextContent(
+    /ビール: 10 of 12 缶, bought for ¥2,526¥2,105.*Leftovers stay with the buyer.*お酒（飲んだ人のみ）¥637$/,
+  );
+  expect(personRow(6)).toHaveTextContent(/餃子¥118.*お酒（飲んだ人のみ）skipped$/);
+});
+
+test.each([
+  [{ Aki: 0, Ben: null }, "Nothing to settle"],
+  [{ Aki: 500 }, "Only one participant"],
+  [{ Aki: 500, Ben: 500 }, "Already shared evenly"],
+  [{ Aki: 520, Ben: 480 }, "No payments after rounding"],
+])("%j has no transfers: %s", async (spending, verdict) => {
+  await openResult(spending, 100);
+  expectText(verdict);
+  expect(transfers()).toEqual([]);
+});
+
+test("a buyer whom rounding leaves unpaid is not called even", async () => {
+  await openResult(
+    { A: 3900, ...Object.fromEntries([..."BCDEFGH"].map((name) => [name, null])) },
+    1000,
+  );
+  expect(personRow(0)).toHaveTextContent(/no transfer$/);
+  expect(await copied()).toMatch(
+    /too small to pay in units of ¥1,000, so nobody is paid back\.\n\nRounding costs A ¥3,413\.$/,
+  );
+});
+
+test("one payer's transfers stand together", async () => {
+  await openResult({ A: 1600, B: 1600, C: 1600, D: 0, E: 200 });
+  const text = "D pays A ¥600\nD pays C ¥400\nE pays B ¥600\nE pays C ¥200";
+  expect(transfers().join("\n")).toBe(text);
+  expect(await copied()).toContain(text);
+});
+
+test("Save calculation stores one entry, after a failure and however often it is tapped", async () => {
+  await openResult(THREE);
+  devices.storage.failNextWrite();
+  await tap("Save calculation");
+  expectText("Couldn't save, try again");
+  await doubleTap("Save calculation");
+  await restartApp("/result");
+  await taps("Saved", "Save image", "Share", "Copy as text");
+  expect(stored("calculations")).toHaveLength(1);
+  expectNoText(/Corrected/);
+});
+
+test("a saved entry is read-only, and outlives renames, edits and deletions", async () => {
+  await openResult(THREE, 50);
+  await tap("Save calculation");
+  await restartApp("/participants");
+  await taps("Delete Chie", "Delete", "Rename Aki");
+  await type({ "New name for Aki": "Akiko" });
+  await tap("Save");
+  await restartApp("/ingredient?id=i0-0");
+  await type({ "Price paid": "5" });
+  await taps("Save", "Edit dish");
+  await type({ "Dish name": "Stew" });
+  await taps("Save", "Back", "History", /Curry/, /^Aki ·/);
+  expect(transfers()).toEqual(["Ben pays Aki ¥350", "Chie pays Aki ¥300"]);
+  expectText(/The dishes have changed since this was saved/);
+  expectNoText("Save calculation");
+});
+
+describe("sending", () => {
+  const DENIED = "Allow photo access in settings to save images";
+  const sheet = () => screen.getByTestId("picture", { includeHiddenElements: true });
+
+  beforeEach(() => openResult({ Aki: 1000, Ben: null }));
+
+  test("permission is asked at the tap, and one image and one entry are saved", async () => {
+    expect(devices.photos.permissionRequests).toBe(0);
+    await doubleTap("Save image");
+    expectText("Image saved");
+    expect(devices.photos).toMatchObject({
+      permissionRequests: 1,
+      saved: [{ name: "cost-split-2026-03-14" }],
+      shared: [],
+    });
+    expect(stored("calculations")).toHaveLength(1);
+  });
+
+  test("if History cannot be written, the image still goes out and the failure stays", async () => {
+    devices.storage.failNextWrite();
+    await tap("Save image");
+    expectText("Image saved", /^Couldn't save this to History/);
+    await tap("Save calculation");
+    expectNoText(/^Couldn't save this to History/);
+  });
+
+  test("denied: the message stays, with Share again and Open Settings, until access is given", async () => {
+    const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+    devices.photos.permission = "denied";
+    await taps("Save image", "Save image", "Share again", "Open Settings");
+    expectText(DENIED);
+    expectNoText("Image saved");
+    expect(devices.photos.shared).toHaveLength(3);
+    expect(openSettings).toHaveBeenCalledTimes(1);
+
+    devices.photos.permission = "granted";
+    await tap("Save image");
+    expectNoText(DENIED);
+    expect(devices.photos.saved).toHaveLength(1);
+  });
+
+  test("Share needs no permission, claims no success, and keeps the calculation", async () => {
+    await tap("Share");
+    expect(devices.photos).toMatchObject({ permissionRequests: 0, shared: [{}] });
+    expectNoText(/Image saved|Couldn't/);
+    expect(stored("calculations")).toHaveLength(1);
+  });
+
+  test.each([
+    ["requestPermission", "Save image", "Couldn't save the image, try again", "saved"],
+    ["capture", "Save image", "Couldn't make the image, try again", "saved"],
+    ["save", "Save image", "Couldn't save the image, try again", "saved"],
+    ["share", "Share", "Couldn't share the image, try again", "shared"],
+  ])("a failed %s says so, logs why, and can be retried", async (step, name, message, outcome) => {
+    devices.photos.failNext = step;
+    await tap(name);
+    expectText(message);
+    expect(console.warn).toHaveBeenCalledWith(message, new Error(`${step} failed`));
+    expect(devices.photos[outcome]).toHaveLength(0);
+    await tap(name);
+    expect(devices.photos[outcome]).toHaveLength(1);
+  });
+
+  test("an empty image is never a success", async () => {
+    devices.photos.capture = async () => ({ isEmpty: true });
+    await tap("Save image");
+    expectText("Couldn't make the image, try again");
+    expect(devices.photos.saved).toEqual([]);
+  });
+
+  test("the button is busy while the whole Result, without a button, is captured", async () => {
+    const { capture } = devices.photos;
+    let finish;
+    devices.photos.capture = (...call) =>
+      new Promise((resolve) => {
+        finish = () => resolve(capture(...call));
+      });
+    await tap("Save image");
+    expect(button("Save image")).toBeBusy();
+    expect(sheet()).toHaveProp("collapsable", false);
+    expect(sheet()).toHaveTextContent(
+      /^Who pays whomMar 14, 2026Ben pays Aki ¥500.*Ben1¥0¥500pays¥500Curry¥1,000Total used cost¥1,000.*add up to 2/,
+    );
+    expect(sheet().findAll(({ props }) => props.role === "button")).toEqual([]);
+    finish();
+    await settleDown();
+    expect(button("Save image")).not.toBeBusy();
+  });
+
+  test("Copy as text gives the total and the transfers, or says that it failed", async () => {
+    expect(await copied()).toBe("Mar 14, 2026: Curry\nTotal ¥1,000\n\nBen pays Aki ¥500");
+    expectText("Copied");
+    setStringAsync.mockResolvedValueOnce(false);
+    await tap("Copy as text");
+    expectText("Couldn't copy, try again");
+  });
+});

@@ -1,0 +1,56 @@
+import { useLocales } from "expo-localization";
+import version1 from "../fixtures/store-v1.json";
+import { storeOfSpending } from "../party";
+import { choose, expectText, openApp, restartApp, tap, taps } from "./support/app";
+import { devices } from "./support/devices";
+
+const offer = (text, byteCount = text.length) =>
+  devices.files.pick.mockResolvedValue({ byteCount, readText: async () => text });
+
+test("a backup moves everything to a new phone, which asks first", async () => {
+  await openApp("/", version1);
+  await taps("Settings", "Back up");
+  expectText(/lives only on this device/);
+  const [[name, text]] = devices.files.give.mock.calls;
+  expect(name).toMatch(/^cost-splitter-backup-\d{4}-\d\d-\d\d\.json$/);
+
+  devices.storage.values.clear();
+  await restartApp();
+  offer(text);
+  await tap("Restore a backup");
+  expectText(
+    /5 dishes · 34 ingredients · 8 people · 1 saved calculation\s+There is nothing on this device/,
+  );
+  await tap("Restore");
+  expectText("Backup restored", "チキンカレー");
+
+  await taps("Settings", "Restore");
+  expectText(/replaces everything on this device:\s+5 dishes/);
+});
+
+test("a file that is refused names the cause, and changes nothing", async () => {
+  await openApp("/settings", storeOfSpending({ Aki: 100 }));
+  const before = new Map(devices.storage.values);
+  for (const [file, message] of [
+    [["{}"], /not a backup made by this app/],
+    [["{}", 50_000_001], /over 50 MB/],
+  ]) {
+    offer(...file);
+    await tap("Restore");
+    expectText(message);
+    await tap("OK");
+  }
+  expect(devices.storage.values).toEqual(before);
+});
+
+test("the app follows the phone's language, History too, unless Settings says otherwise", async () => {
+  useLocales.mockReturnValue([{ languageCode: "ja" }]);
+  await openApp("/history", { ...version1, dishes: version1.dishes.slice(1) });
+  expectText("2026年3月14日", /^餃子（削除済み）、チキンカレー/, /^8人/);
+  await taps("戻る", "設定");
+  await choose("言語", "English");
+  await tap("Back");
+  expectText("Mar 14, 2026 · 2 ingredients");
+  await restartApp();
+  expectText("Dishes");
+});

@@ -1,0 +1,206 @@
+import { makeBackupAtom, restoreBackupAtom } from "@splitter/app/atoms/backup";
+import { saveCalculationAtom } from "@splitter/app/atoms/calculations";
+import { deleteDishAtom, saveDishAtom } from "@splitter/app/atoms/dishes";
+import { saveIngredientAtom } from "@splitter/app/atoms/ingredients";
+import { deleteParticipantAtom, saveParticipantAtom } from "@splitter/app/atoms/participants";
+import { saveSettingsAtom } from "@splitter/app/atoms/settings";
+import {
+  damagesAtom,
+  discardUnreadAtom,
+  dismissDamageAtom,
+} from "@splitter/app/atoms/stored/damage";
+import version1 from "../fixtures/store-v1.json";
+import { sampleStore } from "../sample-store";
+import { BROWSER_QUOTA, dataIn, NOW, start, storageWith } from "./support";
+
+const KEYS = ["participants", "dishes", "ingredients", "calculations", "settings"];
+const LISTS = KEYS.slice(0, 4);
+const [entry] = version1.calculations;
+const WHOLE = {
+  ...version1,
+  formatVersion: 2,
+  calculations: ["a", "b", "c"].map((id) => ({ ...entry, id })),
+};
+const SOUP = { id: "soup", name: "Soup", date: "2026-05-05" };
+
+const damaged = (changes) => storageWith({ ...WHOLE, ...changes });
+const damagedKeys = (storage) =>
+  start(storage)
+    .get(damagesAtom)
+    .map(({ key }) => key);
+
+function savesNamed(name) {
+  const { id, createdAt, ...report } = entry;
+  const row = {
+    id: name,
+    dishId: name,
+    name,
+    purchasedQty: 1,
+    usedQty: 1,
+    unit: "",
+    priceYen: 1,
+    buyerName: name,
+  };
+  return {
+    participants: [saveParticipantAtom, name],
+    dishes: [saveDishAtom, { ...SOUP, id: name }],
+    ingredients: [saveIngredientAtom, row],
+    calculations: [saveCalculationAtom, { ...report, totalYen: name.length }, NOW],
+    settings: [saveSettingsAtom, { lastRoundingUnit: 10 }],
+  };
+}
+
+/** Writes to every key, twice, from a fresh start each time. A failed save fails the test. */
+function saveEverywhere(storage, names = ["First", "Second"]) {
+  for (const name of names) {
+    const store = start(storage);
+    for (const save of Object.values(savesNamed(name))) store.set(...save);
+  }
+}
+
+describe.each(KEYS)("%s", (key) => {
+  test.each([
+    ["cut short", JSON.stringify(WHOLE[key]).slice(0, -12)],
+    ["of the wrong type", '"just text"'],
+    ["null", "null"],
+  ])("%s is kept, and reported through later saves", (_, raw) => {
+    const storage = damaged({ [key]: raw });
+    expect(damagedKeys(storage)).toEqual([key]);
+    saveEverywhere(storage);
+    expect(storage.get(key)).not.toBe(raw);
+    expect(storage.get(`unread.${key}.1`)).toBe(raw.slice(Math.max(0, raw.lastIndexOf('{"id"'))));
+    expect(storage.get(`unread.${key}.2`)).toBeUndefined();
+    expect(damagedKeys(storage)).toEqual([key]);
+  });
+
+  test("that throws on reading is reported, and neither written nor backed up", () => {
+    const storage = damaged({ dishes: [...WHOLE.dishes, { ...WHOLE.dishes[0], id: "New" }] });
+    const before = storage.get(key);
+    storage.unreadableKeys.add(key);
+    expect(damagedKeys(storage)).toEqual([key]);
+    expect(() => start(storage).set(...savesNamed("New")[key])).toThrow("Read failed");
+    expect(() => start(storage).set(makeBackupAtom)).toThrow("Read failed");
+    expect(storage.values.get(key)).toBe(before);
+  });
+});
+
+describe.each(LISTS)("%s", (key) => {
+  const [first, ...rest] = WHOLE[key];
+
+  test.each([
+    ["a wrong field", { id: "bad", name: 7 }],
+    ["an id that is taken", { ...first, name: "Twin" }],
+    [
+      "an invalid timestamp",
+      { ...first, id: "late", createdAt: "soon", updatedAt: "2026-02-30T00:00:00Z" },
+    ],
+  ])("a record with %s is left out, and kept", (_, bad) => {
+    const storage = damaged({ [key]: [first, bad, ...rest] });
+    expect(dataIn(start(storage))[key]).toEqual(WHOLE[key]);
+    saveEverywhere(storage);
+    expect(JSON.parse(storage.get(`unread.${key}.1`))).toEqual([bad]);
+    expect(damagedKeys(storage)).toEqual([key]);
+  });
+
+  test("without its last bracket shows every record, and says that some may be missing", () => {
+    const storage = damaged({ [key]: JSON.stringify(WHOLE[key]).slice(0, -1) });
+    expect(dataIn(start(storage))[key]).toEqual(WHOLE[key]);
+    expect(damagedKeys(storage)).toEqual([key]);
+  });
+
+  test("with any one character of a record changed still shows its neighbours", () => {
+    const records = WHOLE[key].slice(0, 3);
+    const raw = JSON.stringify(records);
+    for (const place of [0, 1]) {
+      const text = JSON.stringify(records[place]);
+      const from = raw.indexOf(text);
+      for (let at = from; at < from + text.length; at += text.length > 500 ? 41 : 1) {
+        const changed = raw.slice(0, at) + '"}x{\\'[at % 5] + raw.slice(at + 1);
+        const ids = dataIn(start(storageWith({ formatVersion: 2, [key]: changed })))[key].map(
+          ({ id }) => id,
+        );
+        expect(ids).toEqual(expect.arrayContaining([records[1 - place].id, records[2].id]));
+      }
+    }
+  });
+});
+
+test("a transfer from an unknown id is damage", () => {
+  const transfers = [{ ...entry.transfers[0], fromId: "stranger" }];
+  expect(damagedKeys(damaged({ calculations: [{ ...entry, transfers }] }))).toEqual([
+    "calculations",
+  ]);
+});
+
+test("one bad setting leaves the others", () => {
+  const store = start(damaged({ settings: { lastRoundingUnit: 50, language: "ja", setup: 7 } }));
+  expect(dataIn(store).settings).toEqual({ lastRoundingUnit: 50, language: "ja" });
+});
+
+test("unreadable data is not overwritten when it cannot be copied aside", () => {
+  const storage = damaged({ dishes: "{oops" });
+  storage.failNextWrite();
+  expect(() => start(storage).set(saveDishAtom, SOUP)).toThrow("Write failed");
+  expect(storage.get("dishes")).toBe("{oops");
+});
+
+test("a dismissal lasts, but a second damage is reported, and both texts are kept", () => {
+  const storage = damaged({});
+  for (const raw of ["{one", "{three"]) {
+    storage.set("dishes", raw);
+    expect(damagedKeys(storage)).toEqual(["dishes"]);
+    start(storage).set(dismissDamageAtom);
+    saveEverywhere(storage, [raw]);
+    expect(damagedKeys(storage)).toEqual([]);
+  }
+  expect(start(storage).set(makeBackupAtom).unread).toEqual({ dishes: ["{one", "{three"] });
+});
+
+test("unreadable dishes never get good ingredients, or their buyers, swept away", () => {
+  const storage = damaged({ dishes: "{oops" });
+  saveEverywhere(storage);
+  const store = start(storage);
+  store.set(deleteDishAtom, "First");
+  const buyer = WHOLE.participants.find(({ id }) => id === WHOLE.ingredients[0].buyerId);
+  expect(() => store.set(deleteParticipantAtom, buyer)).toThrow("still-buyer");
+  expect(dataIn(store).ingredients).toEqual(expect.arrayContaining(WHOLE.ingredients));
+});
+
+test("data of a newer format is never overwritten", () => {
+  const storage = damaged({ formatVersion: 3, dishes: "{newer" });
+  const before = new Map(storage.values);
+  const backup = start(damaged({})).set(makeBackupAtom);
+  for (const save of [
+    ...Object.values(savesNamed("New")),
+    [restoreBackupAtom, backup],
+    [discardUnreadAtom],
+  ]) {
+    expect(() => start(storage).set(...save)).toThrow("newer-format");
+  }
+  expect(storage.values).toEqual(before);
+});
+
+describe("in a browser's store that is nearly full", () => {
+  const full = {
+    ...sampleStore({ dishCount: 500, rowsPerDish: 50, peopleCount: 30 }),
+    formatVersion: 2,
+  };
+  const raw = JSON.stringify(full.ingredients);
+
+  test("40 characters cut off cost one row, and saves go on", () => {
+    const storage = storageWith({ ...full, ingredients: raw.slice(0, -40) }, BROWSER_QUOTA);
+    saveEverywhere(storage, ["First"]);
+    expect(JSON.parse(storage.get("ingredients"))).toHaveLength(25_000);
+  });
+
+  test("text that is too large to set aside goes into a backup, and can then be deleted", () => {
+    const garbled = raw.replaceAll('"', "'");
+    const storage = storageWith({ ...full, ingredients: garbled }, BROWSER_QUOTA);
+    expect(() => saveEverywhere(storage, ["First"])).toThrow("Store full");
+    const store = start(storage);
+    expect(store.set(makeBackupAtom).unread.ingredients[0] === garbled).toBe(true);
+    store.set(discardUnreadAtom);
+    saveEverywhere(storage, ["Second"]);
+    expect(damagedKeys(storage)).toEqual([]);
+  });
+});
