@@ -18,7 +18,7 @@ export async function settleDown() {
 
 export async function openApp(initialUrl = "/", collections = {}) {
   seed(collections);
-  toast.dismiss();
+  act(() => void toast.dismiss());
   renderRouter(ROUTES, { initialUrl, wrapper: Provider });
   await settleDown();
 }

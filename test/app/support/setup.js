@@ -1,3 +1,4 @@
+import "./speed-ups";
 import "react-native-gesture-handler/jestSetup";
 
 // Every test gets new in-memory devices from ./devices, through these modules.
@@ -16,9 +17,6 @@ jest.mock("expo-localization", () => ({ useLocales: jest.fn() }));
 
 // Hermes lacks it.
 delete Intl.PluralRules;
-
-// React notes a stack for every element, and Jest's limit of 100 frames makes that slow.
-Error.stackTraceLimit = 8;
 
 jest.mock("react-native/Libraries/Components/TextInput/TextInput", () => require("./text-input"));
 // The library's own mock makes these plain views, which a test could not tell from any other.
@@ -55,6 +53,9 @@ require("react-native-css-interop/dist/runtime/components");
 require("react-native-css-interop").StyleSheet.registerCompiled(
   require(`../../../.out/styles.${require("react-native").Platform.OS}.json`),
 );
+
+// Loaded here, so that its clean-up after each test applies to every suite.
+require("./app");
 
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 require("react-native").Dimensions.set({ window: PHONE, screen: PHONE });

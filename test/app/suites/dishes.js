@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { storeOf } from "../party";
+import { storeOf } from "../../party";
 import {
   button,
   doubleTap,
@@ -12,8 +12,8 @@ import {
   tap,
   taps,
   type,
-} from "./support/app";
-import { devices, stored } from "./support/devices";
+} from "../support/app";
+import { devices, stored } from "../support/devices";
 
 const third = { buyer: "Aki", priceYen: 100, purchasedQty: 3, usedQty: 1 };
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { setUp, storeOf, storeOfSpending } from "../party";
+import { setUp, storeOf, storeOfSpending } from "../../party";
 import {
   button,
   choose,
@@ -12,8 +12,8 @@ import {
   tap,
   transfers,
   type,
-} from "./support/app";
-import { devices, stored } from "./support/devices";
+} from "../support/app";
+import { devices, stored } from "../support/devices";
 
 async function addOnionToNewDish() {
   await openApp();

@@ -1,13 +1,8 @@
-import * as core from "@splitter/core";
+import * as totals from "@splitter/app/features/dish-detail/totals-card";
 import { act } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
-import { storeOfSpending } from "../party";
-import { expectNoText, expectText, openApp, settleDown, tap, type } from "./support/app";
-
-jest.mock("@splitter/core", () => {
-  const actual = jest.requireActual("@splitter/core");
-  return { ...actual, groupBy: jest.fn(actual.groupBy) };
-});
+import { storeOfSpending } from "../../party";
+import { expectNoText, expectText, openApp, settleDown, tap, type } from "../support/app";
 
 const STORE = storeOfSpending({ Aki: 1000, Ben: null });
 
@@ -34,15 +29,14 @@ test("/result gives no figures without a setup", async () => {
 
 test("a crash shows a way back", async () => {
   const quiet = jest.spyOn(console, "error").mockReturnValue();
-  await core.groupBy.withImplementation(
-    () => {
-      throw new Error("A fault in a screen");
-    },
-    () => openApp("/dish?id=d0", STORE),
-  );
+  const fault = jest.spyOn(totals, "TotalsCard").mockImplementation(() => {
+    throw new Error("A fault in a screen");
+  });
+  await openApp("/dish?id=d0", STORE);
   expectText("Something went wrong");
   await tap("Back to dishes");
   expectText("Dishes", "Curry");
+  fault.mockRestore();
   quiet.mockRestore();
 });
 

@@ -2,9 +2,9 @@
 import { PALETTES } from "@splitter/ui/src/theme/tokens";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { processColor, StyleSheet, useColorScheme } from "react-native";
-import version1 from "../fixtures/store-v1.json";
-import { partySetUp } from "../party";
-import { button, field, openApp, tap } from "./support/app";
+import version1 from "../../fixtures/store-v1.json";
+import { partySetUp } from "../../party";
+import { button, field, openApp, tap } from "../support/app";
 
 const STORE = { ...partySetUp, calculations: version1.calculations };
 const styleOf = ({ props }) => StyleSheet.flatten(props.style) ?? {};

@@ -1,9 +1,9 @@
 import { usedCostYen } from "@splitter/core";
 import { screen, within } from "@testing-library/react-native";
-import { storeOf } from "../party";
-import { choose, expectNoText, expectText, input, openApp, tap, taps, type } from "./support/app";
-import { stored } from "./support/devices";
-import { added, openNewRow } from "./support/pantry";
+import { storeOf } from "../../party";
+import { choose, expectNoText, expectText, input, openApp, tap, taps, type } from "../support/app";
+import { stored } from "../support/devices";
+import { added, openNewRow } from "../support/pantry";
 
 const LINKED = /^Same purchase as in Curry/;
 const texts = () =>

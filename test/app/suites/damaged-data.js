@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
-import version1 from "../fixtures/store-v1.json";
-import { partyAt100, sentenceOf, setUp, storeOfSpending } from "../party";
+import version1 from "../../fixtures/store-v1.json";
+import { partyAt100, sentenceOf, setUp, storeOfSpending } from "../../party";
 import {
   expectNoText,
   expectText,
@@ -11,8 +11,8 @@ import {
   taps,
   transfers,
   type,
-} from "./support/app";
-import { devices, stored } from "./support/devices";
+} from "../support/app";
+import { devices, stored } from "../support/devices";
 
 const BILL = setUp(storeOfSpending({ A: 3000, B: 6000, C: 900 }));
 const WRONG_PRICE = {

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { Linking } from "react-native";
-import { familiesSetUp, setUp, storeOfSpending } from "../party";
+import { familiesSetUp, setUp, storeOfSpending } from "../../party";
 import {
   button,
   doubleTap,
@@ -15,8 +15,8 @@ import {
   taps,
   transfers,
   type,
-} from "./support/app";
-import { devices, stored } from "./support/devices";
+} from "../support/app";
+import { devices, stored } from "../support/devices";
 
 const openResult = (spending, ...choices) =>
   openApp("/result", setUp(storeOfSpending(spending), ...choices));

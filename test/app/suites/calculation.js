@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { setUp, storeOf, storeOfSpending } from "../party";
+import { setUp, storeOf, storeOfSpending } from "../../party";
 import {
   button,
   checkbox,
@@ -14,8 +14,8 @@ import {
   taps,
   transfers,
   type,
-} from "./support/app";
-import { devices, seed, stored } from "./support/devices";
+} from "../support/app";
+import { devices, seed, stored } from "../support/devices";
 
 const THREE = storeOfSpending({ Aki: 1000, Ben: null, Chie: null });
 const dish = (name, buyer, priceYen, date) => ({ name, date, ingredients: [{ buyer, priceYen }] });

@@ -1,6 +1,6 @@
-import { partySetUp, storeOf } from "../party";
-import { expectText, input, openApp, restartApp, tap, taps, type } from "./support/app";
-import { stored } from "./support/devices";
+import { partySetUp, storeOf } from "../../party";
+import { expectText, input, openApp, restartApp, tap, taps, type } from "../support/app";
+import { stored } from "../support/devices";
 
 const names = () => stored("participants").map(({ name }) => name);
 

@@ -7,7 +7,7 @@ import {
   KeyboardAwareScrollView,
   KeyboardProvider,
 } from "react-native-keyboard-controller";
-import { setUp, storeOf, storeOfSpending } from "../party";
+import { setUp, storeOf, storeOfSpending } from "../../party";
 import {
   button,
   expectNoText,
@@ -19,10 +19,10 @@ import {
   tap,
   touch,
   type,
-} from "./support/app";
-import { devices, stored } from "./support/devices";
-import { added, chip, openNewRow, STORE } from "./support/pantry";
-import { viewsRenderedBy } from "./support/renders";
+} from "../support/app";
+import { devices, stored } from "../support/devices";
+import { added, chip, openNewRow, STORE } from "../support/pantry";
+import { viewsRenderedBy } from "../support/renders";
 
 const SET_UP = setUp(storeOfSpending({ Aki: 1000, Ben: null }));
 const SPOT = [200, 600];

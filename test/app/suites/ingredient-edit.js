@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform } from "react-native";
-import { storeOf } from "../party";
+import { storeOf } from "../../party";
 import {
   button,
   choose,
@@ -15,9 +15,9 @@ import {
   restartApp,
   tap,
   type,
-} from "./support/app";
-import { devices, stored } from "./support/devices";
-import { added, chip, openNewRow, STORE } from "./support/pantry";
+} from "../support/app";
+import { devices, stored } from "../support/devices";
+import { added, chip, openNewRow, STORE } from "../support/pantry";
 
 test("blank amounts mean all of one, from the last buyer", async () => {
   await openNewRow();

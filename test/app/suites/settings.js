@@ -1,8 +1,8 @@
 import { useLocales } from "expo-localization";
-import version1 from "../fixtures/store-v1.json";
-import { storeOfSpending } from "../party";
-import { choose, expectText, openApp, restartApp, tap, taps } from "./support/app";
-import { devices } from "./support/devices";
+import version1 from "../../fixtures/store-v1.json";
+import { storeOfSpending } from "../../party";
+import { choose, expectText, openApp, restartApp, tap, taps } from "../support/app";
+import { devices } from "../support/devices";
 
 const offer = (text, byteCount = text.length) =>
   devices.files.pick.mockResolvedValue({ byteCount, readText: async () => text });
