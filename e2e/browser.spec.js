@@ -23,7 +23,7 @@ test("a reloaded Result shows the same figures, and its setup is still behind it
 }) => {
   await app.open("/calculate", CURRY);
   await app.tap(/Curry/, "checkbox");
-  for (const name of ["Add Ben", "Raise ratio for Ben", "Calculate"]) await app.tap(name);
+  for (const name of ["Add everyone", "Raise ratio for Ben", "Calculate"]) await app.tap(name);
   await expect(app.transfers()).toHaveText(["Ben pays Aki ¥600"]);
   await page.reload();
   await expect(app.transfers()).toHaveText(["Ben pays Aki ¥600"]);
@@ -72,6 +72,7 @@ test("a full store fails the save, and a retry works once there is room", async 
     }
   });
   await expectSaveToFail(app);
+  await expect(app.text(/^Storage is full\. Back up/)).toBeVisible();
   await page.evaluate(() => localStorage.removeItem("filler"));
   await app.tap("Save");
   await expect(app.text("No ingredients yet")).toBeVisible();
@@ -108,13 +109,40 @@ for (const hearsOtherTab of [true, false]) {
       [other, "Tofu", 2],
       [app, "Leek", 3],
     ]) {
-      await tab.fill({ Ingredient: name, "Price paid": "100", "Or type a name": `${name} buyer` });
+      await tab.fill({ Ingredient: name, "Price paid": "100", Buyer: `${name} buyer` });
       await tab.tap("Save");
       await expect.poll(() => app.stored("ingredients")).toHaveLength(count);
     }
     for (const tab of [app, other]) {
-      await expect(tab.button(/paid by Tofu buyer/)).toBeVisible();
-      await expect(tab.button(/paid by Leek buyer/)).toBeVisible();
+      await expect(tab.button(/Tofu buyer/)).toBeVisible();
+      await expect(tab.button(/Leek buyer/)).toBeVisible();
     }
   });
 }
+
+test("a toast stays clear of the notch and the header, and each failure shows one", async ({
+  page,
+  context,
+  app,
+}) => {
+  const session = await context.newCDPSession(page);
+  await session.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 47 } });
+  await app.open("/edit-dish");
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error("Write failed");
+    };
+  });
+  await expectSaveToFail(app);
+  const toast = page.locator("[data-sonner-toast][data-removed=false]");
+  const back = await app.button("Back").boundingBox();
+  expect(back.y).toBeGreaterThanOrEqual(47);
+  await expect
+    .poll(async () => (await toast.boundingBox()).y)
+    .toBeGreaterThan(back.y + back.height);
+
+  await page.waitForFunction(() => document.querySelector("[data-removed=true]"));
+  await page.keyboard.press("Enter");
+  await page.waitForTimeout(600);
+  await expect(toast).toBeVisible({ timeout: 1000 });
+});

@@ -1,6 +1,14 @@
 import { readFileSync } from "node:fs";
 import { PNG } from "pngjs";
-import { partyResultPath, partyStore, resultPath, storeOfSpending } from "../test/party";
+import {
+  familiesSetUp,
+  party,
+  partySetUp,
+  partyStore,
+  setUp,
+  storeOf,
+  storeOfSpending,
+} from "../test/party";
 import { sampleStore } from "../test/sample-store";
 import { expect, test } from "./support/app";
 import { findClipped } from "./support/clipping";
@@ -10,10 +18,10 @@ import { hardStore } from "./support/hard-names";
 async function savePicture(page, app, file) {
   await page.evaluate(`window.findClipped = ${findClipped}`);
   await page.evaluate(() => {
-    new MutationObserver((_, observer) => {
+    new MutationObserver(() => {
       const sheet = document.querySelector("[data-testid=picture]");
-      if (!sheet) return;
-      observer.disconnect();
+      // The capture itself enlarges the sheet.
+      if (!sheet || sheet.style.transform) return;
       const frame = sheet.getBoundingClientRect();
       const lastOf = (selector) => {
         const box = [...sheet.querySelectorAll(selector)].at(-1)?.getBoundingClientRect();
@@ -27,7 +35,12 @@ async function savePicture(page, app, file) {
         text: sheet.textContent,
         clipped: window.findClipped(sheet),
         lastAmount: lastOf("[role=listitem] > :last-child > :last-child"),
-        lastPerson: lastOf("[data-testid=person]"),
+        total: lastOf("[data-testid=dishes] > :last-child"),
+        smallestText: Math.min(
+          ...[...sheet.querySelectorAll("[dir]")].map((text) =>
+            Number.parseFloat(getComputedStyle(text).fontSize),
+          ),
+        ),
       };
     }).observe(document.body, { childList: true, subtree: true });
   });
@@ -58,35 +71,78 @@ const isWhite = ([red, green, blue]) => Math.min(red, green, blue) > 245;
 const isTeal = ([red, green, blue]) => red < 40 && green > 100 && blue > 125;
 const isInk = ([red, green, blue]) => Math.max(red, green, blue) < 110;
 
-const MANY_DISHES = sampleStore({ dishCount: 500, rowsPerDish: 4, peopleCount: 8 });
+/** The party's dishes among any number of people, some of whom skip the drinks or pay together. */
+function crowdOf(count) {
+  const names = Array.from(
+    { length: count },
+    (_, index) => party.people[index % 8].name + (index < 8 ? "" : index),
+  );
+  return setUp(storeOf(names, party.dishes), 1, (index) => ({
+    ...(index % 7 === 2 && { skippedDishIds: ["d4"] }),
+    ...(index % 20 === 2 && { paysWithId: `p${index - 1}` }),
+  }));
+}
+
 const SIZES = [
-  { name: "1 person", store: storeOfSpending({ Aki: 1000 }), text: "Only one participant" },
-  { name: "2 people", store: hardStore(2), text: "¥79,999,972" },
+  { name: "1 person", store: setUp(storeOfSpending({ Aki: 1000 })), text: "Only one participant" },
+  { name: "2 long names", store: setUp(hardStore(2), 100), text: "¥79,999,972" },
+  { name: "30 long names", store: setUp(hardStore(30), 100), text: "The ratios add up to 30" },
+  { name: "8 people", store: partySetUp, text: "Rounded to ¥100", tallest: 2.2 },
   {
-    name: "8 people",
-    store: partyStore,
-    link: partyResultPath,
-    text: "Sum of ratios7Rounding unit¥100",
+    name: "8 in families, corrected",
+    store: familiesSetUp,
+    text: "Not 佐藤 ひな, 鈴木 あおい, Leo Carter",
+    tallest: 2.2,
+    isCorrected: true,
   },
-  { name: "30 people", store: hardStore(30), text: "It takes 29 transfers" },
-  { name: "500 dishes", store: MANY_DISHES, text: "Dish 8 and 492 more" },
+  {
+    name: "30 people, corrected",
+    store: crowdOf(30),
+    text: "+ 佐藤 ひな",
+    tallest: 6,
+    isCorrected: true,
+  },
+  {
+    name: "200 people, corrected",
+    store: crowdOf(200),
+    text: "Each person's figures and the list of dishes are left out",
+    isCorrected: true,
+  },
+  {
+    name: "500 dishes",
+    store: setUp(sampleStore({ dishCount: 500, rowsPerDish: 4, peopleCount: 8 }), 100),
+    text: "The list of dishes is left out",
+  },
 ];
 
-for (const { name, store, link = resultPath(store, 100), text } of SIZES) {
+for (const { name, store, text, tallest = 16_000 / 1080, isCorrected } of SIZES) {
   test(`the image for ${name} is sharp, opaque and whole`, async ({ page, app }) => {
-    await app.open(link, store);
+    await app.open("/result", store);
+    if (isCorrected) {
+      await app.tapEach("Save calculation", "Back", /^Has anyone paid/);
+      await page
+        .getByRole("checkbox", { name: /has paid/ })
+        .first()
+        .tap();
+      await app.tap("Calculate");
+    }
     const { png, sheet, name: fileName } = await savePicture(page, app, "picture.png");
 
     expect(fileName).toBe(`cost-split-${store.dishes.at(-1).date}.png`);
     expect(sheet.text).toContain(text);
     expect(sheet.clipped).toEqual([]);
+    expect(/Replaces the bill for ¥11,006.*Already paid/.test(sheet.text)).toBe(
+      Boolean(isCorrected),
+    );
+    expect([sheet.width, sheet.smallestText]).toEqual([360, 12]);
+    expect(png.height / png.width).toBeLessThanOrEqual(tallest);
 
     const scale = png.width / sheet.width;
     expect(png.width).toBeGreaterThanOrEqual(1080);
     expect(Math.abs(png.height - sheet.height * scale)).toBeLessThanOrEqual(scale);
     expect(png.data.some((value, index) => index % 4 === 3 && value !== 255)).toBe(false);
 
-    expect(partThatIs(isInk, png, sheet.lastPerson, scale)).toBeGreaterThan(0.01);
+    expect(partThatIs(isInk, png, sheet.total, scale)).toBeGreaterThan(0.01);
     expect(Boolean(sheet.lastAmount)).toBe(store.participants.length > 1);
     if (!sheet.lastAmount) return;
     expect(partThatIs(isTeal, png, sheet.lastAmount, scale)).toBeGreaterThan(0.5);
@@ -98,7 +154,7 @@ for (const deviceScaleFactor of [1, 2.625, 3]) {
   test.describe(`at density ${deviceScaleFactor}`, () => {
     test.use({ deviceScaleFactor });
     test("the image is 1,080 px wide or more", async ({ page, app }) => {
-      await app.open(partyResultPath, partyStore);
+      await app.open("/result", partySetUp);
       const { png } = await savePicture(page, app, "picture.png");
       expect(png.width).toBeGreaterThanOrEqual(1080);
       expect(png.data.some((value, index) => index % 4 === 3 && value !== 255)).toBe(false);
@@ -110,7 +166,7 @@ test("theme, text size, scrolling, open rows and slow fonts change no pixel", as
   page,
   app,
 }) => {
-  await app.open(partyResultPath, partyStore);
+  await app.open("/result", partySetUp);
   const plain = await savePicture(page, app, "plain.png");
 
   await page.route("**/*.ttf", async (route) => {
@@ -121,24 +177,23 @@ test("theme, text size, scrolling, open rows and slow fonts change no pixel", as
   await page.reload({ waitUntil: "domcontentloaded" });
   await page.addStyleTag({ content: "html { font-size: 200% }" });
   await app.tap(/^Emma Carter/);
-  await app.tap("Save calculation");
   const disturbed = await savePicture(page, app, "disturbed.png");
   expect(disturbed.png.data.equals(plain.png.data)).toBe(true);
 });
 
 test("a History entry's image marks deleted dishes", async ({ page, app }) => {
-  await app.open(partyResultPath, partyStore);
+  await app.open("/result", partySetUp);
   await app.tap("Save calculation");
   await app.open("/history", { dishes: partyStore.dishes.slice(1) });
   await app.tap(/¥11,006/);
   const { png, sheet } = await savePicture(page, app, "picture.png");
-  expect(sheet.text).toContain("餃子 (deleted), チキンカレー");
+  expect(sheet.text).toContain("餃子 (deleted)¥1,649チキンカレー¥2,926");
   expect(partThatIs(isWhite, png, sheet.lastAmount, png.width / sheet.width)).toBeGreaterThan(0.08);
 });
 
 test("Share is not offered where the browser cannot share a file", async ({ page, app }) => {
   await page.addInitScript(() => Object.assign(navigator, { canShare: () => false }));
-  await app.open(partyResultPath, partyStore);
+  await app.open("/result", partySetUp);
   await expect(app.button("Save image")).toBeVisible();
   await expect(app.button("Share")).toHaveCount(0);
 });
@@ -156,7 +211,7 @@ test("Share passes the file; a cancel says nothing, and a failure says so", asyn
       throw new DOMException("", outcomes.shift());
     };
   });
-  await app.open(partyResultPath, partyStore);
+  await app.open("/result", partySetUp);
   await app.tap("Share");
   await expect
     .poll(() => page.evaluate(() => window.shared))
@@ -169,10 +224,47 @@ test("Share passes the file; a cancel says nothing, and a failure says so", asyn
 
 test("Copy as text fills the clipboard", async ({ page, context, app }) => {
   await context.grantPermissions(["clipboard-read", "clipboard-write"]);
-  await app.open(partyResultPath, partyStore);
+  await app.open("/result", partySetUp);
   await app.tap("Copy as text");
   await expect(app.text("Copied")).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
     "Total ¥11,006\n\n佐藤 健太 pays Emma Carter ¥1,600\n",
   );
 });
+
+test("a clipboard that refuses is not reported as Copied", async ({ page, app }) => {
+  await page.addInitScript(() => {
+    navigator.clipboard.writeText = () => Promise.reject(new DOMException("", "NotAllowedError"));
+  });
+  await app.open("/result", partySetUp);
+  await app.tap("Copy as text");
+  await expect(app.text("Couldn't copy, try again")).toBeVisible();
+});
+
+test("when even the transfers don't fit, the text is offered instead", async ({ app }) => {
+  await app.open("/result", crowdOf(300));
+  await app.tap("Save image");
+  await expect(app.text(/too many transfers for one image. Use “Copy as text”/)).toBeVisible();
+  await expect(app.text("Image saved")).toHaveCount(0);
+});
+
+for (const [payer, receiver] of [
+  ["أحمد", "سارة"],
+  ["\u200fAki", "Ben"],
+  ["Aki\u202e", "Ben"],
+]) {
+  test(`${encodeURI(payer)} stands left of “pays”, and the receiver right of it`, async ({
+    app,
+  }) => {
+    await app.open("/result", setUp(storeOfSpending({ [receiver]: 1000, [payer]: null })));
+    const lefts = await app.transfers().evaluate((row) => {
+      const texts = document.createTreeWalker(row, NodeFilter.SHOW_TEXT);
+      const range = new Range();
+      return [0, 1, 2].map(() => {
+        range.selectNode(texts.nextNode());
+        return range.getBoundingClientRect().left;
+      });
+    });
+    expect(lefts).toEqual([...lefts].sort((a, b) => a - b));
+  });
+}

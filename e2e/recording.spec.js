@@ -3,14 +3,7 @@ import { sampleStore } from "../test/sample-store";
 import { driverFor, expect, test } from "./support/app";
 
 const CURRY = storeOfSpending({ Aki: 100 });
-const FIELDS = [
-  "Ingredient",
-  "Price paid",
-  "Amount bought",
-  "Amount used",
-  "Unit",
-  "Or type a name",
-];
+const FIELDS = ["Ingredient", "Price paid", "Amount bought", "Amount used", "Unit"];
 
 test("the next key walks the fields, each above the keyboard of a 320×568 screen", async ({
   page,
@@ -19,7 +12,7 @@ test("the next key walks the fields, each above the keyboard of a 320×568 scree
   // What is left of that screen beneath the status bar and above a keyboard.
   await page.setViewportSize({ width: 320, height: 568 - 20 - 260 });
   await app.open("/ingredient?dishId=d0", partyStore);
-  const typed = ["に", "900", "1000", "0.3", "g", "Aki"];
+  const typed = ["に", "900", "1000", "0.3", "g"];
   for (const [index, label] of FIELDS.entries()) {
     await expect(app.field(label)).toBeFocused();
     await page.keyboard.type(typed[index]);
@@ -110,7 +103,7 @@ test("a long list can be searched, and shows a new dish on return, whatever its 
 test("the list keeps its place while a dish is open", async ({ page, app }) => {
   await app.open("/", sampleStore({ dishCount: 200, rowsPerDish: 1, peopleCount: 2 }));
   await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, 78 * 100);
+  await page.mouse.wheel(0, 87 * 100);
   await app.tap(/^Dish 96/);
   await app.tap("Back");
   await expect(app.button(/^Dish 96/)).toBeInViewport();
@@ -145,10 +138,22 @@ test("a form does not scroll back to a field that was left", async ({ page, app 
   await app.tap("Add everyone");
   await app.fill({ "Add someone new": "Dai" });
   await app.tap("Add");
-  await app.tap("Remove Emma Carter");
+  await app.tap("Emma Carter", "checkbox");
   // Her purchases bring her row back, which changes the layout.
   await app.tap(/Mar 14, 2026/, "checkbox");
   await expect(app.field("Ratio for Emma Carter")).toBeAttached();
   await page.waitForTimeout(300);
   await expect(app.text("Mar 14, 2026")).toBeInViewport();
+});
+
+test("the fullest ingredient form needs no scrolling at 390×844", async ({ page, app }) => {
+  await app.open("/ingredient?id=i1-0", partyStore);
+  await app.tap("% off");
+  for (const part of [
+    app.field("Buyer"),
+    app.button("Separate"),
+    page.getByRole("combobox", { name: "Dish" }),
+  ]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
 });

@@ -38,6 +38,9 @@ export function driverFor(page) {
       app.taps += 1;
       await named(role, name).tap();
     },
+    async tapEach(...names) {
+      for (const name of names) await app.tap(name);
+    },
     async pressNext() {
       app.taps += 1;
       await page.keyboard.press("Enter");
@@ -50,10 +53,20 @@ export function driverFor(page) {
     async fill(texts) {
       for (const [label, text] of Object.entries(texts)) await app.field(label).fill(text);
     },
-    async saveImage() {
+    async download(buttonName) {
       const download = page.waitForEvent("download");
-      await app.tap("Save image");
+      await app.tap(buttonName);
       return download;
+    },
+    saveImage: () => app.download("Save image"),
+    async pickFile(buttonName, file) {
+      const chooser = page.waitForEvent("filechooser");
+      await app.tap(buttonName);
+      await (await chooser).setFiles(file);
+    },
+    async slowDown(rate) {
+      const session = await page.context().newCDPSession(page);
+      await session.send("Emulation.setCPUThrottlingRate", { rate });
     },
   };
   return app;
