@@ -6,7 +6,7 @@ module.exports = {
   catalogs: [
     {
       path: "<rootDir>/packages/app/locales/{locale}",
-      exclude: ["**/*.d.ts"],
+      exclude: ["**/*.d.ts", "**/*.test.js"],
       include: ["<rootDir>/packages/app", "<rootDir>/packages/ui"],
     },
   ],

@@ -59,7 +59,7 @@ test("5. Weighted split", async ({ page, app }) => {
   await expect(app.transfers()).toHaveText(["B pays A ¥4,000"]);
 });
 
-test("6. Rounding", async ({ app }) => {
+test("6. Rounding", async ({ page, app }) => {
   await tickCurry(app, { A: 1000, B: null, C: null });
   await app.tap("Add everyone");
   await app.choose("Rounding unit", "¥50");
@@ -68,7 +68,7 @@ test("6. Rounding", async ({ app }) => {
   await expect(app.transfers()).toHaveText(["B pays A ¥350", "C pays A ¥300"]);
 });
 
-test("7. Several dishes", async ({ app }) => {
+test("7. Several dishes", async ({ page, app }) => {
   const ingredients = [{ buyer: "A", priceYen: 600 }];
   await app.open(
     "/calculate",
@@ -85,7 +85,7 @@ test("7. Several dishes", async ({ app }) => {
   await app.tap("Add");
   await app.tap("Calculate");
   await expect(app.transfers()).toHaveText(["B pays A ¥600"]);
-  await expect(app.text("¥1,200")).toBeVisible();
+  await expect(page.getByTestId("summary")).toContainText("Total used cost¥1,200");
 });
 
 test("8. All ratios zero", async ({ app }) => {

@@ -157,7 +157,6 @@ test("a party is recorded, settled and deleted by keyboard alone", async ({ page
 });
 
 test("every kind of control is marked invalid and described by its error, until put right", async ({
-  page,
   app,
 }) => {
   async function expectMarked(control, message, putRight) {

@@ -32,7 +32,7 @@ test("the whole job is done in Japanese, and meets no English", async ({ page, a
   await app.tapEach("保存", "戻る", "計算する");
   await app.tap(/2026年3月14日/, "checkbox");
   await app.fill({ 新しい人を追加: "けん" });
-  await app.tapEach("追加", "カレーを食べた人", /^けん/, "計算する", /^あき/);
+  await app.tapEach("追加", "カレーを食べた人", /^けん ¥/, "計算する", /^あき/);
   await expect(app.transfers()).toHaveText(["けん が あき に払う ¥1,000"]);
 
   await (await app.download("画像を保存")).saveAs(test.info().outputPath("picture.png"));

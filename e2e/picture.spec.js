@@ -71,13 +71,20 @@ const isWhite = ([red, green, blue]) => Math.min(red, green, blue) > 245;
 const isTeal = ([red, green, blue]) => red < 40 && green > 100 && blue > 125;
 const isInk = ([red, green, blue]) => Math.max(red, green, blue) < 110;
 
-/** The party's dishes among any number of people, some of whom skip the drinks or pay together. */
+/** The party scaled up to any number of people, some of whom skip the drinks or pay together. */
 function crowdOf(count) {
+  const dishes = party.dishes.map((dish) => ({
+    ...dish,
+    ingredients: dish.ingredients.map((row) => ({
+      ...row,
+      priceYen: Math.round((row.priceYen * count) / 8),
+    })),
+  }));
   const names = Array.from(
     { length: count },
     (_, index) => party.people[index % 8].name + (index < 8 ? "" : index),
   );
-  return setUp(storeOf(names, party.dishes), 1, (index) => ({
+  return setUp(storeOf(names, dishes), 1, (index) => ({
     ...(index % 7 === 2 && { skippedDishIds: ["d4"] }),
     ...(index % 20 === 2 && { paysWithId: `p${index - 1}` }),
   }));
@@ -131,9 +138,7 @@ for (const { name, store, text, tallest = 16_000 / 1080, isCorrected } of SIZES)
     expect(fileName).toBe(`cost-split-${store.dishes.at(-1).date}.png`);
     expect(sheet.text).toContain(text);
     expect(sheet.clipped).toEqual([]);
-    expect(/Replaces the bill for ¥11,006.*Already paid/.test(sheet.text)).toBe(
-      Boolean(isCorrected),
-    );
+    expect(/replacing ¥[\d,]+.*Already paid/.test(sheet.text)).toBe(Boolean(isCorrected));
     expect([sheet.width, sheet.smallestText]).toEqual([360, 12]);
     expect(png.height / png.width).toBeLessThanOrEqual(tallest);
 

@@ -33,13 +33,14 @@ test("a finger, a mouse and a key each step once, and every share follows", asyn
   const raise = app.button("Raise ratio for C");
   const look = () => raise.evaluate((button) => getComputedStyle(button).opacity);
   const atRest = await look();
-  const finger = await touch(page, raise);
+  await raise.hover();
+  await page.mouse.down();
   await expect.poll(look).not.toBe(atRest);
-  await finger.lift();
+  await page.mouse.up();
   await expect(app.field("Ratio for C")).toHaveValue("1.5");
   await expect.poll(look).toBe(atRest);
 
-  await raise.click();
+  await (await touch(page, raise)).lift();
   await raise.press("Enter");
   await raise.tap();
   await expect(app.field("Ratio for C")).toHaveValue("3");

@@ -23,12 +23,11 @@ export function describeBackupProblem({ reason }: BackupProblem): string {
 
 function describeContents({ dishes, ingredients, participants, calculations }: Lists): string {
   const count = calculations.length;
-  return joinFacts(
-    countDishes(dishes.length),
-    countIngredients(ingredients.length),
-    countPeople(participants.length),
-    plural(count, { one: "# saved calculation", other: "# saved calculations" }),
-  );
+  const saved = plural(count, { one: "# saved calculation", other: "# saved calculations" });
+  return [
+    joinFacts(countDishes(dishes.length), countIngredients(ingredients.length)),
+    joinFacts(countPeople(participants.length), saved),
+  ].join("\n");
 }
 
 export function describeRestore(backup: Backup, current: Lists, hasUnread: boolean): string {

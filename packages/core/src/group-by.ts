@@ -1,4 +1,4 @@
-/** Hermes has no `Map.groupBy`. */
+/** Hermes has no `Map.groupBy`, and runs a counted loop much faster than `for…of`. */
 export function groupBy<Item, Key>(
   items: readonly Item[],
   keyOf: (item: Item) => Key,
@@ -6,7 +6,8 @@ export function groupBy<Item, Key>(
   const groups = new Map<Key, Item[]>();
   let lastKey: Key | undefined;
   let group: Item[] | undefined;
-  for (const item of items) {
+  for (let index = 0; index < items.length; index += 1) {
+    const item = items[index] as Item;
     const key = keyOf(item);
     // Neighbours mostly belong together, which spares the look-up.
     if (key !== lastKey) group = groups.get(key);

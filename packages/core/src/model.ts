@@ -16,7 +16,10 @@ const amount = z.number().check(z.gte(0));
 const wholeYen = z.int().check(z.gte(0));
 const localDate = z.iso.date();
 const roundingUnit = z.literal(ROUNDING_UNITS);
-export const timestampSchema = z.iso.datetime({ offset: true });
+// zod's own pattern for this takes as long on Hermes as parsing the whole store does.
+export const timestampSchema = text.check(
+  z.refine((value) => value[10] === "T" && !Number.isNaN(Date.parse(value))),
+);
 
 export const participantSchema = z.object({ id: text, name: text, createdAt: timestampSchema });
 

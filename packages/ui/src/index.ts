@@ -28,7 +28,7 @@ export * from "./icons";
 export * from "./text/i18n";
 export * from "./text/isolate";
 export * from "./theme/font-faces";
+export { useTextScale } from "./theme/text-scale";
 export * from "./theme/theme-scope";
 export { TYPE_SCALE } from "./theme/tokens";
-export * from "./theme/use-text-scale";
 export { KeyboardProvider } from "./utils/keyboard";

@@ -174,7 +174,7 @@ test("after a late receipt, Calculate again asks only for what is still owed", a
   await tap(/Ben has paid Aki/, "checkbox");
   await taps("Calculate", "Save calculation");
   expect(transfers()).toEqual(["Ben pays Aki ¥500"]);
-  expectText(/^Corrected .*\. Replaces the bill for ¥3,200\.$/);
+  expectText(/^Corrected .*, replacing ¥3,200$/);
   expect(screen.getByTestId("payments")).toHaveTextContent(/Ben has paid Aki¥1,600/);
 
   await restartApp("/history");

@@ -19,7 +19,7 @@ test("a backup moves everything to a new phone, which asks first", async () => {
   offer(text);
   await tap("Restore a backup");
   expectText(
-    /5 dishes · 34 ingredients · 8 people · 1 saved calculation\s+There is nothing on this device/,
+    /5 dishes · 34 ingredients\s8 people · 1 saved calculation\s+There is nothing on this device/,
   );
   await tap("Restore");
   expectText("Backup restored", "チキンカレー");

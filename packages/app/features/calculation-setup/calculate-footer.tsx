@@ -61,9 +61,9 @@ export function CalculateFooter(): ReactNode {
           <RoundingEffect />
         )}
       </FooterNote>
-      <WrapRow className="-mt-1 items-end">
+      <WrapRow className="items-end">
         <RoundingPicker />
-        <View className="shrink grow basis-[8rem] gap-1">
+        <View className="shrink grow basis-32 gap-1">
           <TickedTotal />
           <Button label={t`Calculate`} onPress={showResult} />
         </View>

@@ -24,7 +24,7 @@ export function TotalsCard({ rows }: { rows: readonly Ingredient[] }): ReactNode
       </FigureRow>
       <ShowMore
         items={buyers}
-        firstCount={8}
+        firstCount={6}
         renderItem={({ id, yen }) => (
           <View key={id}>
             <FigureRow figure={formatYen(yen)} size="sm">

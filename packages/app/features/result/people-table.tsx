@@ -51,7 +51,7 @@ function Cell({
   isQuiet?: boolean;
 }): ReactNode {
   return (
-    <View style={{ width }}>
+    <View style={{ width }} className={isQuiet ? "pl-0.5" : undefined}>
       <Text tabular color={isQuiet ? "subtle" : "foreground"} className="text-right">
         {text}
       </Text>

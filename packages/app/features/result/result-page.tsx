@@ -76,7 +76,9 @@ export function ResultPage({
           <TransfersCard bill={bill} density="roomy" />
           <PaymentsCard report={bill} />
           <DishesCard report={bill} firstCount={20} />
-          <Text color="subtle">{footnotesOf(bill).join("\n")}</Text>
+          <Text size="2xs" color="subtle">
+            {footnotesOf(bill).join("\n")}
+          </Text>
         </TextBlock>
       </ScrollView>
       <ResultActions bill={bill} {...actions} />

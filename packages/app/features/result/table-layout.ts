@@ -5,13 +5,13 @@ const DIGIT = 0.64;
 const COMMA = 0.3;
 const GUTTER = 0.6;
 const RATIO_WIDTH = 2.7;
-/** Fits "receives". */
-const LABEL_WIDTH = 4.3;
+const RECEIVES_WIDTH = 4.3;
+const PAYS_WIDTH = 2.7;
 const SHORTEST_NAME_WIDTH = 5;
 const USUAL_NAME_WIDTH = 6.5;
 
 export type Columns = Record<"ratio" | "paid" | "share" | "balance", number> & {
-  /** Whether "pays" or "receives" stands beside its amount, and not above it. */
+  /** Whether "pays" or "receives" may stand beside its amount, and not always above it. */
   isLabelBeside: boolean;
 };
 
@@ -30,15 +30,18 @@ export function columnsFor(
   const share = widthOf(lines.map((line) => line.shareYen));
   const amount = widthOf(lines.map((line) => line.balanceYen));
   const room = tableWidth / fontSize - RATIO_WIDTH - paid - share;
-  const isLabelBeside = room - amount - LABEL_WIDTH >= USUAL_NAME_WIDTH;
-  const balance = isLabelBeside ? amount + LABEL_WIDTH : Math.max(amount, LABEL_WIDTH + GUTTER);
+  // Most people pay, so theirs are the rows to keep to one line.
+  const owed = widthOf(lines.map((line) => Math.min(0, line.balanceYen)));
+  const beside = [amount + RECEIVES_WIDTH, Math.max(amount, owed + PAYS_WIDTH)].find(
+    (width) => room - width >= USUAL_NAME_WIDTH,
+  );
+  const balance = beside ?? Math.max(amount, RECEIVES_WIDTH + GUTTER);
   if (room - balance < SHORTEST_NAME_WIDTH) return undefined;
-  const spare = room - balance > USUAL_NAME_WIDTH + 2 ? GUTTER : 0;
   return {
     ratio: RATIO_WIDTH * fontSize,
-    paid: (paid + spare) * fontSize,
-    share: (share + spare) * fontSize,
+    paid: paid * fontSize,
+    share: share * fontSize,
     balance: balance * fontSize,
-    isLabelBeside,
+    isLabelBeside: beside !== undefined,
   };
 }

@@ -30,11 +30,14 @@ export function TransfersCard({ bill, density }: TransfersCardProps): ReactNode 
     <View testID="transfers" className="rounded-lg bg-primary px-3 pt-2 pb-1">
       <TextBlock color="on-primary" size={DENSITIES[density].words}>
         <View className="pb-1.5">
-          <FigureRow figure={formatDateRange(bill.dishes)} size="xs" strong={false}>
-            <Heading>{t`Who pays whom`}</Heading>
-          </FigureRow>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Heading className="max-w-full">{t`Who pays whom`}</Heading>
+            <Text size="xs" className="max-w-full">
+              {formatDateRange(bill.dishes)}
+            </Text>
+          </View>
           {correction && (
-            <Text size="xs" strong>
+            <Text size="2xs" strong>
               {correction}
             </Text>
           )}

@@ -98,7 +98,7 @@ export function describeCorrection({ createdAt, replacedTotalYen }: Bill): strin
   if (replacedTotalYen === undefined) return undefined;
   const time = formatTime(createdAt);
   const total = formatYen(replacedTotalYen);
-  return t`Corrected ${time}. Replaces the bill for ${total}.`;
+  return t`Corrected ${time}, replacing ${total}`;
 }
 
 /** Names everyone whom rounding moves by a whole unit or more. */

@@ -12,18 +12,22 @@ export type Amount = {
   parts(): readonly Part[];
 };
 
-/** The sum of positive parts, times a whole number. */
-export function amountOf(parts: readonly Part[], factor: number = 1): Amount {
-  let estimate = 0;
-  let roundings = 0;
-  for (const { sum, weight, divisor } of parts) {
-    estimate += (sum.estimate * weight) / divisor;
-    roundings += (sum.count * weight) / divisor;
-  }
+/** What a part adds to an estimate, and to its error, in a sum of at most `count` parts. */
+export function measure({ sum, weight, divisor }: Part, count: number): Omit<Amount, "parts"> {
+  const scale = weight / divisor;
   return {
-    estimate: estimate * factor,
-    error: (estimate * (parts.length + 8) + roundings) * factor * Number.EPSILON,
-    parts: () => parts.map((part) => ({ ...part, weight: part.weight * factor })),
+    estimate: (sum.estimate * weight) / divisor,
+    error: (sum.estimate * (count + 8) + sum.count) * scale * Number.EPSILON,
+  };
+}
+
+/** The sum of positive parts. */
+export function amountOf(parts: readonly Part[]): Amount {
+  const measures = parts.map((part) => measure(part, parts.length));
+  return {
+    estimate: measures.reduce((total, { estimate }) => total + estimate, 0),
+    error: measures.reduce((total, { error }) => total + error, 0),
+    parts: () => parts,
   };
 }
 

@@ -15,7 +15,8 @@ export type CostSum = {
 export function sumCosts(rows: readonly Usage[]): CostSum {
   let yen = 0;
   let partOfYen = 0;
-  for (const { priceYen, usedQty, purchasedQty } of rows) {
+  for (let index = 0; index < rows.length; index += 1) {
+    const { priceYen, usedQty, purchasedQty } = rows[index] as Usage;
     const cost = priceYen * (usedQty / purchasedQty);
     const whole = Math.floor(cost);
     // Passing through 1 snaps the part to a multiple of ε, so adding parts never rounds.

@@ -1,4 +1,4 @@
-import { type Amount, amountOf, type Part, roundToUnit } from "../exact/amount";
+import { type Amount, amountOf, measure, type Part, roundToUnit } from "../exact/amount";
 import { sumCosts } from "../exact/cost-sum";
 import { RATIO_STEP, type Usage } from "../model";
 import { accept, type Parsed, refuse } from "../parsing/parsed";
@@ -34,17 +34,28 @@ export function exactShares(
 
   // Where all share everything, any way of splitting up the total will do.
   const outlays = skippedSteps.size > 0 ? spending.byDish() : spending.byBuyer;
-  const costsOfAStep: (Part & { key: string })[] = [];
-  for (const [key, { costs, yen }] of outlays) {
-    const divisor = allSteps - (skippedSteps.get(key) ?? 0);
-    if (divisor > 0) costsOfAStep.push({ key, sum: costs, weight: 1, divisor });
-    else if (yen > 0) return refuse("dish-unshared", { dishId: key });
+  const costsOfAStep: { key: string; part: Part; estimate: number }[] = [];
+  let error = 0;
+  for (const [key, { costs }] of outlays) {
+    const part = { sum: costs, weight: 1, divisor: allSteps - (skippedSteps.get(key) ?? 0) };
+    if (costs.estimate === 0) continue;
+    if (part.divisor === 0) return refuse("dish-unshared", { dishId: key });
+    const measured = measure(part, outlays.size);
+    costsOfAStep.push({ key, part, estimate: measured.estimate });
+    error += measured.error;
   }
   return accept(
     people.map(({ ratio }, index) => {
-      const own = skips[index];
-      const parts = own?.size ? costsOfAStep.filter(({ key }) => !own.has(key)) : costsOfAStep;
-      return amountOf(parts, ratio / RATIO_STEP);
+      const steps = ratio / RATIO_STEP;
+      const own = skips[index] as Set<string>;
+      let estimate = 0;
+      for (const cost of costsOfAStep) if (!own.has(cost.key)) estimate += cost.estimate;
+      return {
+        estimate: estimate * steps,
+        error: error * steps,
+        parts: () =>
+          costsOfAStep.flatMap(({ key, part }) => (own.has(key) ? [] : { ...part, weight: steps })),
+      };
     }),
   );
 }

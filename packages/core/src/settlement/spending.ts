@@ -4,7 +4,7 @@ import { groupBy } from "../group-by";
 import type { Usage } from "../model";
 
 export type BoughtUsage = Usage & { buyerId: string; dishId?: string };
-type Outlay = { costs: CostSum; yen: number };
+type Outlay = { costs: CostSum; readonly yen: number };
 
 /** The rows, added up. It depends on no ratio or unit, so one serves many settlements. */
 export type Spending = {
@@ -16,7 +16,15 @@ export type Spending = {
 
 function toOutlay(rows: readonly Usage[]): Outlay {
   const costs = sumCosts(rows);
-  return { costs, yen: toUnroundedYen(totalOf([costs])) };
+  let yen: number | undefined;
+  return {
+    costs,
+    // Left until asked for, since a sum that ends in half a yen takes exact arithmetic.
+    get yen() {
+      yen ??= toUnroundedYen(totalOf([costs]));
+      return yen;
+    },
+  };
 }
 
 export const NO_OUTLAY: Outlay = toOutlay([]);

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactNode, Ref } from "react";
-import { View } from "react-native";
+import { View, type ViewProps } from "react-native";
 
 export type ListHandle<Item> = FlashListRef<Item>;
 
@@ -12,6 +12,16 @@ function RowGap(): ReactNode {
   return <View className="h-2" />;
 }
 
+/** A row that was just removed may still report its size, of 0, and FlashList throws at that. */
+function Cell({ onLayout, ...props }: ViewProps): ReactNode {
+  return (
+    <View
+      {...props}
+      onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}
+    />
+  );
+}
+
 /** Rows are recycled, so they must keep no state of their own. */
 export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<ListHandle<Item>> },
@@ -19,6 +29,8 @@ export function List<Item>(
   return (
     <FlashList
       contentContainerStyle={PADDING}
+      drawDistance={200}
+      CellRendererComponent={Cell}
       ItemSeparatorComponent={RowGap}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_ANCHORING}

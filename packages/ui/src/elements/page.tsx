@@ -7,7 +7,7 @@ import { PHONE_WIDTH } from "../theme/tokens";
 import { KeyboardAvoidingView } from "../utils/keyboard";
 import { mergeClasses } from "../utils/merge-classes";
 import { Button } from "./button";
-import { Caption, Heading } from "./text";
+import { Caption, Heading, TextBlock } from "./text";
 
 /** With a subtitle, at the usual text size. */
 export const HEADER_HEIGHT = 56;
@@ -37,17 +37,19 @@ export function Page({ title, subtitle, onBack, headerActions, children }: PageP
       {/* Android is edge-to-edge, so there too the window does not shrink for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="w-full max-w-phone flex-1 self-center">
-          <View className="min-h-12 flex-row flex-wrap items-center px-2">
-            {onBack && (
-              <Button label={t`Back`} icon={BackIcon} iconOnly variant="ghost" onPress={onBack} />
-            )}
-            <View className={onBack ? "shrink grow basis-20 py-1 pr-2" : "max-w-full grow pl-2"}>
-              <Heading level={1} numberOfLines={2}>
-                {title}
-              </Heading>
-              {subtitle !== undefined && <Caption numberOfLines={1}>{subtitle}</Caption>}
-            </View>
-            {headerActions && <View className="shrink flex-row flex-wrap">{headerActions}</View>}
+          <View className="min-h-12 flex-row flex-wrap content-center items-center px-2">
+            <TextBlock isLimited>
+              {onBack && (
+                <Button label={t`Back`} icon={BackIcon} iconOnly variant="ghost" onPress={onBack} />
+              )}
+              <View className={onBack ? "shrink grow basis-20 py-1 pr-2" : "max-w-full grow pl-2"}>
+                <Heading level={1} numberOfLines={2}>
+                  {title}
+                </Heading>
+                {subtitle !== undefined && <Caption numberOfLines={1}>{subtitle}</Caption>}
+              </View>
+              {headerActions && <View className="shrink flex-row flex-wrap">{headerActions}</View>}
+            </TextBlock>
           </View>
           {children}
         </View>
@@ -59,11 +61,13 @@ export function Page({ title, subtitle, onBack, headerActions, children }: PageP
 /** Holds a page's main actions within thumb reach. */
 export function PageFooter(props: Pick<ViewProps, "children" | "onLayout">): ReactNode {
   return (
-    <View
-      {...props}
-      testID="footer"
-      className="gap-2 border-border border-t bg-background px-4 py-2"
-    />
+    <TextBlock isLimited>
+      <View
+        {...props}
+        testID="footer"
+        className="gap-2 border-border border-t bg-background px-4 py-2"
+      />
+    </TextBlock>
   );
 }
 

@@ -67,7 +67,7 @@ function PromptDialog({
       <AlertDialog.Root open onOpenChange={onClose} asChild>
         <View className="max-h-full w-full max-w-dialog">
           <AlertDialog.Content asChild>
-            <View aria-modal className="shrink gap-6 rounded-lg border border-border bg-card p-6">
+            <View aria-modal className="shrink rounded-lg border border-border bg-card p-6">
               <ScrollView contentContainerClassName="gap-2">
                 <AlertDialog.Title asChild>
                   <Heading>{title}</Heading>
@@ -75,32 +75,33 @@ function PromptDialog({
                 <AlertDialog.Description asChild>
                   <Text color="subtle">{message}</Text>
                 </AlertDialog.Description>
+
+                <WrapRow
+                  className={
+                    answers && answers.length > 1 ? "mt-4 flex-col-reverse flex-nowrap" : "mt-4"
+                  }
+                >
+                  <AlertDialog.Cancel asChild>
+                    <Button
+                      label={dismissLabel ?? (answers ? t`Cancel` : t`OK`)}
+                      variant="outline"
+                      className="grow"
+                      onPress={onClose}
+                    />
+                  </AlertDialog.Cancel>
+                  {answers?.map((answer) => (
+                    <Button
+                      key={answer.label}
+                      {...answer}
+                      className="grow"
+                      onPress={() => {
+                        onClose();
+                        answer.onPress();
+                      }}
+                    />
+                  ))}
+                </WrapRow>
               </ScrollView>
-              <WrapRow
-                className={
-                  answers && answers.length > 1 ? "flex-col-reverse flex-nowrap" : undefined
-                }
-              >
-                <AlertDialog.Cancel asChild>
-                  <Button
-                    label={dismissLabel ?? (answers ? t`Cancel` : t`OK`)}
-                    variant="outline"
-                    className="grow"
-                    onPress={onClose}
-                  />
-                </AlertDialog.Cancel>
-                {answers?.map((answer) => (
-                  <Button
-                    key={answer.label}
-                    {...answer}
-                    className="grow"
-                    onPress={() => {
-                      onClose();
-                      answer.onPress();
-                    }}
-                  />
-                ))}
-              </WrapRow>
             </View>
           </AlertDialog.Content>
         </View>

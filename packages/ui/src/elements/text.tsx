@@ -6,8 +6,9 @@ import {
   type TextStyle,
 } from "react-native";
 import { languageFont } from "../theme/language-font";
+import { limitedSize } from "../theme/text-scale";
 import { useTheme } from "../theme/theme-scope";
-import { type ColorName, TYPE_SCALE } from "../theme/tokens";
+import { type ColorName, LIMITED_TEXT_SCALE, TYPE_SCALE } from "../theme/tokens";
 import { mergeClasses } from "../utils/merge-classes";
 
 const textStyles = cva("min-w-0 text-left font-sans", {
@@ -27,7 +28,11 @@ const textStyles = cva("min-w-0 text-left font-sans", {
 
 const TABULAR: TextStyle = { fontVariant: ["tabular-nums"] };
 
-type TextLook = VariantProps<typeof textStyles> & { color?: ColorName; tabular?: boolean };
+type TextLook = VariantProps<typeof textStyles> & {
+  color?: ColorName;
+  tabular?: boolean /** It grows with the user's text size only so far. */;
+  isLimited?: boolean;
+};
 export type TextProps = Omit<NativeTextProps, "style"> & TextLook;
 
 const LookContext = createContext<TextLook>({});
@@ -45,20 +50,24 @@ export function Text(own: TextProps): ReactNode {
     strong,
     color = "foreground",
     tabular,
+    isLimited,
     className,
     ...props
   } = { ...inherited, ...own };
   const { colors, pictureScale } = useTheme();
   const step = size ?? "base";
+  const maxScale = isLimited || step === "2xl" ? LIMITED_TEXT_SCALE : undefined;
   const { fontSize, lineHeight } = TYPE_SCALE[step];
   return (
     <NativeText
       {...props}
       allowFontScaling={!pictureScale}
+      maxFontSizeMultiplier={maxScale}
       className={mergeClasses(textStyles({ size: step, strong }), className)}
       style={{
         color: colors[color],
         ...languageFont(),
+        ...(maxScale && limitedSize(TYPE_SCALE[step], maxScale)),
         // A browser's capture lays out tabular figures but draws proportional ones.
         ...(pictureScale
           ? { fontSize: fontSize * pictureScale, lineHeight: lineHeight * pictureScale }

@@ -51,8 +51,11 @@ export const TYPE_SCALE = {
   base: { fontSize: 16, lineHeight: 24 },
   lg: { fontSize: 18, lineHeight: 26 },
   xl: { fontSize: 22, lineHeight: 28 },
-  "2xl": { fontSize: 30, lineHeight: 38 },
+  "2xl": { fontSize: 28, lineHeight: 36 },
 };
 
 /** The most that a page is wide. */
 export const PHONE_WIDTH = 480;
+
+/** How far totals, headers and footers grow with the text size. Further would crowd a page out. */
+export const LIMITED_TEXT_SCALE = 1.35;
