@@ -65,7 +65,7 @@ export async function tour({ page, app, store, language }, inspect) {
   await inspect("who had");
   await tap(new RegExp(say("Has anyone paid already?")));
   await page
-    .getByRole("checkbox", { name: /has paid|支払い済み/ })
+    .getByRole("checkbox", { name: /has paid|に払った/ })
     .first()
     .tap();
   await inspect("paid");

@@ -11,7 +11,7 @@ import {
 } from "@splitter/app/atoms/stored/damage";
 import version1 from "../fixtures/store-v1.json";
 import { sampleStore } from "../sample-store";
-import { BROWSER_QUOTA, dataIn, NOW, start, storageWith } from "./support";
+import { BROWSER_QUOTA, dataIn, start, storageWith } from "./support";
 
 const KEYS = ["participants", "dishes", "ingredients", "calculations", "settings"];
 const LISTS = KEYS.slice(0, 4);
@@ -45,7 +45,7 @@ function savesNamed(name) {
     participants: [saveParticipantAtom, name],
     dishes: [saveDishAtom, { ...SOUP, id: name }],
     ingredients: [saveIngredientAtom, row],
-    calculations: [saveCalculationAtom, { ...report, totalYen: name.length }, NOW],
+    calculations: [saveCalculationAtom, { ...report, totalYen: name.length }],
     settings: [saveSettingsAtom, { lastRoundingUnit: 10 }],
   };
 }

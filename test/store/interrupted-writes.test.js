@@ -101,7 +101,7 @@ function randomStep(below, serial) {
     },
     (store, model) => {
       const figures = { roundingUnit: 1, totalYen: serial, lines: [], transfers: [] };
-      store.set(saveCalculationAtom, { dishIds: [], dishes: [], ...figures }, NOW);
+      store.set(saveCalculationAtom, { dishIds: [], dishes: [], ...figures });
       model.totals.push(serial);
     },
     (store, model) => {

@@ -1,14 +1,26 @@
+import { readFileSync } from "node:fs";
+import { restoreBackupAtom } from "@splitter/app/atoms/backup";
 import { deleteDishAtom } from "@splitter/app/atoms/dishes";
 import { reportAtom } from "@splitter/app/atoms/setup";
 import { reopenCalculationAtom } from "@splitter/app/atoms/setup-actions";
 import { damagesAtom } from "@splitter/app/atoms/stored/damage";
-import { findSaved, migrate } from "@splitter/core";
+import { findSaved, migrate, parseBackup } from "@splitter/core";
 import version1 from "../fixtures/store-v1.json";
+import version2 from "../fixtures/store-v2.json";
 import { storeOf } from "../party";
 import { sampleStore } from "../sample-store";
 import { BROWSER_QUOTA, dataIn, start, storageWith } from "./support";
 
-test.each([version1])(
+test("the format 2 backup restores the format 2 fixture", () => {
+  const store = start(storageWith({}));
+  store.set(
+    restoreBackupAtom,
+    parseBackup(readFileSync("test/fixtures/backup-v2.json", "utf8")).value,
+  );
+  expect(dataIn(store)).toEqual(version2);
+});
+
+test.each([version1, version2])(
   "the format $formatVersion fixture opens whole, with no figure changed",
   (fixture) => {
     const store = start(storageWith(fixture));

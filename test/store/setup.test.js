@@ -56,7 +56,7 @@ function createOrganiser() {
     },
     edit: (change, ...args) => store.set(editSetupAtom, (setup) => change(setup, ...args)),
     calculate: () => store.set(markCalculatedAtom, report()),
-    save: () => store.set(saveReportAtom, report(), NOW),
+    save: () => store.set(saveReportAtom, report()),
     restart() {
       store = start(storage);
     },

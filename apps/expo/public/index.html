@@ -24,6 +24,10 @@
         outline: 2px solid var(--ring);
         outline-offset: -2px;
       }
+      /* A field that is scrolled to brings its label and frame along. */
+      #root input {
+        scroll-margin: 28px 0 16px;
+      }
       /* A text field's frame shows its focus. */
       #root input[dir]:focus-visible {
         outline: none;
@@ -46,7 +50,7 @@
     </style>
   </head>
   <body>
-    <noscript>This app needs JavaScript.</noscript>
+    <noscript>This app needs JavaScript. <span lang="ja">JavaScriptを有効にしてください。</span></noscript>
     <div id="root"></div>
     <script>
       // The first touch of the store loads all of it. Here that overlaps the app's own download.

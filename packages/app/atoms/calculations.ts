@@ -23,12 +23,11 @@ export const settledDishIdsAtom: Atom<ReadonlySet<string>> = atom(
 );
 
 /** The same figures are stored once, however often they are saved. */
-export const saveCalculationAtom: Action<[Report, createdAt: string]> = writeAction(
-  (stores, report, createdAt) => {
-    if (findSaved(report, stores.read("calculations"))) return;
-    stores.update("calculations", (history) => [...history, { id: newId(), createdAt, ...report }]);
-  },
-);
+export const saveCalculationAtom: Action<[Report]> = writeAction((stores, report) => {
+  const createdAt = new Date().toISOString();
+  if (findSaved(report, stores.read("calculations"))) return;
+  stores.update("calculations", (history) => [...history, { id: newId(), createdAt, ...report }]);
+});
 
 export const deleteCalculationAtom: Action<[id: string]> = writeAction((stores, id) =>
   stores.update("calculations", (history) => without(history, id)),

@@ -107,14 +107,11 @@ export const markCalculatedAtom: Action<[Report]> = atom(null, (get, set, report
   set(chooseAtom, { setup: markCalculated(get(setupAtom), report, savedId) });
 });
 
-export const saveReportAtom: Action<[Report, createdAt: string]> = atom(
-  null,
-  (_get, set, report, createdAt) => {
-    set(saveCalculationAtom, report, createdAt);
-    // Without this mark the app only asks one question more.
-    ifPossible(() => set(markCalculatedAtom, report));
-  },
-);
+export const saveReportAtom: Action<[Report]> = atom(null, (_get, set, report) => {
+  set(saveCalculationAtom, report);
+  // Without this mark the app only asks one question more.
+  ifPossible(() => set(markCalculatedAtom, report));
+});
 
 export const reopenCalculationAtom: Action<[Calculation]> = atom(null, (_get, set, entry) =>
   set(chooseAtom, { setup: setupOf(entry), lastRoundingUnit: entry.roundingUnit }),

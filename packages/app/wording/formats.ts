@@ -55,8 +55,9 @@ export function withUnit(quantity: number, unit: string): string {
 /** "2 of 3 pcs" */
 export function formatUsage(row: Pick<Ingredient, "usedQty" | "purchasedQty" | "unit">): string {
   const used = formatQuantity(row.usedQty);
-  const bought = withUnit(row.purchasedQty, row.unit);
-  return t`${used} of ${bought}`;
+  const bought = formatQuantity(row.purchasedQty);
+  const { unit } = row;
+  return unit === "" ? t`${used} of ${bought}` : t`${used} of ${bought} ${unit}`;
 }
 
 /** Reads 0% or 100% only when the part is exactly none or all. */

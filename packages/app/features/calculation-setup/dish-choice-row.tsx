@@ -37,7 +37,7 @@ function DishLabel({ dish }: { dish: Dish }): ReactNode {
   const isSettled = useAtomValue(settledDishIdsAtom).has(dish.id);
   return (
     <>
-      <FigureRow figure={total} strong={false}>
+      <FigureRow figure={total} strong={false} isLimited>
         <Text>{dish.name}</Text>
       </FigureRow>
       {isSettled && <Caption>{t`In a saved calculation`}</Caption>}

@@ -7,6 +7,7 @@ import { purchaseBookAtom } from "./purchase-book";
 import { isSamePrice, readForm } from "./read-form";
 import type { Suggestion } from "./suggest";
 import { useIngredientForm } from "./use-ingredient-form";
+import { usualTaxAtom } from "./usual-tax";
 
 const FILLED_FIELDS = ["buyer", "price", "bought", "used", "unit"] as const;
 type FilledField = (typeof FILLED_FIELDS)[number];
@@ -29,7 +30,7 @@ export function usePickSuggestion(isStoredRow: boolean): Picker {
     const initial = form.formState.defaultValues as FormValues;
     const values = { ...current, purchaseId: initial.purchaseId };
     for (const field of FILLED_FIELDS) if (!form.isTouched(field)) values[field] = initial[field];
-    if (!form.isTouched("price") && !form.isTouched("tax")) values.tax = initial.tax;
+    if (values.price === "" && !form.isTouched("tax")) values.tax = store.get(usualTaxAtom)(values);
     return {
       values,
       isOwn: (field) => values[field] !== "" && (isStoredRow || form.isTouched(field)),

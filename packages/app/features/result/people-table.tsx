@@ -88,7 +88,7 @@ export function PersonFigures({
         className={
           columns
             ? "flex-1 flex-row items-center gap-0.5"
-            : "shrink grow basis-[7rem] flex-row items-center gap-0.5"
+            : "shrink grow basis-28 flex-row items-center gap-0.5"
         }
       >
         <Text strong={isHead} className="shrink">

@@ -44,7 +44,7 @@ export function ResultPage({
   const columns = columnsFor(
     bill.lines,
     useContentWidth(),
-    TYPE_SCALE.sm.fontSize * useTextScale(),
+    TYPE_SCALE.xs.fontSize * useTextScale(),
   );
   const scrollView = useRef<ScrollView>(null);
   const heightAboveTransfers = useRef(0);
@@ -67,11 +67,13 @@ export function ResultPage({
                 scrollView.current?.scrollTo({ y: heightAboveTransfers.current })
               }
             />
-            <PeopleTable
-              lines={bill.lines}
-              columns={columns}
-              renderPerson={(person) => <OpenablePerson {...person} bill={bill} />}
-            />
+            <TextBlock size="xs">
+              <PeopleTable
+                lines={bill.lines}
+                columns={columns}
+                renderPerson={(person) => <OpenablePerson {...person} bill={bill} />}
+              />
+            </TextBlock>
           </View>
           <TransfersCard bill={bill} density="roomy" />
           <PaymentsCard report={bill} />
@@ -98,7 +100,11 @@ function OpenablePerson({ bill, ...person }: PersonProps & { bill: Bill }): Reac
       >
         <PersonFigures {...person} arrow={<DisclosureArrow isOpen={isOpen} />} />
       </Disclosure>
-      {isOpen && <PersonDetails report={bill} line={person.line} household={person.household} />}
+      {isOpen && (
+        <TextBlock size="sm">
+          <PersonDetails report={bill} line={person.line} household={person.household} />
+        </TextBlock>
+      )}
     </>
   );
 }

@@ -33,7 +33,7 @@ function FreshResult({ report }: { report: Report }): ReactNode {
   const saved = findSaved(report, useAtomValue(historyAtom));
   const [openedAt] = useState(() => new Date().toISOString());
   const [wasSent, setWasSent] = useState(false);
-  const save = (): boolean => trySaving(() => saveReport(report, openedAt));
+  const save = (): boolean => trySaving(() => saveReport(report));
 
   return (
     <ResultPage

@@ -6,7 +6,7 @@ const COMMA = 0.3;
 const GUTTER = 0.6;
 const RATIO_WIDTH = 2.7;
 const RECEIVES_WIDTH = 4.3;
-const PAYS_WIDTH = 2.7;
+const PAYS_WIDTH = 3.2;
 const SHORTEST_NAME_WIDTH = 5;
 const USUAL_NAME_WIDTH = 6.5;
 

@@ -116,6 +116,9 @@ export function footnotesOf(report: Report): string[] {
   const unit = formatYen(report.roundingUnit);
   const amount = formatYen(Math.max(1, Math.abs(largestShift(report.lines).shiftYen)));
   return [
+    ...(report.payments
+      ? [t`Each balance is the whole amount, including what was already paid.`]
+      : []),
     t`Paid counts only what was used. The ratios add up to ${ratioSum}.`,
     t`Rounded to ${unit}, which moves nobody by more than ${amount}.`,
     ...describeLargeShifts(report),

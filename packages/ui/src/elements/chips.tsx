@@ -40,7 +40,7 @@ export function Chips<Value>({
             onPress={select}
             {...pressOnSpace(select)}
             className={clsx(
-              "min-h-11 min-w-11 grow items-center justify-center rounded-md border px-2 active:opacity-70",
+              "min-h-11 min-w-11 grow items-center justify-center rounded-md border px-1 active:opacity-70",
               isSelected ? "border-primary bg-tint" : "border-background",
             )}
           >

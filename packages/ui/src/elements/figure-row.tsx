@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { mergeClasses } from "../utils/merge-classes";
 import { Text, type TextProps } from "./text";
 
-type FigureRowProps = Pick<TextProps, "size" | "strong" | "color" | "className"> & {
+type FigureRowProps = Pick<TextProps, "size" | "strong" | "color" | "isLimited" | "className"> & {
   figure: string;
   children: ReactNode;
 };

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactNode, Ref } from "react";
+import { type ReactNode, type Ref, useLayoutEffect, useRef } from "react";
 import { View, type ViewProps } from "react-native";
 
 export type ListHandle<Item> = FlashListRef<Item>;
@@ -12,14 +12,16 @@ function RowGap(): ReactNode {
   return <View className="h-2" />;
 }
 
-/** A row that was just removed may still report its size, of 0, and FlashList throws at that. */
+/**
+ * A size can arrive after its cell was reused for another row. The handler of that time would look
+ * for a row that may be gone, and throw.
+ */
 function Cell({ onLayout, ...props }: ViewProps): ReactNode {
-  return (
-    <View
-      {...props}
-      onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}
-    />
-  );
+  const latest = useRef(onLayout);
+  useLayoutEffect(() => {
+    latest.current = onLayout;
+  });
+  return <View {...props} onLayout={(event) => latest.current?.(event)} />;
 }
 
 /** Rows are recycled, so they must keep no state of their own. */

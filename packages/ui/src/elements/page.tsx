@@ -42,7 +42,9 @@ export function Page({ title, subtitle, onBack, headerActions, children }: PageP
               {onBack && (
                 <Button label={t`Back`} icon={BackIcon} iconOnly variant="ghost" onPress={onBack} />
               )}
-              <View className={onBack ? "shrink grow basis-20 py-1 pr-2" : "max-w-full grow pl-2"}>
+              <View
+                className={onBack ? "shrink grow basis-20 py-1 pr-2" : "max-w-full grow py-2 pl-2"}
+              >
                 <Heading level={1} numberOfLines={2}>
                   {title}
                 </Heading>
