@@ -136,7 +136,6 @@ export type PersonChoices = z.infer<typeof personChoicesSchema>;
 export type Language = (typeof LANGUAGES)[number];
 export type TaxPercent = (typeof TAX_PERCENTS)[number];
 export type RoundingUnit = Calculation["roundingUnit"];
-export type DishSnapshot = Calculation["dishes"][number];
 export type CalcLine = Calculation["lines"][number];
 export type Transfer = Calculation["transfers"][number];
 export type NamedParticipant = Pick<Participant, "id" | "name">;

@@ -3,7 +3,7 @@
 import { createElement, useImperativeHandle, useLayoutEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 
-export const keyboard = { focused: undefined, mounts: 0 };
+export const keyboard = { focused: undefined };
 
 function createInput() {
   const input = {
@@ -40,7 +40,6 @@ export default function TextInput({ ref, ...props }) {
     input.selection = props.selection ?? input.selection;
   });
   useLayoutEffect(() => {
-    keyboard.mounts += 1;
     if (input.props.autoFocus) input.focus();
     return () => {
       if (keyboard.focused === input) keyboard.focused = undefined;

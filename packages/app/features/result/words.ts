@@ -90,7 +90,7 @@ export function describeTransfer({ payer, receiver, amount }: NamedTransfer): st
   return t`${payer} pays ${receiver} ${amount}`;
 }
 
-export function describePayment({ payer, receiver, amount }: NamedTransfer): string {
+function describePayment({ payer, receiver, amount }: NamedTransfer): string {
   return t`${payer} has already paid ${receiver} ${amount}`;
 }
 
