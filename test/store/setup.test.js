@@ -13,11 +13,11 @@ import {
   untickDishesAtom,
 } from "@splitter/app/atoms/setup-actions";
 import {
-  addPeople,
+  addParticipants,
   applyLastRatios,
   BLANK_SETUP,
   earlierTransfers,
-  removePerson,
+  removeParticipant,
   setHad,
   setPaysWith,
   setRatioText,
@@ -143,10 +143,10 @@ describe("with beef ¥3,000 from A and rice ¥1,000 from B, at ratios 1, 2.5 and
     me.cook("sushi", "2026-05-14", "D", 900);
     me.set(tickDishesAtom, ["sushi"]);
     me.edit(setRatioText, "D", "0");
-    me.edit(addPeople, ["E"]);
+    me.edit(addParticipants, ["E"]);
     me.edit(applyLastRatios, me.get(historyAtom));
     expect(me.ratios()).toEqual({ A: 1, B: 3, D: 0, E: 1 });
-    me.edit(addPeople, ["C"]);
+    me.edit(addParticipants, ["C"]);
     expect(me.report().lines[2]).toMatchObject({ participantId: "C", ratio: 0.5, paysWithId: "A" });
   });
 
@@ -159,8 +159,8 @@ describe("with beef ¥3,000 from A and rice ¥1,000 from B, at ratios 1, 2.5 and
     me.edit(setPaysWith, "A", "B");
     me.edit(setPaysWith, "B", "C");
     expect(heads()).toBe("CC-");
-    me.edit(removePerson, "C");
-    me.edit(addPeople, ["C"]);
+    me.edit(removeParticipant, "C");
+    me.edit(addParticipants, ["C"]);
     expect(heads()).toBe("---");
   });
 
@@ -175,7 +175,7 @@ describe("with beef ¥3,000 from A and rice ¥1,000 from B, at ratios 1, 2.5 and
     me.set(deleteParticipantAtom, { id: "C", name: "C" });
     me.buy("curry", "later", "A", 800);
     me.set(reopenCalculationAtom, me.get(historyAtom)[0]);
-    me.edit(removePerson, "C");
+    me.edit(removeParticipant, "C");
     me.markPaid("B");
     expect(me.transfers()).toEqual(["B>A 500", "C>A 200"]);
     expect(me.report()).toMatchObject({

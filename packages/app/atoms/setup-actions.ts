@@ -1,5 +1,5 @@
 import {
-  addPeople,
+  addParticipants,
   BLANK_SETUP,
   type Calculation,
   extendParty,
@@ -98,7 +98,7 @@ export const addByNameAtom: Action<[name: string]> = atom(null, (get, set, typed
   const { id, name } = set(findOrAddParticipantAtom, typedName);
   if (get(listedAtom).some((person) => person.id === id))
     throw new Refusal({ reason: "already-listed", name });
-  set(editSetupAtom, (setup) => addPeople(setup, [id]));
+  set(editSetupAtom, (setup) => addParticipants(setup, [id]));
 });
 
 /** From here on, a tick on another dish has to say which party it is for. */

@@ -18,6 +18,6 @@ export { dishShareYen, skipped, sumOfRatios } from "./settlement/shares";
 export { tallySpending } from "./settlement/spending";
 export * from "./setup/calculate";
 export * from "./setup/corrections";
+export * from "./setup/participant-edits";
 export * from "./setup/party-edits";
-export * from "./setup/people-edits";
 export * from "./used-cost";

@@ -90,7 +90,7 @@ export const calculationSchema = z
   );
 
 /** A missing field means that the organiser has not said. */
-const personChoicesSchema = z.object({
+const participantChoicesSchema = z.object({
   /** A "buyer" came in with a ticked dish, and leaves again if that tick was a slip. */
   presence: z.optional(z.enum(["buyer", "added", "removed"])),
   ratioText: z.optional(text),
@@ -101,7 +101,7 @@ const personChoicesSchema = z.object({
 const setupSchema = z.object({
   dishIds: ids,
   /** By participant id. */
-  people: z.record(text, personChoicesSchema),
+  people: z.record(text, participantChoicesSchema),
   /** The organiser's ticks on earlier transfers, by each one's key. */
   paid: z.record(text, z.boolean()),
   /** The party that these choices were last calculated for. */
@@ -132,7 +132,7 @@ export type Ingredient = z.infer<typeof ingredientSchema>;
 export type Calculation = z.infer<typeof calculationSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 export type Setup = z.infer<typeof setupSchema>;
-export type PersonChoices = z.infer<typeof personChoicesSchema>;
+export type ParticipantChoices = z.infer<typeof participantChoicesSchema>;
 export type Language = (typeof LANGUAGES)[number];
 export type TaxPercent = (typeof TAX_PERCENTS)[number];
 export type RoundingUnit = Calculation["roundingUnit"];

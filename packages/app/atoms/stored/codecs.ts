@@ -67,7 +67,7 @@ export function listCodec<Row extends { id: string }>(
       if (Array.isArray(whole)) return sortOut(whole, []);
       const { records, scraps } = salvageRecords(raw);
       // With no scrap, records may still have been cut off whole. The text's end stands for them.
-      return sortOut(records, scraps.length > 0 ? scraps : [raw.slice(-2)]);
+      return sortOut(records, scraps.length > 0 ? scraps : [raw.slice(-30)]);
     },
   };
 }

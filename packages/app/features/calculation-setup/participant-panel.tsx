@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { listedAtom, tickedDishesAtom } from "@splitter/app/atoms/setup";
 import type { ListedParticipant } from "@splitter/core";
-import { removePerson, setHad, setPaysWith, skipped } from "@splitter/core";
+import { removeParticipant, setHad, setPaysWith, skipped } from "@splitter/core";
 import {
   Button,
   Caption,
@@ -67,7 +67,7 @@ export function ParticipantPanel({ person }: { person: ListedParticipant }): Rea
           color="subtle"
           compact
           className="-ml-2 self-start"
-          onPress={() => editSetup((setup) => removePerson(setup, id))}
+          onPress={() => editSetup((setup) => removeParticipant(setup, id))}
         />
       )}
     </View>

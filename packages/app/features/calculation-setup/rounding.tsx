@@ -49,7 +49,9 @@ export function RoundingPicker(): ReactNode {
 export function RoundingEffect(): ReactNode {
   const effect = useAtomValue(effectAtom);
   const choose = useSetAtom(chooseRoundingUnitAtom);
-  if (!effect) return <Caption>{t`Tick the dishes, then add everyone who ate.`}</Caption>;
+  const hasDishes = useAtomValue(factsAtom).dishes.length > 0;
+  if (!effect)
+    return !hasDishes && <Caption>{t`Tick the dishes, then add everyone who ate.`}</Caption>;
   const { shift, gentlerUnit } = effect;
   if (shift.shiftYen === 0)
     return <Caption>{t`Rounding moves nobody by as much as a yen.`}</Caption>;

@@ -6,7 +6,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { CalculateFooter } from "./calculate-footer";
 import { PaidSection } from "./paid-section";
-import { PeopleSection } from "./people-section";
+import { ParticipantsSection } from "./participants-section";
 import { RecentDishes } from "./recent-dishes";
 
 export function CalculationSetupScreen(): ReactNode {
@@ -16,7 +16,7 @@ export function CalculationSetupScreen(): ReactNode {
         <StorageNotice />
         <RecentDishes />
         <PaidSection />
-        <PeopleSection />
+        <ParticipantsSection />
       </FormScroll>
     </Page>
   );

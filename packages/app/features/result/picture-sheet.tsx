@@ -5,8 +5,8 @@ import { Text, TextBlock, ThemeScope, TYPE_SCALE } from "@splitter/ui";
 import { type ReactNode, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { DishesCard } from "./dishes-card";
+import { ParticipantFigures, ParticipantTable } from "./participant-table";
 import { PaymentsCard } from "./payments-card";
-import { PeopleTable, PersonFigures } from "./people-table";
 import { columnsFor } from "./table-layout";
 import { TransfersCard } from "./transfers-card";
 import { type Bill, footnotesOf } from "./words";
@@ -54,10 +54,10 @@ export function PictureSheet({ bill, extent, onDrawn }: SheetRequest & { bill: B
           />
           <PaymentsCard report={bill} />
           {extent !== "transfers-only" && (
-            <PeopleTable
+            <ParticipantTable
               lines={bill.lines}
               columns={columns}
-              renderPerson={(person) => <PersonFigures {...person} />}
+              renderPerson={(person) => <ParticipantFigures {...person} />}
             />
           )}
           <DishesCard

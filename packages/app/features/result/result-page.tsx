@@ -17,9 +17,14 @@ import { useAtomValue } from "jotai";
 import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { DishesCard } from "./dishes-card";
+import { ParticipantDetails } from "./participant-details";
+import {
+  describeParticipant,
+  ParticipantFigures,
+  type ParticipantProps,
+  ParticipantTable,
+} from "./participant-table";
 import { PaymentsCard } from "./payments-card";
-import { describePerson, PeopleTable, PersonFigures, type PersonProps } from "./people-table";
-import { PersonDetails } from "./person-details";
 import { ResultActions, type ResultActionsProps } from "./result-actions";
 import { Summary } from "./summary";
 import { columnsFor } from "./table-layout";
@@ -68,10 +73,10 @@ export function ResultPage({
               }
             />
             <TextBlock size="xs">
-              <PeopleTable
+              <ParticipantTable
                 lines={bill.lines}
                 columns={columns}
-                renderPerson={(person) => <OpenablePerson {...person} bill={bill} />}
+                renderPerson={(person) => <OpenableParticipant {...person} bill={bill} />}
               />
             </TextBlock>
           </View>
@@ -88,21 +93,21 @@ export function ResultPage({
   );
 }
 
-function OpenablePerson({ bill, ...person }: PersonProps & { bill: Bill }): ReactNode {
+function OpenableParticipant({ bill, ...person }: ParticipantProps & { bill: Bill }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Disclosure
-        aria-label={describePerson(person)}
+        aria-label={describeParticipant(person)}
         isOpen={isOpen}
         onPress={() => setIsOpen(!isOpen)}
         className="-my-0.5"
       >
-        <PersonFigures {...person} arrow={<DisclosureArrow isOpen={isOpen} />} />
+        <ParticipantFigures {...person} arrow={<DisclosureArrow isOpen={isOpen} />} />
       </Disclosure>
       {isOpen && (
         <TextBlock size="sm">
-          <PersonDetails report={bill} line={person.line} household={person.household} />
+          <ParticipantDetails report={bill} line={person.line} household={person.household} />
         </TextBlock>
       )}
     </>

@@ -103,11 +103,12 @@ export function describeCorrection({ createdAt, replacedTotalYen }: Bill): strin
 
 /** Names everyone whom rounding moves by a whole unit or more. */
 function describeLargeShifts(report: Report): string[] {
-  // Shifts are in whole yen, so one of ¥1 is mostly half a yen.
-  const largeYen = Math.max(2, report.roundingUnit);
   const isAllRoundedAway = outcomeOf(report) === "rounded-away";
   return householdsOf(report.lines)
-    .filter(({ shiftYen }) => Math.abs(shiftYen) >= largeYen || (isAllRoundedAway && shiftYen < 0))
+    .filter(
+      ({ shiftYen, exactShiftYen }) =>
+        Math.abs(exactShiftYen) > report.roundingUnit - 1e-6 || (isAllRoundedAway && shiftYen < 0),
+    )
     .map(({ head, shiftYen }) => describeShift({ name: head.nameSnapshot, shiftYen }));
 }
 

@@ -17,6 +17,8 @@ export type Household = {
   unroundedYen: number;
   /** What rounding gave them (positive) or cost them (negative), in whole yen. */
   shiftYen: number;
+  /** The same, with its fraction. */
+  exactShiftYen: number;
 };
 
 export function householdsOf(lines: readonly CalcLine[]): Household[] {
@@ -30,8 +32,14 @@ export function householdsOf(lines: readonly CalcLine[]): Household[] {
       const size = Math.round(Math.abs(yen) + (paid + share) * 32 * Number.EPSILON);
       return yen < 0 ? 0 - size : size;
     };
-    const shiftYen = toWholeYen(head.balanceYen - (paid - share));
-    return { head, others, unroundedYen: toWholeYen(paid - share), shiftYen };
+    const exactShiftYen = head.balanceYen - (paid - share);
+    return {
+      head,
+      others,
+      unroundedYen: toWholeYen(paid - share),
+      shiftYen: toWholeYen(exactShiftYen),
+      exactShiftYen,
+    };
   });
 }
 

@@ -1,13 +1,18 @@
 import { couldBeOneParty } from "../dates";
 import type { Calculation, Dish, Report, Setup } from "../model";
 import { standingEntries } from "./corrections";
-import { addPeople, changePeople, choicesIn, withMembership } from "./people-edits";
+import {
+  addParticipants,
+  changeParticipants,
+  choicesIn,
+  withMembership,
+} from "./participant-edits";
 
 export const BLANK_SETUP: Setup = { dishIds: [], people: {}, paid: {} };
 
 /** Once listed, a buyer stays in the split even if their receipt proves to be someone else's. */
 export function keepBuyers(setup: Setup, buyerIds: Iterable<string>): Setup {
-  return changePeople(setup, buyerIds, (choices) =>
+  return changeParticipants(setup, buyerIds, (choices) =>
     choices.presence ? choices : { ...choices, presence: "buyer" },
   );
 }
@@ -42,7 +47,7 @@ export function tickDishes(
     .find((saved) => ids.some((id) => saved.dishIds.includes(id)));
   if (!entry) return { ...setup, dishIds };
   const saved = { ...setupOf(entry), dishIds };
-  return changePeople(saved, Object.keys(setup.people), (choices, id) => ({
+  return changeParticipants(saved, Object.keys(setup.people), (choices, id) => ({
     ...choices,
     ...setup.people[id],
   }));
@@ -54,7 +59,7 @@ export function untickDishes(
   theirBuyerIds: Iterable<string>,
 ): Setup {
   const unticked = { ...setup, dishIds: withMembership(setup.dishIds, ids, false) };
-  return changePeople(unticked, theirBuyerIds, (choices) => {
+  return changeParticipants(unticked, theirBuyerIds, (choices) => {
     const { presence, ...rest } = choices;
     return presence === "buyer" ? rest : choices;
   });
@@ -63,7 +68,7 @@ export function untickDishes(
 /** Notes that a result was shown for these choices, and under which id if it is in History. */
 export function markCalculated(setup: Setup, report: Report, savedId?: string): Setup {
   return {
-    ...addPeople(
+    ...addParticipants(
       setup,
       report.lines.map((line) => line.participantId),
     ),

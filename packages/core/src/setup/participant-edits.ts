@@ -1,7 +1,7 @@
 import {
   type CalcLine,
   type Calculation,
-  type PersonChoices,
+  type ParticipantChoices,
   RATIO_STEP,
   type Setup,
 } from "../model";
@@ -18,10 +18,10 @@ export function withMembership(
   return isIn ? [...rest, ...changed] : rest;
 }
 
-export function changePeople(
+export function changeParticipants(
   setup: Setup,
   ids: Iterable<string>,
-  change: (choices: PersonChoices, id: string) => PersonChoices,
+  change: (choices: ParticipantChoices, id: string) => ParticipantChoices,
 ): Setup {
   const people = { ...setup.people };
   for (const id of ids) people[id] = change(people[id] ?? {}, id);
@@ -29,21 +29,25 @@ export function changePeople(
 }
 
 /** Saying anything about someone also says that they were there. */
-function choose(setup: Setup, id: string, choices: PersonChoices): Setup {
-  return changePeople(setup, [id], (before) => ({ ...before, presence: "added", ...choices }));
+function choose(setup: Setup, id: string, choices: ParticipantChoices): Setup {
+  return changeParticipants(setup, [id], (before) => ({
+    ...before,
+    presence: "added",
+    ...choices,
+  }));
 }
 
-export function addPeople(setup: Setup, ids: readonly string[]): Setup {
-  return changePeople(setup, ids, (choices) => ({ ...choices, presence: "added" }));
+export function addParticipants(setup: Setup, ids: readonly string[]): Setup {
+  return changeParticipants(setup, ids, (choices) => ({ ...choices, presence: "added" }));
 }
 
 function moveHousehold(setup: Setup, fromId: string, toId: string | null): Setup {
-  return changePeople(setup, Object.keys(setup.people), (choices) =>
+  return changeParticipants(setup, Object.keys(setup.people), (choices) =>
     choices.paysWithId === fromId ? { ...choices, paysWithId: toId } : choices,
   );
 }
 
-export function removePerson(setup: Setup, id: string): Setup {
+export function removeParticipant(setup: Setup, id: string): Setup {
   return choose(moveHousehold(setup, id, null), id, { presence: "removed" });
 }
 
@@ -71,7 +75,7 @@ export function setPaysWith(setup: Setup, id: string, headId: string | null): Se
   return choose(joined, headId, { paysWithId: null });
 }
 
-export function choicesIn({ ratio, paysWithId }: CalcLine): PersonChoices {
+export function choicesIn({ ratio, paysWithId }: CalcLine): ParticipantChoices {
   return { ratioText: String(ratio), paysWithId: paysWithId ?? null };
 }
 
@@ -80,7 +84,7 @@ export function choicesIn({ ratio, paysWithId }: CalcLine): PersonChoices {
  * wait for those who are not listed yet. Nothing that the organiser has said is changed.
  */
 export function applyLastRatios(setup: Setup, history: readonly Calculation[]): Setup {
-  const remembered = new Map<string, PersonChoices>();
+  const remembered = new Map<string, ParticipantChoices>();
   for (const entry of history) {
     for (const line of entry.lines) {
       const wasAtLast = entry === history.at(-1);
@@ -90,5 +94,8 @@ export function applyLastRatios(setup: Setup, history: readonly Calculation[]): 
       });
     }
   }
-  return changePeople(setup, remembered.keys(), (said, id) => ({ ...remembered.get(id), ...said }));
+  return changeParticipants(setup, remembered.keys(), (said, id) => ({
+    ...remembered.get(id),
+    ...said,
+  }));
 }

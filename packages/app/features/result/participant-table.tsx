@@ -7,16 +7,20 @@ import { View } from "react-native";
 import type { Columns } from "./table-layout";
 import { describeBalance } from "./words";
 
-export type PersonProps = { line: CalcLine; household: Household; columns?: Columns };
+export type ParticipantProps = { line: CalcLine; household: Household; columns?: Columns };
 
-type PeopleTableProps = {
+type ParticipantTableProps = {
   lines: readonly CalcLine[];
   /** Without them, each person's figures stand under their name. */
   columns?: Columns;
-  renderPerson: (person: PersonProps) => ReactNode;
+  renderPerson: (person: ParticipantProps) => ReactNode;
 };
 
-export function PeopleTable({ lines, columns, renderPerson }: PeopleTableProps): ReactNode {
+export function ParticipantTable({
+  lines,
+  columns,
+  renderPerson,
+}: ParticipantTableProps): ReactNode {
   return (
     <View>
       {columns && (
@@ -66,19 +70,19 @@ function labelledFigures({ ratio, paidYen, shareYen }: CalcLine): string[] {
 }
 
 /** A row as a screen reader says it, since that sees no columns. */
-export function describePerson({ line, household }: PersonProps): string {
+export function describeParticipant({ line, household }: ParticipantProps): string {
   const name = household.head.nameSnapshot;
   const balance =
     line === household.head ? Object.values(describeBalance(household)) : [t`Pays with ${name}`];
   return joinFacts(line.nameSnapshot, ...labelledFigures(line), ...balance);
 }
 
-export function PersonFigures({
+export function ParticipantFigures({
   line,
   household,
   columns,
   arrow,
-}: PersonProps & { arrow?: ReactNode }): ReactNode {
+}: ParticipantProps & { arrow?: ReactNode }): ReactNode {
   const isHead = line === household.head;
   const { label, amount } = describeBalance(household);
   const color = line.balanceYen > 0 ? "primary" : "foreground";

@@ -4,7 +4,7 @@ import { rosterAtom } from "@splitter/app/atoms/participants";
 import { listedAtom } from "@splitter/app/atoms/setup";
 import { addByNameAtom } from "@splitter/app/atoms/setup-actions";
 import { ParticipantNameForm } from "@splitter/app/components/participant-name-form";
-import { addPeople, applyLastRatios, removePerson } from "@splitter/core";
+import { addParticipants, applyLastRatios, removeParticipant } from "@splitter/core";
 import { Button, Caption, Heading, HistoryIcon, Text, ToggleChip, WrapRow } from "@splitter/ui";
 import { useAtom, useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
@@ -13,7 +13,7 @@ import { newNameAtom } from "./new-name-atom";
 import { ParticipantRow } from "./participant-row";
 import { useEditSetup } from "./use-edit-setup";
 
-export function PeopleSection(): ReactNode {
+export function ParticipantsSection(): ReactNode {
   const listed = useAtomValue(listedAtom);
   const history = useAtomValue(historyAtom);
   const editSetup = useEditSetup();
@@ -33,8 +33,8 @@ export function PeopleSection(): ReactNode {
         )}
       </View>
       <View className="gap-2 rounded-lg bg-tint p-3">
-        <OtherPeople />
-        <NewPerson />
+        <OtherParticipants />
+        <NewParticipant />
       </View>
       {listed.length > 0 && (
         <Caption>
@@ -49,7 +49,7 @@ export function PeopleSection(): ReactNode {
 }
 
 /** A name stays in its place once added, so that the next one is where the finger expects it. */
-function OtherPeople(): ReactNode {
+function OtherParticipants(): ReactNode {
   const roster = useAtomValue(rosterAtom);
   const listed = new Map(useAtomValue(listedAtom).map((person) => [person.id, person]));
   const editSetup = useEditSetup();
@@ -65,7 +65,7 @@ function OtherPeople(): ReactNode {
           compact
           onPress={() =>
             editSetup((setup) =>
-              addPeople(
+              addParticipants(
                 setup,
                 others.map(({ id }) => id),
               ),
@@ -80,7 +80,9 @@ function OtherPeople(): ReactNode {
             label={name}
             checked={listed.has(id)}
             onChange={(isIn) =>
-              editSetup((setup) => (isIn ? addPeople(setup, [id]) : removePerson(setup, id)))
+              editSetup((setup) =>
+                isIn ? addParticipants(setup, [id]) : removeParticipant(setup, id),
+              )
             }
           />
         ))}
@@ -89,7 +91,7 @@ function OtherPeople(): ReactNode {
   );
 }
 
-function NewPerson(): ReactNode {
+function NewParticipant(): ReactNode {
   const [text, setText] = useAtom(newNameAtom);
   const addByName = useSetAtom(addByNameAtom);
   return (

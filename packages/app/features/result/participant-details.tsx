@@ -23,7 +23,7 @@ const FIRST_DISHES = 10;
 
 type TraceProps = { report: Report; line: CalcLine };
 
-export function PersonDetails({
+export function ParticipantDetails({
   report,
   line,
   household,
