@@ -55,7 +55,7 @@ test("5. Weighted split", async ({ page, app }) => {
   await tickCurry(app, { A: 7000, B: 0 });
   await app.fill({ "Ratio for A": "3", "Ratio for B": "4" });
   await app.tap("Calculate");
-  await expect(page.getByTestId("person")).toContainText(["¥7,000¥3,000", "¥0¥4,000"]);
+  await expect(page.getByTestId("result-line")).toContainText(["¥7,000¥3,000", "¥0¥4,000"]);
   await expect(app.transfers()).toHaveText(["B pays A ¥4,000"]);
 });
 
@@ -64,7 +64,7 @@ test("6. Rounding", async ({ page, app }) => {
   await app.tap("Add everyone");
   await app.choose("Rounding unit", "¥50");
   await app.tap("Calculate");
-  await expect(page.getByTestId("person").first()).toContainText("receives¥650");
+  await expect(page.getByTestId("result-line").first()).toContainText("receives¥650");
   await expect(app.transfers()).toHaveText(["B pays A ¥350", "C pays A ¥300"]);
 });
 

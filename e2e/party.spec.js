@@ -104,7 +104,7 @@ test("the party, typed in, settles at ¥100, is saved, and survives a restart", 
   expect((await app.transfers().allTextContents()).sort()).toEqual(
     partyAt100.transfers.map(sentenceOf).sort(),
   );
-  await expect(page.getByTestId("person")).toHaveText(
+  await expect(page.getByTestId("result-line")).toHaveText(
     partyAt100.lines.map(
       ({ participantId, balanceYen, paidYen, shareYen }) =>
         new RegExp(
@@ -203,7 +203,7 @@ test("eight people and the first transfer fit one screen, and a jump lands on th
   app,
 }) => {
   await app.open("/result", partySetUp);
-  for (const row of [page.getByTestId("person").first(), app.transfers().first()])
+  for (const row of [page.getByTestId("result-line").first(), app.transfers().first()])
     await expect(row).toBeInViewport({ ratio: 1 });
 
   await page.setViewportSize({ width: 320, height: 400 });

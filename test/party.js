@@ -52,13 +52,13 @@ export function storeOfSpending(spending) {
 
 /** The store with all its dishes and people set up, so that /result shows them. */
 export function setUp(store, lastRoundingUnit = 1, choicesOf = () => ({})) {
-  const people = store.participants.map(({ id }, index) => [
+  const choices = store.participants.map(({ id }, index) => [
     id,
     { presence: "added", ...choicesOf(index) },
   ]);
   const setup = {
     dishIds: store.dishes.map(({ id }) => id),
-    people: Object.fromEntries(people),
+    participants: Object.fromEntries(choices),
     paid: {},
   };
   return { ...store, settings: { lastRoundingUnit, setup } };

@@ -52,7 +52,7 @@ export async function tour({ page, app, store, language }, inspect) {
     setUp(store, 100, (index) => index === 1 && { skippedDishIds: ["d0"], paysWithId: "p2" }),
   );
   await inspect("result");
-  await page.getByTestId("person").first().getByRole("button").tap();
+  await page.getByTestId("result-line").first().getByRole("button").tap();
   await inspect("person");
   await page.getByTestId("transfers").scrollIntoViewIfNeeded();
   await inspect("transfers");

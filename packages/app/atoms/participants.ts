@@ -26,9 +26,9 @@ export function findOrAddParticipant(
 ): NamedParticipant & { isNew: boolean } {
   const known = findByName(stores.read("participants"), name);
   if (known) return { ...known, isNew: false };
-  const person = { id: newId(), name, createdAt: new Date().toISOString() };
-  stores.update("participants", (roster) => [...roster, person]);
-  return { ...person, isNew: true };
+  const participant = { id: newId(), name, createdAt: new Date().toISOString() };
+  stores.update("participants", (roster) => [...roster, participant]);
+  return { ...participant, isNew: true };
 }
 
 export const findOrAddParticipantAtom: Action<[name: string], NamedParticipant> =
@@ -38,7 +38,7 @@ export const findOrAddParticipantAtom: Action<[name: string], NamedParticipant> 
 export const saveParticipantAtom: Action<[name: string, id?: string]> = writeAction(
   (stores, name, id = newId()) =>
     stores.update("participants", (roster) => {
-      const before = roster.find((person) => person.id === id);
+      const before = roster.find((participant) => participant.id === id);
       const namesake = findByName(without(roster, id), name);
       // Two stored people whose names fold alike may each keep theirs.
       const keepsName =
@@ -66,11 +66,13 @@ function whyNotDeletable(stores: Stores, { id, name }: NamedParticipant): WriteP
 export const whyNotDeletableAtom: Action<[NamedParticipant], WriteProblem | undefined> =
   writeAction(whyNotDeletable);
 
-export const deleteParticipantAtom: Action<[NamedParticipant]> = writeAction((stores, person) => {
-  const problem = whyNotDeletable(stores, person);
-  if (problem) throw new Refusal(problem);
-  if (stores.read("ingredients").some((row) => row.buyerId === person.id)) {
-    stores.update("ingredients", (rows) => rows.filter((row) => row.buyerId !== person.id));
-  }
-  stores.update("participants", (roster) => without(roster, person.id));
-});
+export const deleteParticipantAtom: Action<[NamedParticipant]> = writeAction(
+  (stores, participant) => {
+    const problem = whyNotDeletable(stores, participant);
+    if (problem) throw new Refusal(problem);
+    if (stores.read("ingredients").some((row) => row.buyerId === participant.id)) {
+      stores.update("ingredients", (rows) => rows.filter((row) => row.buyerId !== participant.id));
+    }
+    stores.update("participants", (roster) => without(roster, participant.id));
+  },
+);

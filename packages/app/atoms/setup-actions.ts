@@ -96,7 +96,7 @@ export const untickDishesAtom: Action<[ids: readonly string[]]> = atom(null, (ge
 
 export const addByNameAtom: Action<[name: string]> = atom(null, (get, set, typedName) => {
   const { id, name } = set(findOrAddParticipantAtom, typedName);
-  if (get(listedAtom).some((person) => person.id === id))
+  if (get(listedAtom).some((participant) => participant.id === id))
     throw new Refusal({ reason: "already-listed", name });
   set(editSetupAtom, (setup) => addParticipants(setup, [id]));
 });

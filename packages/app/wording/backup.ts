@@ -5,7 +5,7 @@ import {
   type Collections,
   MAX_BACKUP_MEGABYTES,
 } from "@splitter/core";
-import { countDishes, countIngredients, countPeople, formatTime, joinFacts } from "./formats";
+import { countDishes, countIngredients, countParticipants, formatTime, joinFacts } from "./formats";
 
 type Lists = Omit<Collections, "settings">;
 
@@ -26,7 +26,7 @@ function describeContents({ dishes, ingredients, participants, calculations }: L
   const saved = plural(count, { one: "# saved calculation", other: "# saved calculations" });
   return [
     joinFacts(countDishes(dishes.length), countIngredients(ingredients.length)),
-    joinFacts(countPeople(participants.length), saved),
+    joinFacts(countParticipants(participants.length), saved),
   ].join("\n");
 }
 

@@ -79,6 +79,6 @@ export function countIngredients(count: number): string {
   return plural(count, { one: "# ingredient", other: "# ingredients" });
 }
 
-export function countPeople(count: number): string {
+export function countParticipants(count: number): string {
   return plural(count, { one: "# person", other: "# people" });
 }

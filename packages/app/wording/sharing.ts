@@ -10,12 +10,12 @@ export function describeShift({ name, shiftYen }: Shift): string {
 
 /** Who skipped a dish, or who alone had it if that is shorter. Undefined when everyone had it. */
 export function describeWhoHad(
-  people: readonly { name: string; skippedDishIds?: readonly string[] }[],
+  participants: readonly { name: string; skippedDishIds?: readonly string[] }[],
   dishId: string,
 ): string | undefined {
-  const without = people.filter((person) => skipped(person, dishId));
+  const without = participants.filter((participant) => skipped(participant, dishId));
   if (without.length === 0) return undefined;
-  const had = people.filter((person) => !without.includes(person));
+  const had = participants.filter((participant) => !without.includes(participant));
   if (had.length === 0) return t`Nobody had this`;
   const isFew = had.length < without.length;
   const names = formatList((isFew ? had : without).map(({ name }) => name));

@@ -101,7 +101,7 @@ const participantChoicesSchema = z.object({
 const setupSchema = z.object({
   dishIds: ids,
   /** By participant id. */
-  people: z.record(text, participantChoicesSchema),
+  participants: z.record(text, participantChoicesSchema),
   /** The organiser's ticks on earlier transfers, by each one's key. */
   paid: z.record(text, z.boolean()),
   /** The party that these choices were last calculated for. */

@@ -6,8 +6,8 @@ import {
   expectNoText,
   expectText,
   openApp,
-  personRow,
   restartApp,
+  resultLine,
   setUpEveryone,
   tap,
   transfers,
@@ -70,7 +70,7 @@ test("6. Rounding", async () => {
   await choose("Rounding unit", "¥50");
   await tap("Calculate");
   for (const [index, balance] of [/receives¥650$/, /pays¥350$/, /pays¥300$/].entries()) {
-    expect(personRow(index)).toHaveTextContent(balance);
+    expect(resultLine(index)).toHaveTextContent(balance);
   }
   expect(transfers()).toEqual(["B pays A ¥350", "C pays A ¥300"]);
 });

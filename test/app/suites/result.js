@@ -8,8 +8,8 @@ import {
   expectNoText,
   expectText,
   openApp,
-  personRow,
   restartApp,
+  resultLine,
   settleDown,
   tap,
   taps,
@@ -35,8 +35,8 @@ test("it shows the totals and each person's figures, and on a tap what rounding 
     "2 payments to even out",
     /Rounded to ¥50, which moves nobody by more than ¥33/,
   );
-  expect(personRow(0)).toHaveTextContent("Aki1¥1,000¥333receives¥650");
-  expect(personRow(3)).toHaveTextContent("Dai0¥0¥0even");
+  expect(resultLine(0)).toHaveTextContent("Aki1¥1,000¥333receives¥650");
+  expect(resultLine(3)).toHaveTextContent("Dai0¥0¥0even");
   await tap(/^Chie/);
   expectText("Rounding saves Chie ¥33.");
   expect(screen.getAllByTestId("bar", { includeHiddenElements: true })).toHaveLength(1);
@@ -47,12 +47,12 @@ test("households stand together, and a saved result still shows purchases and sh
   await tap("Save calculation");
   await restartApp(`/saved?id=${stored("calculations")[0].id}`);
   expectText("Not 佐藤 ひな, 鈴木 あおい, Leo Carter");
-  expect(personRow(6)).toHaveTextContent("+ Leo Carter0.5¥0¥559");
+  expect(resultLine(6)).toHaveTextContent("+ Leo Carter0.5¥0¥559");
   await taps(/^Emma Carter ·/, /^Leo Carter ·/);
-  expect(personRow(5)).toHaveTextContent(
+  expect(resultLine(5)).toHaveTextContent(
     /ビール: 10 of 12 缶, bought for ¥2,526¥2,105.*Leftovers stay with the buyer.*お酒（飲んだ人のみ）¥637$/,
   );
-  expect(personRow(6)).toHaveTextContent(/餃子¥118.*お酒（飲んだ人のみ）skipped$/);
+  expect(resultLine(6)).toHaveTextContent(/餃子¥118.*お酒（飲んだ人のみ）skipped$/);
 });
 
 test.each([
@@ -71,7 +71,7 @@ test("a buyer whom rounding leaves unpaid is not called even", async () => {
     { A: 3900, ...Object.fromEntries([..."BCDEFGH"].map((name) => [name, null])) },
     1000,
   );
-  expect(personRow(0)).toHaveTextContent(/no transfer$/);
+  expect(resultLine(0)).toHaveTextContent(/no transfer$/);
   expect(await copied()).toMatch(
     /too small to pay in units of ¥1,000, so nobody is paid back\.\n\nRounding costs A ¥3,413\.$/,
   );

@@ -97,8 +97,8 @@ export async function taps(...names) {
   for (const name of names) await tap(name);
 }
 
-export function personRow(index) {
-  return screen.getAllByTestId("person")[index];
+export function resultLine(index) {
+  return screen.getAllByTestId("result-line")[index];
 }
 
 /** Opens Calculation setup with the only day's dishes ticked and the whole roster in. */

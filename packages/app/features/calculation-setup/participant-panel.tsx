@@ -18,8 +18,8 @@ import { View } from "react-native";
 import { useEditSetup } from "./use-edit-setup";
 
 /** One person's dishes and household. */
-export function ParticipantPanel({ person }: { person: ListedParticipant }): ReactNode {
-  const { id, name } = person;
+export function ParticipantPanel({ participant }: { participant: ListedParticipant }): ReactNode {
+  const { id, name } = participant;
   const dishes = useAtomValue(tickedDishesAtom);
   const heads = useAtomValue(listedAtom).filter((other) => other.id !== id && !other.paysWithId);
   const editSetup = useEditSetup();
@@ -38,7 +38,7 @@ export function ParticipantPanel({ person }: { person: ListedParticipant }): Rea
                   key={dish.id}
                   label={dish.name}
                   spokenLabel={t`${name} had ${{ dishName: dish.name }}`}
-                  checked={!skipped(person, dish.id)}
+                  checked={!skipped(participant, dish.id)}
                   onChange={(had) => editSetup((setup) => setHad(setup, id, dish.id, had))}
                 />
               )}
@@ -53,11 +53,11 @@ export function ParticipantPanel({ person }: { person: ListedParticipant }): Rea
             { value: "", label: t`Nobody else` },
             ...heads.map((head) => ({ value: head.id, label: head.name })),
           ]}
-          value={person.paysWithId ?? ""}
+          value={participant.paysWithId ?? ""}
           onChange={(headId) => editSetup((setup) => setPaysWith(setup, id, headId || null))}
         />
       )}
-      {person.isRequired ? (
+      {participant.isRequired ? (
         <Caption>{t`Their money is in this calculation, so they stay in it. Ratio 0 gives them no share.`}</Caption>
       ) : (
         <Button

@@ -12,7 +12,7 @@ import { RatioStepper } from "./ratio-stepper";
 
 const NAMED_DISHES = 4;
 
-export function ParticipantRow({ person }: { person: ListedParticipant }): ReactNode {
+export function ParticipantRow({ participant }: { participant: ListedParticipant }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <Card testID="participant" className="flex-row flex-wrap items-center gap-x-2 px-3 py-2">
@@ -23,16 +23,20 @@ export function ParticipantRow({ person }: { person: ListedParticipant }): React
       >
         <View className="flex-row items-center gap-1">
           <Text strong className="shrink">
-            {person.name}
+            {participant.name}
           </Text>
           <DisclosureArrow isOpen={isOpen} />
         </View>
         <Caption tabular>
-          <ShareText participantId={person.id} />
+          <ShareText participantId={participant.id} />
         </Caption>
       </Disclosure>
-      <RatioStepper id={person.id} name={person.name} />
-      {isOpen ? <ParticipantPanel person={person} /> : <Exceptions person={person} />}
+      <RatioStepper id={participant.id} name={participant.name} />
+      {isOpen ? (
+        <ParticipantPanel participant={participant} />
+      ) : (
+        <Exceptions participant={participant} />
+      )}
     </Card>
   );
 }
@@ -50,10 +54,10 @@ function ShareText({ participantId }: { participantId: string }): ReactNode {
   return joinFacts(formatYen(line.shareYen), part);
 }
 
-function Exceptions({ person }: { person: ListedParticipant }): ReactNode {
+function Exceptions({ participant }: { participant: ListedParticipant }): ReactNode {
   const dishes = useAtomValue(tickedDishesAtom);
-  const name = useAtomValue(listedAtom).find(({ id }) => id === person.paysWithId)?.name;
-  const skips = new Set(person.skippedDishIds);
+  const name = useAtomValue(listedAtom).find(({ id }) => id === participant.paysWithId)?.name;
+  const skips = new Set(participant.skippedDishIds);
   if (skips.size === 0 && !name) return null;
 
   const hadFew = skips.size * 2 > dishes.length && skips.size < dishes.length;

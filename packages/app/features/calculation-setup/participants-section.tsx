@@ -41,8 +41,8 @@ export function ParticipantsSection(): ReactNode {
           {t`A ratio is portions: a child might be 0.5, and 0 means “didn't eat”. Tap a name to leave out dishes or to pay as a family.`}
         </Caption>
       )}
-      {listed.map((person) => (
-        <ParticipantRow key={person.id} person={person} />
+      {listed.map((participant) => (
+        <ParticipantRow key={participant.id} participant={participant} />
       ))}
     </View>
   );
@@ -51,7 +51,9 @@ export function ParticipantsSection(): ReactNode {
 /** A name stays in its place once added, so that the next one is where the finger expects it. */
 function OtherParticipants(): ReactNode {
   const roster = useAtomValue(rosterAtom);
-  const listed = new Map(useAtomValue(listedAtom).map((person) => [person.id, person]));
+  const listed = new Map(
+    useAtomValue(listedAtom).map((participant) => [participant.id, participant]),
+  );
   const editSetup = useEditSetup();
   const others = roster.filter(({ id }) => !listed.get(id)?.isRequired);
   if (others.length === 0) return null;

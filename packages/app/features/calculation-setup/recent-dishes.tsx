@@ -6,7 +6,7 @@ import { useReplaceSetup } from "@splitter/app/hooks/use-replace-setup";
 import { links } from "@splitter/app/navigation/links";
 import { formatDateRange } from "@splitter/app/wording/formats";
 import { BLANK_SETUP } from "@splitter/core";
-import { Button, ChevronUpIcon, Heading, PeopleIcon, Text } from "@splitter/ui";
+import { Button, ChevronUpIcon, Heading, ParticipantsIcon, Text } from "@splitter/ui";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
@@ -69,7 +69,7 @@ export function RecentDishes(): ReactNode {
                   {tickedIds.has(dish.id) && (
                     <Button
                       label={t`Who had ${{ dishName: dish.name }}`}
-                      icon={isOpen ? ChevronUpIcon : PeopleIcon}
+                      icon={isOpen ? ChevronUpIcon : ParticipantsIcon}
                       iconOnly
                       variant="ghost"
                       aria-expanded={isOpen}

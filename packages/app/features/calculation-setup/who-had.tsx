@@ -26,13 +26,13 @@ export function WhoHadPanel({ dish }: { dish: Dish }): ReactNode {
     <View testID="who-had" className="mb-2 gap-2 rounded-lg bg-tint p-3">
       <Text size="sm" strong>{t`Untick anyone who didn't have this.`}</Text>
       <WrapRow>
-        {listed.map((person) => (
+        {listed.map((participant) => (
           <ToggleChip
-            key={person.id}
-            label={person.name}
-            spokenLabel={t`${{ name: person.name }} had ${{ dishName: dish.name }}`}
-            checked={!skipped(person, dish.id)}
-            onChange={(had) => editSetup((setup) => setHad(setup, person.id, dish.id, had))}
+            key={participant.id}
+            label={participant.name}
+            spokenLabel={t`${{ name: participant.name }} had ${{ dishName: dish.name }}`}
+            checked={!skipped(participant, dish.id)}
+            onChange={(had) => editSetup((setup) => setHad(setup, participant.id, dish.id, had))}
           />
         ))}
       </WrapRow>

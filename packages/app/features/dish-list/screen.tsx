@@ -10,7 +10,7 @@ import {
   HistoryIcon,
   Page,
   PageFooter,
-  PeopleIcon,
+  ParticipantsIcon,
   PlusIcon,
   PotIcon,
   SettingsIcon,
@@ -39,7 +39,7 @@ export function DishListScreen(): ReactNode {
         <>
           <Button
             label={t`Participants`}
-            icon={PeopleIcon}
+            icon={ParticipantsIcon}
             variant="ghost"
             compact
             onPress={() => router.navigate(links.participants)}

@@ -4,7 +4,7 @@ import { dishStateAtom } from "@splitter/app/atoms/dishes";
 import { useConfirmDelete } from "@splitter/app/feedback/use-confirm-delete";
 import { links } from "@splitter/app/navigation/links";
 import {
-  countPeople,
+  countParticipants,
   formatDateRange,
   formatList,
   formatTime,
@@ -34,7 +34,7 @@ export function HistoryRow({ entry }: { entry: Calculation }): ReactNode {
   const dates = formatDateRange(entry.dishes);
   const time = formatTime(entry.createdAt);
   const total = formatYen(entry.totalYen);
-  const facts = joinFacts(countPeople(entry.lines.length), t`Saved ${time}`);
+  const facts = joinFacts(countParticipants(entry.lines.length), t`Saved ${time}`);
   const standing = isReplaced
     ? t`Replaced by a later correction`
     : entry.replacedIds && t`Correction`;

@@ -24,7 +24,7 @@ export function BuyerField(): ReactNode {
   }
 
   function choose(id: string): void {
-    const name = roster.find((person) => person.id === id)?.name ?? "";
+    const name = roster.find((participant) => participant.id === id)?.name ?? "";
     form.setValue("buyer", name, { shouldDirty: true, shouldTouch: true });
     followBuyer();
     // On iOS the wheel is still turning, and its sheet covers the fields.

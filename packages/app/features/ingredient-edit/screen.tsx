@@ -23,7 +23,7 @@ function lookUp(
   if (!dish) return undefined;
 
   const buyerId = (row ?? rows.at(-1))?.buyerId;
-  const buyer = get(rosterAtom).find((person) => person.id === buyerId)?.name ?? "";
+  const buyer = get(rosterAtom).find((participant) => participant.id === buyerId)?.name ?? "";
   if (row) return { dish, row, initialValues: valuesOf(row, buyer) };
   const line = { dishId: dish.id, buyer };
   return {

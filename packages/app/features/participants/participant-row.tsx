@@ -9,25 +9,25 @@ import { useStore } from "jotai";
 import type { ReactNode } from "react";
 
 type ParticipantRowProps = {
-  person: NamedParticipant;
-  onRename: (person: NamedParticipant) => void;
+  participant: NamedParticipant;
+  onRename: (participant: NamedParticipant) => void;
 };
 
-export function ParticipantRow({ person, onRename }: ParticipantRowProps): ReactNode {
+export function ParticipantRow({ participant, onRename }: ParticipantRowProps): ReactNode {
   const store = useStore();
   const explain = usePrompt();
   const confirmDelete = useConfirmDelete();
-  const { name } = person;
+  const { name } = participant;
 
   function askToDelete(): void {
-    const problem = store.set(whyNotDeletableAtom, person);
+    const problem = store.set(whyNotDeletableAtom, participant);
     if (problem)
       explain({ title: t`Can't delete ${name}`, message: describeWriteProblem(problem) });
     else {
       confirmDelete({
         title: t`Delete ${name}?`,
         message: t`Saved calculations keep their name.`,
-        remove: () => store.set(deleteParticipantAtom, person),
+        remove: () => store.set(deleteParticipantAtom, participant),
       });
     }
   }
@@ -40,7 +40,7 @@ export function ParticipantRow({ person, onRename }: ParticipantRowProps): React
         icon={PencilIcon}
         iconOnly
         variant="ghost"
-        onPress={() => onRename(person)}
+        onPress={() => onRename(participant)}
       />
       <Button
         label={t`Delete ${name}`}

@@ -6,7 +6,7 @@ import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { links } from "@splitter/app/navigation/links";
 import { discardQuestion, useLeaveGuard } from "@splitter/app/navigation/use-leave-guard";
 import type { NamedParticipant, Participant } from "@splitter/core";
-import { Button, List, type ListHandle, Page, PeopleIcon, usePrompt } from "@splitter/ui";
+import { Button, List, type ListHandle, Page, ParticipantsIcon, usePrompt } from "@splitter/ui";
 import { router } from "expo-router";
 import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useEffect, useRef, useState } from "react";
@@ -30,10 +30,10 @@ export function ParticipantsScreen(): ReactNode {
     if (addedCount > 0) list.current?.scrollToEnd();
   }, [addedCount]);
 
-  const rename = (person: NamedParticipant): void => {
-    if (person.id === renaming?.id) return;
-    if (hasRenamed) ask(discardQuestion(() => setRenaming(person)));
-    else setRenaming(person);
+  const rename = (participant: NamedParticipant): void => {
+    if (participant.id === renaming?.id) return;
+    if (hasRenamed) ask(discardQuestion(() => setRenaming(participant)));
+    else setRenaming(participant);
   };
 
   return (
@@ -80,12 +80,12 @@ export function ParticipantsScreen(): ReactNode {
         ref={list}
         data={roster}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ParticipantRow person={item} onRename={rename} />}
+        renderItem={({ item }) => <ParticipantRow participant={item} onRename={rename} />}
         ListHeaderComponent={<StorageNotice className="mb-4" />}
         ListEmptyComponent={
           <EmptyList
             of="participants"
-            icon={PeopleIcon}
+            icon={ParticipantsIcon}
             title={t`No participants yet`}
             message={t`Add everyone who bought or ate.`}
           />

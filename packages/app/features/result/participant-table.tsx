@@ -13,13 +13,13 @@ type ParticipantTableProps = {
   lines: readonly CalcLine[];
   /** Without them, each person's figures stand under their name. */
   columns?: Columns;
-  renderPerson: (person: ParticipantProps) => ReactNode;
+  renderParticipant: (participant: ParticipantProps) => ReactNode;
 };
 
 export function ParticipantTable({
   lines,
   columns,
-  renderPerson,
+  renderParticipant,
 }: ParticipantTableProps): ReactNode {
   return (
     <View>
@@ -35,8 +35,8 @@ export function ParticipantTable({
       {householdsOf(lines).map((household) => (
         <View key={household.head.participantId} className="border-border border-t py-0.5">
           {[household.head, ...household.others].map((line) => (
-            <View key={line.participantId} testID="person">
-              {renderPerson({ line, household, columns })}
+            <View key={line.participantId} testID="result-line">
+              {renderParticipant({ line, household, columns })}
             </View>
           ))}
         </View>

@@ -57,7 +57,7 @@ export function PictureSheet({ bill, extent, onDrawn }: SheetRequest & { bill: B
             <ParticipantTable
               lines={bill.lines}
               columns={columns}
-              renderPerson={(person) => <ParticipantFigures {...person} />}
+              renderParticipant={(participant) => <ParticipantFigures {...participant} />}
             />
           )}
           <DishesCard

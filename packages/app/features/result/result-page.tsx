@@ -76,7 +76,9 @@ export function ResultPage({
               <ParticipantTable
                 lines={bill.lines}
                 columns={columns}
-                renderPerson={(person) => <OpenableParticipant {...person} bill={bill} />}
+                renderParticipant={(participant) => (
+                  <OpenableParticipant {...participant} bill={bill} />
+                )}
               />
             </TextBlock>
           </View>
@@ -93,21 +95,28 @@ export function ResultPage({
   );
 }
 
-function OpenableParticipant({ bill, ...person }: ParticipantProps & { bill: Bill }): ReactNode {
+function OpenableParticipant({
+  bill,
+  ...participant
+}: ParticipantProps & { bill: Bill }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Disclosure
-        aria-label={describeParticipant(person)}
+        aria-label={describeParticipant(participant)}
         isOpen={isOpen}
         onPress={() => setIsOpen(!isOpen)}
         className="-my-0.5"
       >
-        <ParticipantFigures {...person} arrow={<DisclosureArrow isOpen={isOpen} />} />
+        <ParticipantFigures {...participant} arrow={<DisclosureArrow isOpen={isOpen} />} />
       </Disclosure>
       {isOpen && (
         <TextBlock size="sm">
-          <ParticipantDetails report={bill} line={person.line} household={person.household} />
+          <ParticipantDetails
+            report={bill}
+            line={participant.line}
+            household={participant.household}
+          />
         </TextBlock>
       )}
     </>

@@ -21,7 +21,7 @@ type Terms = {
 
 /** These are a caller's mistakes, which no choice on a screen leads to. */
 function assertConsistent(spending: Spending, { participants, payments = [] }: Terms): void {
-  const byId = new Map(participants.map((person) => [person.id, person]));
+  const byId = new Map(participants.map((participant) => [participant.id, participant]));
   if (byId.size !== participants.length) throw new Error("A participant is listed twice");
   if (!participants.every(({ ratio }) => isRatio(ratio))) throw new Error("A ratio is not valid");
 
@@ -42,12 +42,15 @@ export function settleSpending(
   if (!shares.ok) return shares;
   assertConsistent(spending, terms);
 
-  const accounts = participants.map((person, index) => ({
-    person,
-    outlay: spending.byBuyer.get(person.id) ?? NO_OUTLAY,
+  const accounts = participants.map((participant, index) => ({
+    participant,
+    outlay: spending.byBuyer.get(participant.id) ?? NO_OUTLAY,
     share: shares.value[index] as Amount,
   }));
-  const households = groupBy(accounts, ({ person }) => person.paysWithId ?? person.id);
+  const households = groupBy(
+    accounts,
+    ({ participant }) => participant.paysWithId ?? participant.id,
+  );
   const headIds = participants.flatMap(({ id, paysWithId }) => (paysWithId ? [] : id));
   const balances = roundBalances(
     headIds.map((id) =>
@@ -59,7 +62,11 @@ export function settleSpending(
   );
 
   const lines = accounts.map(
-    ({ person: { id, name, ratio, skippedDishIds, paysWithId }, outlay, share }): CalcLine => ({
+    ({
+      participant: { id, name, ratio, skippedDishIds, paysWithId },
+      outlay,
+      share,
+    }): CalcLine => ({
       participantId: id,
       nameSnapshot: name,
       ratio,

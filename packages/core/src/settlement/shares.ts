@@ -7,8 +7,8 @@ import type { Spending } from "./spending";
 type Portion = { ratio: number; skippedDishIds?: readonly string[] };
 export type SharingProblem = { reason: "no-share" } | { reason: "dish-unshared"; dishId: string };
 
-export function sumOfRatios(people: readonly Portion[]): number {
-  return people.reduce((sum, { ratio }) => sum + ratio, 0);
+export function sumOfRatios(participants: readonly Portion[]): number {
+  return participants.reduce((sum, { ratio }) => sum + ratio, 0);
 }
 
 export function skipped({ skippedDishIds }: Omit<Portion, "ratio">, dishId: string): boolean {
@@ -18,15 +18,15 @@ export function skipped({ skippedDishIds }: Omit<Portion, "ratio">, dishId: stri
 /** Each person's exact share: every dish goes by ratio to those who did not skip it. */
 export function exactShares(
   spending: Spending,
-  people: readonly Portion[],
+  participants: readonly Portion[],
 ): Parsed<Amount[], SharingProblem> {
   // Ratios are counted in steps, which makes them whole.
-  const allSteps = sumOfRatios(people) / RATIO_STEP;
+  const allSteps = sumOfRatios(participants) / RATIO_STEP;
   if (allSteps === 0) return refuse("no-share");
 
-  const skips = people.map(({ skippedDishIds }) => new Set(skippedDishIds));
+  const skips = participants.map(({ skippedDishIds }) => new Set(skippedDishIds));
   const skippedSteps = new Map<string, number>();
-  people.forEach(({ ratio }, index) => {
+  participants.forEach(({ ratio }, index) => {
     skips[index]?.forEach((dishId) => {
       skippedSteps.set(dishId, (skippedSteps.get(dishId) ?? 0) + ratio / RATIO_STEP);
     });
@@ -45,7 +45,7 @@ export function exactShares(
     error += measured.error;
   }
   return accept(
-    people.map(({ ratio }, index) => {
+    participants.map(({ ratio }, index) => {
       const steps = ratio / RATIO_STEP;
       const own = skips[index] as Set<string>;
       let estimate = 0;

@@ -17,7 +17,7 @@ import { earlierTransfers } from "./corrections";
 export const DEFAULT_RATIO_TEXT = "1";
 
 export function ratioTextOf(setup: Setup, participantId: string): string {
-  return setup.people[participantId]?.ratioText ?? DEFAULT_RATIO_TEXT;
+  return setup.participants[participantId]?.ratioText ?? DEFAULT_RATIO_TEXT;
 }
 
 /** The stored data that a setup's ticks lead to. */
@@ -55,7 +55,7 @@ export function listParticipants(setup: Setup, facts: SetupFacts): ListedPartici
   ]);
   const names = new Map<string, string>();
   const list = (id: string, name: string): void => {
-    const presence = setup.people[id]?.presence ?? "removed";
+    const presence = setup.participants[id]?.presence ?? "removed";
     if (!names.has(id) && (presence !== "removed" || requiredIds.has(id))) names.set(id, name);
   };
   for (const { id, name } of facts.roster) list(id, name);
@@ -66,17 +66,16 @@ export function listParticipants(setup: Setup, facts: SetupFacts): ListedPartici
   for (const id of requiredIds) list(id, placeholderName(id));
 
   const headOf = (id: string): string | undefined => {
-    const headId = setup.people[id]?.paysWithId;
+    const headId = setup.participants[id]?.paysWithId;
     return headId && names.has(headId) ? headId : undefined;
   };
   const dishIds = facts.dishes.map(({ id }) => id);
   return [...names].map(([id, name]) => {
-    const skips = new Set(setup.people[id]?.skippedDishIds);
+    const skips = new Set(setup.participants[id]?.skippedDishIds);
     const headId = headOf(id);
     return {
       id,
       name,
-
       skippedDishIds: skips.size > 0 ? dishIds.filter((dishId) => skips.has(dishId)) : [],
       paysWithId: headId && !headOf(headId) ? headId : undefined,
       isRequired: requiredIds.has(id),
@@ -97,10 +96,10 @@ export function calculate(
   if (dishes.length === 0) return refuse("no-dish");
 
   const participants: SharingParticipant[] = [];
-  for (const person of listParticipants(setup, facts)) {
-    const ratio = parseRatio(ratioTextOf(setup, person.id));
-    if (!ratio.ok) return refuse("bad-ratio", { name: person.name });
-    participants.push({ ...person, ratio: ratio.value });
+  for (const participant of listParticipants(setup, facts)) {
+    const ratio = parseRatio(ratioTextOf(setup, participant.id));
+    if (!ratio.ok) return refuse("bad-ratio", { name: participant.name });
+    participants.push({ ...participant, ratio: ratio.value });
   }
   const payments = paymentsOf(setup, facts);
   const settled = settleSpending(spending, { participants, roundingUnit, payments });

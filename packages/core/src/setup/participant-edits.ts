@@ -8,7 +8,7 @@ import {
 import { isRatio, parseRatio } from "../parsing/quantity";
 import { DEFAULT_RATIO_TEXT, ratioTextOf } from "./calculate";
 
-export function withMembership(
+export function toggleIds(
   list: readonly string[],
   ids: readonly string[],
   isIn: boolean,
@@ -23,9 +23,9 @@ export function changeParticipants(
   ids: Iterable<string>,
   change: (choices: ParticipantChoices, id: string) => ParticipantChoices,
 ): Setup {
-  const people = { ...setup.people };
-  for (const id of ids) people[id] = change(people[id] ?? {}, id);
-  return { ...setup, people };
+  const participants = { ...setup.participants };
+  for (const id of ids) participants[id] = change(participants[id] ?? {}, id);
+  return { ...setup, participants };
 }
 
 /** Saying anything about someone also says that they were there. */
@@ -42,7 +42,7 @@ export function addParticipants(setup: Setup, ids: readonly string[]): Setup {
 }
 
 function moveHousehold(setup: Setup, fromId: string, toId: string | null): Setup {
-  return changeParticipants(setup, Object.keys(setup.people), (choices) =>
+  return changeParticipants(setup, Object.keys(setup.participants), (choices) =>
     choices.paysWithId === fromId ? { ...choices, paysWithId: toId } : choices,
   );
 }
@@ -64,8 +64,8 @@ export function stepRatio(setup: Setup, id: string, steps: number): Setup {
 }
 
 export function setHad(setup: Setup, id: string, dishId: string, had: boolean): Setup {
-  const skips = setup.people[id]?.skippedDishIds ?? [];
-  return choose(setup, id, { skippedDishIds: withMembership(skips, [dishId], !had) });
+  const skips = setup.participants[id]?.skippedDishIds ?? [];
+  return choose(setup, id, { skippedDishIds: toggleIds(skips, [dishId], !had) });
 }
 
 /** Anyone who paid with this person comes along, so that no chain forms. */

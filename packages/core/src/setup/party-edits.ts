@@ -1,14 +1,9 @@
 import { couldBeOneParty } from "../dates";
 import type { Calculation, Dish, Report, Setup } from "../model";
 import { standingEntries } from "./corrections";
-import {
-  addParticipants,
-  changeParticipants,
-  choicesIn,
-  withMembership,
-} from "./participant-edits";
+import { addParticipants, changeParticipants, choicesIn, toggleIds } from "./participant-edits";
 
-export const BLANK_SETUP: Setup = { dishIds: [], people: {}, paid: {} };
+export const BLANK_SETUP: Setup = { dishIds: [], participants: {}, paid: {} };
 
 /** Once listed, a buyer stays in the split even if their receipt proves to be someone else's. */
 export function keepBuyers(setup: Setup, buyerIds: Iterable<string>): Setup {
@@ -40,16 +35,16 @@ export function tickDishes(
   ids: readonly string[],
   history: readonly Calculation[],
 ): Setup {
-  const dishIds = withMembership(setup.dishIds, ids, true);
+  const dishIds = toggleIds(setup.dishIds, ids, true);
   const isUntouched = !setup.party && setup.dishIds.length === 0;
   const entry = standingEntries(isUntouched ? history : [])
     .reverse()
     .find((saved) => ids.some((id) => saved.dishIds.includes(id)));
   if (!entry) return { ...setup, dishIds };
   const saved = { ...setupOf(entry), dishIds };
-  return changeParticipants(saved, Object.keys(setup.people), (choices, id) => ({
+  return changeParticipants(saved, Object.keys(setup.participants), (choices, id) => ({
     ...choices,
-    ...setup.people[id],
+    ...setup.participants[id],
   }));
 }
 
@@ -58,7 +53,7 @@ export function untickDishes(
   ids: readonly string[],
   theirBuyerIds: Iterable<string>,
 ): Setup {
-  const unticked = { ...setup, dishIds: withMembership(setup.dishIds, ids, false) };
+  const unticked = { ...setup, dishIds: toggleIds(setup.dishIds, ids, false) };
   return changeParticipants(unticked, theirBuyerIds, (choices) => {
     const { presence, ...rest } = choices;
     return presence === "buyer" ? rest : choices;
@@ -83,16 +78,18 @@ export function markCalculated(setup: Setup, report: Report, savedId?: string): 
 
 /** The whole setup that an entry was calculated with. Its payments follow from the entry itself. */
 export function setupOf(entry: Calculation): Setup {
-  const people = Object.fromEntries(
+  const participants = Object.fromEntries(
     entry.lines.map((line) => [
       line.participantId,
       { ...choicesIn(line), skippedDishIds: line.skippedDishIds ?? [] },
     ]),
   );
-  return markCalculated({ dishIds: entry.dishIds, people, paid: {} }, entry, entry.id);
+  return markCalculated({ dishIds: entry.dishIds, participants, paid: {} }, entry, entry.id);
 }
 
 /** Whether starting afresh would lose something that History does not hold. */
-export function hasUnsavedChoices({ party, people }: Setup): boolean {
-  return !party?.isSaved && Object.values(people).some(({ presence }) => presence === "added");
+export function hasUnsavedChoices({ party, participants }: Setup): boolean {
+  return (
+    !party?.isSaved && Object.values(participants).some(({ presence }) => presence === "added")
+  );
 }

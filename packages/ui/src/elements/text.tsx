@@ -30,7 +30,8 @@ const TABULAR: TextStyle = { fontVariant: ["tabular-nums"] };
 
 type TextLook = VariantProps<typeof textStyles> & {
   color?: ColorName;
-  tabular?: boolean /** It grows with the user's text size only so far. */;
+  tabular?: boolean;
+  /** It grows with the user's text size only so far. */
   isLimited?: boolean;
 };
 export type TextProps = Omit<NativeTextProps, "style"> & TextLook;

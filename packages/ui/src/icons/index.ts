@@ -19,5 +19,5 @@ export { default as SettingsIcon } from "lucide-react-native/icons/settings";
 export { default as ShareIcon } from "lucide-react-native/icons/share-2";
 export { default as TrashIcon } from "lucide-react-native/icons/trash";
 export { default as BackUpIcon } from "lucide-react-native/icons/upload";
-export { default as PeopleIcon } from "lucide-react-native/icons/users";
+export { default as ParticipantsIcon } from "lucide-react-native/icons/users";
 export { default as CloseIcon } from "lucide-react-native/icons/x";
