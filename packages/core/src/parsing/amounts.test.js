@@ -112,6 +112,15 @@ test.each([
   ["2㎏", "500g", 0.25],
   ["400g", "25%", 0.25],
   ["400g", "全部", 1],
+  ["500", "３割", 0.3],
+  ["3", "1 and a half", 0.5],
+  ["3 cans", "1 and a half cans", 0.5],
+  ["3", "1個と半分", 0.5],
+  ["4人分", "1人分", 0.25],
+  ["3", "2 thirds", null],
+  ["4", "3 quarters", null],
+  ["6", "3分の一", null],
+  ["20000", "1万", null],
 ])("of %j, %j is %j", (boughtText, usedText, part) => {
   const { bought, used } = parseAmounts({ bought: boughtText, used: usedText, unit: "" });
   expect(used.ok ? used.value / bought.value : null).toEqual(part && expect.closeTo(part, 12));

@@ -9,6 +9,10 @@ const UNIT_BEFORE = /^([大小](?:さじ|サジ|匙)|おおさじ|こさじ|カ�
 const UNIT_AFTER =
   /(\d) ?([a-wyzÀ-ÖØ-öø-\u1fffℓぁ-ヺ\u3300-\ud7ff][^-+*/×÷~\d]*?)(?=$| ?[-+*/×÷~−]| ?x ?\d)/gi;
 
+/** Taken for a unit, the word in "2 thirds" or "1万" would silently change the amount. */
+const NUMBER_WORD =
+  /[半割一二三四五六七八九十百千万]|\b(?:half|halves|(?:third|quarter|fourth|fifth|eighth)s?)\b/i;
+
 type Measure = { number: string; unit: string };
 
 function splitUnit(text: string): Measure {
@@ -20,8 +24,8 @@ function splitUnit(text: string): Measure {
   const number = toPlainFractions(text).replace(
     UNIT_AFTER,
     (found, digit: string, word: string) => {
-      unit ||= word;
-      // A second unit is left in, which gets the text refused.
+      if (!NUMBER_WORD.test(word)) unit ||= word;
+      // Any other word is left in, which gets the text refused.
       return word === unit ? digit : found;
     },
   );
@@ -36,9 +40,11 @@ export function unitIn({ bought, used }: Omit<TypedAmounts, "unit">): string {
   return splitUnit(bought).unit || (isKitchenMeasure(usedUnit) ? "" : usedUnit);
 }
 
-/** "All", "half" and "30%" speak of the purchase, whatever its unit. */
+/** "All", "half", "30%" and "3割" speak of the purchase, whatever its unit. */
 function partNamedBy(text: string): number | undefined {
-  const word = toNarrow(text).toLowerCase();
+  const word = toNarrow(text)
+    .toLowerCase()
+    .replace(/^(\d+) ?割$/, (_, tenths: string) => `${tenths}0%`);
   if (/^(|all|全部|ぜんぶ|すべて|全て)$/.test(word)) return 1;
   if (/^(half|半分|はんぶん)$/.test(word)) return 1 / 2;
   const percent = word.endsWith("%") ? parseQuantity(word.slice(0, -1)) : undefined;

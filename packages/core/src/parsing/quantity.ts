@@ -11,7 +11,7 @@ export function toPlainFractions(text: string): string {
       // A Japanese keyboard also types "/" as "・".
       .replace(/(\d) ?(?:[・·と&]|and) ?(\d+)[/・](?=\d)/g, "$1 $2/")
       .replace(/^(?:半分?|half\b)/i, "1/2")
-      .replace(/(\d)(\D*)半$/, "$1 1/2$2")
+      .replace(/(\d)(\D*?)(?:と?半分?$| and a half\b)/i, "$1 1/2$2")
       .replace(/ ?(?:[~〜]|から| to ) ?(?=\d)/g, "~")
   );
 }
