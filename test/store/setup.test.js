@@ -2,7 +2,12 @@ import { historyAtom } from "@splitter/app/atoms/calculations";
 import { saveDishAtom } from "@splitter/app/atoms/dishes";
 import { saveIngredientAtom } from "@splitter/app/atoms/ingredients";
 import { deleteParticipantAtom } from "@splitter/app/atoms/participants";
-import { correctedAtom, listedAtom, reportAtom } from "@splitter/app/atoms/setup";
+import {
+  correctedAtom,
+  hasUnsavedChoicesAtom,
+  listedAtom,
+  reportAtom,
+} from "@splitter/app/atoms/setup";
 import {
   chooseRoundingUnitAtom,
   editSetupAtom,
@@ -114,6 +119,33 @@ describe("with beef ¥3,000 from A and rice ¥1,000 from B, at ratios 1, 2.5 and
     expect(me.set(tickDishesAtom, ["curry", "supper"])).toBe(false);
     me.set(tickDishesAtom, ["curry", "supper"], "new");
     expect(me.report().totalYen).toBe(700);
+  });
+
+  test("after Calculate again, a late dish with a later date is asked about, and loses no choice", () => {
+    me.save();
+    me.cook("wine", "2026-03-21", "A", 800);
+    me.set(reopenCalculationAtom, me.get(historyAtom)[0]);
+    expect(me.get(hasUnsavedChoicesAtom)).toBe(false);
+    expect(me.set(tickDishesAtom, ["wine"])).toBe(false);
+    me.set(tickDishesAtom, ["wine"], "same");
+    expect(me.transfers()).toEqual(["B>A 2000", "C>A 600"]);
+    expect(me.get(hasUnsavedChoicesAtom)).toBe(true);
+  });
+
+  test("correcting an older party does not make it the last one", () => {
+    me.save();
+    me.cook("nabe", "2026-04-14", "A", 2000);
+    me.set(tickDishesAtom, ["nabe"]);
+    me.edit(setRatioText, "B", "3");
+    me.save();
+    me.buy("curry", "late", "A", 800);
+    me.set(reopenCalculationAtom, me.get(historyAtom)[0]);
+    me.save();
+
+    me.cook("sushi", "2026-05-14", "A", 900);
+    me.set(tickDishesAtom, ["sushi"]);
+    me.edit(applyLastRatios, me.get(historyAtom));
+    expect(me.ratios()).toEqual({ A: 1, B: 3 });
   });
 
   test("ticking a settled dish brings its setup back", () => {

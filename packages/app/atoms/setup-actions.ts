@@ -59,7 +59,7 @@ export const editSetupAtom: Action<[edit: (setup: Setup) => Setup]> = atom(
       after.dishIds === before.dishIds
         ? get(factsAtom).spending.byBuyer.keys()
         : buyersOf(get, after.dishIds);
-    const party = after.party && { ...after.party, isSaved: false };
+    const party = after.party && { ...after.party, isFinished: false };
     set(chooseAtom, { setup: { ...keepBuyers(after, buyerIds), party } });
   },
 );

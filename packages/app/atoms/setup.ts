@@ -4,6 +4,8 @@ import {
   calculate,
   correctedEntries,
   type Dish,
+  findSaved,
+  hasOpenChoices,
   type ListedParticipant,
   listParticipants,
   type Obstacle,
@@ -81,3 +83,11 @@ export const listedAtom: Atom<readonly ListedParticipant[]> = selectAtom(
 export const reportAtom: Atom<Parsed<Report, Obstacle>> = atom((get) =>
   calculate(get(setupAtom), get(factsAtom), get(roundingUnitAtom)),
 );
+
+/** Whether starting afresh would lose something that History does not hold. */
+export const hasUnsavedChoicesAtom: Atom<boolean> = atom((get) => {
+  const report = get(reportAtom);
+  return (
+    hasOpenChoices(get(setupAtom)) && !(report.ok && findSaved(report.value, get(historyAtom)))
+  );
+});

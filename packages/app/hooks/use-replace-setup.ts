@@ -1,6 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { setupAtom } from "@splitter/app/atoms/setup";
-import { hasUnsavedChoices } from "@splitter/core";
+import { hasUnsavedChoicesAtom } from "@splitter/app/atoms/setup";
 import { usePrompt } from "@splitter/ui";
 import { useStore } from "jotai";
 
@@ -9,7 +8,7 @@ export function useReplaceSetup(): (replace: () => void) => void {
   const store = useStore();
   const ask = usePrompt();
   return (replace) => {
-    if (!hasUnsavedChoices(store.get(setupAtom))) return replace();
+    if (!store.get(hasUnsavedChoicesAtom)) return replace();
     ask({
       title: t`Discard the current setup?`,
       message: t`Its ticks, people and ratios are not in a saved calculation.`,

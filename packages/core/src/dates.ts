@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import type { Report } from "./model";
 
 /** A party can run past midnight, or over a weekend. */
 const PARTY_SPAN_DAYS = 2;
@@ -11,4 +12,9 @@ export function today(): string {
 
 export function couldBeOneParty(date: string, otherDate: string): boolean {
   return Math.abs(Date.parse(date) - Date.parse(otherDate)) <= PARTY_SPAN_DAYS * DAY_MS;
+}
+
+/** A report lists its dishes oldest first. */
+export function lastDateOf({ dishes }: Report): string {
+  return dishes.at(-1)?.date ?? "";
 }

@@ -110,8 +110,8 @@ const setupSchema = z.object({
       dishIds: ids,
       dates: z.array(localDate),
       savedId: z.optional(text),
-      /** History holds every choice, so starting afresh would lose none. */
-      isSaved: z.boolean(),
+      /** It was saved, and has been neither changed nor reopened since. */
+      isFinished: z.boolean(),
       /** The day on which the organiser said that further dishes belong to it. */
       extendedOn: z.optional(localDate),
     }),

@@ -82,6 +82,10 @@ test("one payer's transfers stand together", async () => {
   const text = "D pays A ¥600\nD pays C ¥400\nE pays B ¥600\nE pays C ¥200";
   expect(transfers().join("\n")).toBe(text);
   expect(await copied()).toContain(text);
+  await taps("Back", /Has anyone paid already/);
+  expect(screen.getAllByText(/has paid/).map(({ props }) => props.children[0])).toEqual([
+    ..."DDEE",
+  ]);
 });
 
 test("Save calculation stores one entry, after a failure and however often it is tapped", async () => {

@@ -8,6 +8,7 @@ import {
   type Household,
   householdsOf,
   largestShift,
+  lastDateOf,
   outcomeOf,
   type Report,
   sumOfRatios,
@@ -19,9 +20,8 @@ const NAMED_DISHES = 8;
 /** A report as guests read it: with when it was made, and its deleted dishes marked by name. */
 export type Bill = Omit<Calculation, "id">;
 
-/** Dishes are listed oldest first, so this takes the latest date. */
-export function pictureNameOf({ dishes }: Report): string {
-  return `cost-split-${dishes.at(-1)?.date}`;
+export function pictureNameOf(report: Report): string {
+  return `cost-split-${lastDateOf(report)}`;
 }
 
 /** Whether the cost is shared evenly, and why there are no transfers if there are none. */

@@ -1,3 +1,4 @@
+import { groupBy } from "../group-by";
 import type { Calculation, Report, Setup, Transfer } from "../model";
 
 export function replacedIdsIn(history: readonly Calculation[]): Set<string> {
@@ -35,17 +36,21 @@ export function correctedEntries(
 
 export type EarlierTransfer = { key: string; transfer: Transfer; isPaid: boolean };
 
-/** What guests were told to pay. What an entry already counted as paid starts out ticked. */
+/**
+ * What guests were told to pay, each payer's together as in the picture. What an entry already
+ * counted as paid starts out ticked.
+ */
 export function earlierTransfers(
   corrected: readonly Calculation[],
   paid: Setup["paid"],
 ): EarlierTransfer[] {
-  return corrected.flatMap(({ id, payments = [], transfers }) =>
+  const offered = corrected.flatMap(({ id, payments = [], transfers }) =>
     [...payments, ...transfers].map((transfer, index) => {
       const key = `${id}:${index}`;
       return { key, transfer, isPaid: paid[key] ?? index < payments.length };
     }),
   );
+  return [...groupBy(offered, ({ transfer }) => transfer.fromId).values()].flat();
 }
 
 /** By value, and in whole yen: a restored or older entry may differ in key order or last bits. */

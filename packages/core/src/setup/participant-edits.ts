@@ -1,3 +1,4 @@
+import { lastDateOf } from "../dates";
 import {
   type CalcLine,
   type Calculation,
@@ -85,9 +86,11 @@ export function choicesIn({ ratio, paysWithId }: CalcLine): ParticipantChoices {
  */
 export function applyLastRatios(setup: Setup, history: readonly Calculation[]): Setup {
   const remembered = new Map<string, ParticipantChoices>();
-  for (const entry of history) {
+  // A correction to an older party may have been saved last.
+  const parties = [...history].sort((a, b) => lastDateOf(a).localeCompare(lastDateOf(b)));
+  for (const entry of parties) {
     for (const line of entry.lines) {
-      const wasAtLast = entry === history.at(-1);
+      const wasAtLast = entry === parties.at(-1);
       remembered.set(line.participantId, {
         ...choicesIn(line),
         ...(wasAtLast && { presence: "added" }),

@@ -1,5 +1,5 @@
 import { couldBeOneParty } from "../dates";
-import type { Calculation, Dish, Report, Setup } from "../model";
+import type { Calculation, Dish, ParticipantChoices, Report, Setup } from "../model";
 import { standingEntries } from "./corrections";
 import { addParticipants, changeParticipants, choicesIn, toggleIds } from "./participant-edits";
 
@@ -22,7 +22,7 @@ export function whichParty(
   if (dishes.every(({ id }) => party.dishIds.includes(id))) return "same";
   const isLater = ({ date }: Dish): boolean =>
     party.dates.every((partyDate) => date > partyDate && !couldBeOneParty(date, partyDate));
-  return party.isSaved && dishes.every(isLater) ? "new" : "unclear";
+  return party.isFinished && dishes.every(isLater) ? "new" : "unclear";
 }
 
 export function extendParty(setup: Setup, today: string): Setup {
@@ -60,6 +60,10 @@ export function untickDishes(
   });
 }
 
+function partyOf({ dishIds, dishes }: Report): NonNullable<Setup["party"]> {
+  return { dishIds, dates: [...new Set(dishes.map(({ date }) => date))], isFinished: false };
+}
+
 /** Notes that a result was shown for these choices, and under which id if it is in History. */
 export function markCalculated(setup: Setup, report: Report, savedId?: string): Setup {
   return {
@@ -68,28 +72,30 @@ export function markCalculated(setup: Setup, report: Report, savedId?: string): 
       report.lines.map((line) => line.participantId),
     ),
     party: {
-      dishIds: report.dishIds,
-      dates: [...new Set(report.dishes.map(({ date }) => date))],
+      ...partyOf(report),
       savedId: savedId ?? setup.party?.savedId,
-      isSaved: savedId !== undefined,
+      isFinished: savedId !== undefined,
     },
   };
 }
 
 /** The whole setup that an entry was calculated with. Its payments follow from the entry itself. */
 export function setupOf(entry: Calculation): Setup {
-  const participants = Object.fromEntries(
-    entry.lines.map((line) => [
-      line.participantId,
-      { ...choicesIn(line), skippedDishIds: line.skippedDishIds ?? [] },
-    ]),
-  );
-  return markCalculated({ dishIds: entry.dishIds, participants, paid: {} }, entry, entry.id);
+  const choices = entry.lines.map((line): [string, ParticipantChoices] => [
+    line.participantId,
+    { ...choicesIn(line), presence: "added", skippedDishIds: line.skippedDishIds ?? [] },
+  ]);
+  return {
+    dishIds: entry.dishIds,
+    participants: Object.fromEntries(choices),
+    paid: {},
+    party: { ...partyOf(entry), savedId: entry.id },
+  };
 }
 
-/** Whether starting afresh would lose something that History does not hold. */
-export function hasUnsavedChoices({ party, participants }: Setup): boolean {
+/** Whether the organiser has said something about a party that is not finished. */
+export function hasOpenChoices({ party, participants }: Setup): boolean {
   return (
-    !party?.isSaved && Object.values(participants).some(({ presence }) => presence === "added")
+    !party?.isFinished && Object.values(participants).some(({ presence }) => presence === "added")
   );
 }
