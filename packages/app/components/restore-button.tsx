@@ -24,7 +24,10 @@ export function RestoreButton(look: Omit<ButtonProps, "onPress">): ReactNode {
 
   async function restore(backup: Backup): Promise<void> {
     await nextPaint();
-    if (trySaving(() => store.set(restoreBackupAtom, backup))) showSuccess(t`Backup restored`);
+    if (!trySaving(() => store.set(restoreBackupAtom, backup))) return;
+    // The backup may have brought another language.
+    await nextPaint();
+    showSuccess(t`Backup restored`);
   }
 
   async function chooseFile(): Promise<void> {

@@ -15,11 +15,12 @@ type Children = { children: ReactNode };
 i18n.load({ en, ja });
 i18n.activate("en");
 
-/** The language chosen in Settings, or else the phone's. */
+/** The language chosen in Settings, or else the first of the phone's that the app speaks. */
 export function LanguageProvider({ children }: Children): ReactNode {
-  const [{ languageCode }] = useLocales();
-  const choice = useAtomValue(languageChoiceAtom);
-  const language = choice ?? LANGUAGES.find((known) => known === languageCode) ?? "en";
+  const [preferred = "en"] = useLocales().flatMap(({ languageCode }) =>
+    LANGUAGES.filter((known) => known === languageCode),
+  );
+  const language = useAtomValue(languageChoiceAtom) ?? preferred;
 
   // Before the first screen is drawn, so that it is drawn once.
   useState(() => i18n.activate(language));

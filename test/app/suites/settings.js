@@ -44,7 +44,7 @@ test("a file that is refused names the cause, and changes nothing", async () => 
 });
 
 test("the app follows the phone's language, History too, unless Settings says otherwise", async () => {
-  useLocales.mockReturnValue([{ languageCode: "ja" }]);
+  useLocales.mockReturnValue(["ko", "ja", "en"].map((languageCode) => ({ languageCode })));
   await openApp("/history", { ...version1, dishes: version1.dishes.slice(1) });
   expectText("2026年3月14日", /^餃子（削除済み）、チキンカレー/, /^8人/);
   await taps("戻る", "設定");
