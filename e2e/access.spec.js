@@ -116,6 +116,15 @@ test("at 200% text the preview leaves the field, the cost and Save in view", asy
   }
 });
 
+test("a dialog's buttons stay in view, however long its text", async ({ page, app }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open("/dish?id=d0", hardStore(4));
+  await page.addStyleTag({ content: "html { font-size: 200% }" });
+  await app.tap("Delete dish");
+  for (const name of ["Cancel", "Delete"])
+    await expect(app.button(name)).toBeInViewport({ ratio: 0.99 });
+});
+
 test("a party is recorded, settled and deleted by keyboard alone", async ({ page, app }) => {
   async function press(control, key = "Enter") {
     await control.waitFor();

@@ -21,13 +21,11 @@ function tapOf(event?: Partial<GestureResponderEvent>): Tap | undefined {
   return { x: touch.pageX, y: touch.pageY, time: touch.timestamp ?? event?.timeStamp };
 }
 
-function isPair(first: Tap, second: Tap): boolean {
+function isPair(first?: Tap, second?: Tap): boolean {
+  if (!first || !second) return false;
   const distance = Math.max(Math.abs(second.x - first.x), Math.abs(second.y - first.y));
   return distance <= REACH && second.time - first.time < GUARD_MS;
 }
-
-// A browser moves the focus to whatever is pressed, even if that does nothing.
-const KEEPS_FOCUS: object = { onMouseDown: (event: Event) => event.preventDefault() };
 
 /**
  * Drops the second half of a double tap, whatever has appeared under the finger. Buttons go by the
@@ -46,18 +44,24 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode
 
   const admit: AdmitTap = (event) => {
     const tap = tapOf(event);
-    if (tap && lastTap.current && isPair(lastTap.current, tap)) return false;
+    if (isPair(lastTap.current, tap)) return false;
     lastTap.current = tap;
     setCovered(tap);
     return true;
   };
 
+  // A browser moves the focus to whatever is pressed, and a busy one only after the cover has gone.
+  const keepsFocus: object = {
+    onMouseDown: (event: GestureResponderEvent): void => {
+      if (isPair(lastTap.current, tapOf(event))) event.preventDefault();
+    },
+  };
+
   return (
-    <AdmitContext value={admit}>
-      {children}
+    <View {...keepsFocus} className="flex-1">
+      <AdmitContext value={admit}>{children}</AdmitContext>
       {covered && (
         <View
-          {...KEEPS_FOCUS}
           collapsable={false}
           className="absolute"
           style={{
@@ -68,6 +72,6 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode
           }}
         />
       )}
-    </AdmitContext>
+    </View>
   );
 }

@@ -5,7 +5,7 @@ import { Animated, Keyboard, Platform, ScrollView, StyleSheet, View } from "reac
 import { OUT_OF_REACH, rememberFocus } from "../utils/background";
 import { Button, type ButtonProps } from "./button";
 import { WrapRow } from "./page";
-import { Heading, Text } from "./text";
+import { Heading, Text, TextBlock } from "./text";
 
 export type Question = {
   title: string;
@@ -68,14 +68,15 @@ function PromptDialog({
         <View className="max-h-full w-full max-w-dialog">
           <AlertDialog.Content asChild>
             <View aria-modal className="shrink rounded-lg border border-border bg-card p-6">
-              <ScrollView contentContainerClassName="gap-2">
+              <ScrollView tabIndex={0} contentContainerClassName="gap-2">
                 <AlertDialog.Title asChild>
                   <Heading>{title}</Heading>
                 </AlertDialog.Title>
                 <AlertDialog.Description asChild>
                   <Text color="subtle">{message}</Text>
                 </AlertDialog.Description>
-
+              </ScrollView>
+              <TextBlock isLimited>
                 <WrapRow
                   className={
                     answers && answers.length > 1 ? "mt-4 flex-col-reverse flex-nowrap" : "mt-4"
@@ -101,7 +102,7 @@ function PromptDialog({
                     />
                   ))}
                 </WrapRow>
-              </ScrollView>
+              </TextBlock>
             </View>
           </AlertDialog.Content>
         </View>

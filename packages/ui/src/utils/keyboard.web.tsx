@@ -5,11 +5,12 @@ import { ScrollView, type ScrollViewProps } from "react-native";
 export { Fragment as KeyboardProvider } from "react";
 export { KeyboardAvoidingView } from "react-native";
 
-/** A browser leaves a focused input where it is, even half hidden. */
-function reveal({ target }: { target: unknown }): void {
-  if (target instanceof HTMLInputElement) target.scrollIntoView({ block: "nearest" });
+/** A browser leaves a focused input where it is, even half hidden or pushed out of view. */
+function reveal(): void {
+  const focused = document.activeElement;
+  if (focused instanceof HTMLInputElement) focused.scrollIntoView({ block: "nearest" });
 }
 
 export function KeyboardAwareScrollView(props: ScrollViewProps): ReactNode {
-  return <ScrollView {...props} onFocus={reveal} />;
+  return <ScrollView {...props} onFocus={reveal} onLayout={reveal} onContentSizeChange={reveal} />;
 }
