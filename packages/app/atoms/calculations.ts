@@ -22,6 +22,14 @@ export const settledDishIdsAtom: Atom<ReadonlySet<string>> = atom(
   (get) => new Set(standingEntries(get(historyAtom)).flatMap(({ dishIds }) => dishIds)),
 );
 
+export const isDaySettledAtom: Atom<(date: string) => boolean> = atom((get) => {
+  const settledIds = get(settledDishIdsAtom);
+  const openDates = new Set(
+    get(slots.dishes.valueAtom).flatMap(({ id, date }) => (settledIds.has(id) ? [] : date)),
+  );
+  return (date) => !openDates.has(date);
+});
+
 /** The same figures are stored once, however often they are saved. */
 export const saveCalculationAtom: Action<[Report]> = writeAction((stores, report) => {
   const createdAt = new Date().toISOString();

@@ -118,6 +118,7 @@ test("a week after Save image, only the new day is charged, and the old one fold
     ),
   );
   await restartApp("/calculate");
+  expect(checkbox(/Calculated/)).toHaveTextContent("Mar 14, 2026Calculated · 1 dish");
   await tap(/Mar 21, 2026/, "checkbox");
   expectText("1 dish · ¥2,000");
   expectNoText("Curry");

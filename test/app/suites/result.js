@@ -37,6 +37,7 @@ test("it shows the totals and each person's figures, and on a tap what rounding 
   );
   expect(resultLine(0)).toHaveTextContent("Aki1¥1,000¥333receives¥650");
   expect(resultLine(3)).toHaveTextContent("Dai0¥0¥0even");
+  expectNoText(/fractions of a yen/);
   await tap(/^Chie/);
   expectText("Rounding saves Chie ¥33.");
   expect(screen.getAllByTestId("bar", { includeHiddenElements: true })).toHaveLength(1);
@@ -46,7 +47,7 @@ test("households stand together, and a saved result still shows purchases and sh
   await openApp("/result", familiesSetUp);
   await tap("Save calculation");
   await restartApp(`/saved?id=${stored("calculations")[0].id}`);
-  expectText("Not 佐藤 ひな, 鈴木 あおい, Leo Carter");
+  expectText("Not 佐藤 ひな, 鈴木 あおい, Leo Carter", /^The total also counts fractions/);
   expect(resultLine(6)).toHaveTextContent("+ Leo Carter0.5¥0¥559");
   await taps(/^Emma Carter ·/, /^Leo Carter ·/);
   expect(resultLine(5)).toHaveTextContent(

@@ -1,9 +1,9 @@
 import { t } from "@lingui/core/macro";
-import { settledDishIdsAtom } from "@splitter/app/atoms/calculations";
+import { isDaySettledAtom, settledDishIdsAtom } from "@splitter/app/atoms/calculations";
 import type { DayOrDish } from "@splitter/app/atoms/dishes";
 import { tickedIdsAtom } from "@splitter/app/atoms/setup";
 import { useDishTotal } from "@splitter/app/hooks/use-dish-total";
-import { countDishes, formatDate } from "@splitter/app/wording/formats";
+import { countDishes, formatDate, joinFacts } from "@splitter/app/wording/formats";
 import type { Dish } from "@splitter/core";
 import { Caption, CheckRow, FigureRow, Text } from "@splitter/ui";
 import { useAtomValue } from "jotai";
@@ -22,9 +22,7 @@ export function DishChoiceRow({ choice }: { choice: DayOrDish }): ReactNode {
       className={choice.kind === "day" ? "rounded-md bg-muted px-3" : "px-3"}
     >
       {choice.kind === "day" ? (
-        <FigureRow figure={countDishes(ids.length)} size="sm" color="subtle" strong={false}>
-          <Text strong>{formatDate(choice.date)}</Text>
-        </FigureRow>
+        <DayLabel date={choice.date} dishCount={ids.length} />
       ) : (
         <DishLabel dish={choice.dish} />
       )}
@@ -32,15 +30,30 @@ export function DishChoiceRow({ choice }: { choice: DayOrDish }): ReactNode {
   );
 }
 
+function DayLabel({ date, dishCount }: { date: string; dishCount: number }): ReactNode {
+  const isSettled = useAtomValue(isDaySettledAtom)(date);
+  return (
+    <FigureRow
+      figure={joinFacts(isSettled && t`Calculated`, countDishes(dishCount))}
+      size="sm"
+      color="subtle"
+      strong={false}
+    >
+      <Text strong>{formatDate(date)}</Text>
+    </FigureRow>
+  );
+}
+
 function DishLabel({ dish }: { dish: Dish }): ReactNode {
   const { total } = useDishTotal([dish.id]);
   const isSettled = useAtomValue(settledDishIdsAtom).has(dish.id);
+  const isDaySettled = useAtomValue(isDaySettledAtom)(dish.date);
   return (
     <>
       <FigureRow figure={total} strong={false} isLimited>
         <Text>{dish.name}</Text>
       </FigureRow>
-      {isSettled && <Caption>{t`In a saved calculation`}</Caption>}
+      {isSettled && !isDaySettled && <Caption>{t`Calculated`}</Caption>}
     </>
   );
 }

@@ -63,6 +63,7 @@ function OtherParticipants(): ReactNode {
         <Text strong>{t`Who else ate?`}</Text>
         <Button
           label={t`Add everyone`}
+          disabled={others.every(({ id }) => listed.has(id))}
           variant="ghost"
           compact
           onPress={() =>

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { settledDishIdsAtom } from "@splitter/app/atoms/calculations";
+import { isDaySettledAtom } from "@splitter/app/atoms/calculations";
 import { useDishTotal } from "@splitter/app/hooks/use-dish-total";
 import { formatDate, joinFacts } from "@splitter/app/wording/formats";
 import { FigureRow, Heading } from "@splitter/ui";
@@ -14,8 +14,7 @@ export function DayHeading({
   dishIds: readonly string[];
 }): ReactNode {
   const { total } = useDishTotal(dishIds);
-  const settledIds = useAtomValue(settledDishIdsAtom);
-  const isSettled = dishIds.every((id) => settledIds.has(id));
+  const isSettled = useAtomValue(isDaySettledAtom)(date);
   return (
     <FigureRow
       figure={joinFacts(isSettled && t`Calculated`, t`Total ${total}`)}

@@ -69,5 +69,9 @@ function FinalPrice(): ReactNode {
       ? price.value.priceYen
       : undefined,
   );
-  return yen !== undefined && <Text size="sm" strong tabular>{`= ${formatYen(yen)}`}</Text>;
+  return (
+    yen !== undefined && (
+      <Text size="sm" strong tabular className="mr-auto">{`= ${formatYen(yen)}`}</Text>
+    )
+  );
 }

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { nameOfAtom } from "@splitter/app/atoms/participants";
 import { formatUsage, joinFacts, withUnit } from "@splitter/app/wording/formats";
-import { formatYen } from "@splitter/core";
+import { formatYen, type Ingredient } from "@splitter/core";
 import { OptionCard } from "@splitter/ui";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
@@ -28,20 +28,26 @@ export function Suggestions({ onPick }: OnPick): ReactNode {
   );
 }
 
+function describeLastUse(row: Ingredient): string {
+  const isAllUsed = row.usedQty === row.purchasedQty;
+  if (isAllUsed && row.unit === "") return t`All used last time`;
+  const usage = isAllUsed ? withUnit(row.usedQty, row.unit) : formatUsage(row);
+  return t`Last time: ${usage}`;
+}
+
 function SuggestionCard({ suggestion, onPick }: OnPick & { suggestion: Suggestion }): ReactNode {
   const { row, leftover } = suggestion;
   const buyer = useAtomValue(nameOfAtom)(row.buyerId);
   const dishNames = useDishNames()(leftover?.purchase ?? []);
 
-  const amount = withUnit(leftover?.quantity ?? row.purchasedQty, row.unit);
-  const usage = row.usedQty < row.purchasedQty ? formatUsage(row) : amount;
+  const amount = withUnit(leftover?.quantity ?? 0, row.unit);
   const hasSome = leftover !== undefined && leftover.quantity > 0;
   const source = hasSome ? t`${amount} left from ${dishNames}` : t`None left from ${dishNames}`;
   return (
     <OptionCard
       title={row.name}
       figure={formatYen(row.priceYen)}
-      detail={leftover ? joinFacts(source, buyer) : t`Last time: ${usage}`}
+      detail={leftover ? joinFacts(source, buyer) : describeLastUse(row)}
       isStressed={hasSome}
       onPress={() => onPick(suggestion)}
     />

@@ -116,7 +116,9 @@ export function footnotesOf(report: Report): string[] {
   const ratioSum = sumOfRatios(report.lines);
   const unit = formatYen(report.roundingUnit);
   const amount = formatYen(Math.max(1, Math.abs(largestShift(report.lines).shiftYen)));
+  const addsUp = report.dishes.reduce((sum, { totalYen }) => sum + totalYen, 0) === report.totalYen;
   return [
+    ...(addsUp ? [] : [t`The total also counts fractions of a yen.`]),
     ...(report.payments
       ? [t`Each balance is the whole amount, including what was already paid.`]
       : []),
