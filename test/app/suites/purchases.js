@@ -47,7 +47,7 @@ describe("a ¥324 bag of 3 onions, split 2 + 1", () => {
   test("costs no more when it proves to have held 2", async () => {
     await type({ "Amount bought": "2" });
     await taps("Save", "Share the purchase");
-    expect(stored("ingredients")).toMatchObject([{ purchasedQty: 2 }, { purchasedQty: 2 }]);
+    expect(stored("ingredients")).toMatchObject(Array(2).fill({ purchasedQty: 2, usedQty: 1 }));
     expect(usedCostYen(stored("ingredients"))).toBe(324);
   });
 

@@ -68,12 +68,14 @@ export function rowsAfterSaving(row: Ingredient, others: readonly Ingredient[]):
 
 /**
  * Fits rows that use too much into their purchase. The first keeps its amount and the others make
- * room, unless it asks for everything: then all give way in proportion.
+ * room. If it asks for everything it gets what is left, or with none left, all give way in proportion.
  */
 export function shareOut<Row extends Usage>(rows: readonly Row[]): Row[] {
   const [first, ...others] = rows;
   if (!first || quantityLeft(first.purchasedQty, rows) >= 0) return [...rows];
   const whole = fromQuantity(first.purchasedQty);
-  if (first.usedQty === first.purchasedQty) return scaleTo(rows, whole);
-  return [first, ...scaleTo(others, subtract(whole, fromQuantity(first.usedQty)))];
+  if (first.usedQty < first.purchasedQty)
+    return [first, ...scaleTo(others, subtract(whole, fromQuantity(first.usedQty)))];
+  const left = quantityLeft(first.purchasedQty, others);
+  return left >= MIN_QUANTITY ? [{ ...first, usedQty: left }, ...others] : scaleTo(rows, whole);
 }
