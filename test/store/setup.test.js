@@ -148,6 +148,27 @@ describe("with beef ¥3,000 from A and rice ¥1,000 from B, at ratios 1, 2.5 and
     expect(me.ratios()).toEqual({ A: 1, B: 3 });
   });
 
+  test.each([
+    ["new", false, ["D>A 300"]],
+    ["same", false, ["B>A 2000", "D>A 600", "C>A 100"]],
+    ["same", true, ["B>A 2000", "D>A 600", "C>A 100"]],
+  ])(
+    "a settled dish ticked after a new one is asked about: %s, calculated %j",
+    (answer, isCalculated, transfers) => {
+      me.edit(setHad, "C", "curry", false);
+      me.edit(setRatioText, "D", "3");
+      me.save();
+      me.edit(() => BLANK_SETUP);
+      me.cook("wine", "2026-03-14", "A", 900);
+      me.set(tickDishesAtom, ["wine"]);
+      me.edit(setRatioText, "D", "0.5");
+      if (isCalculated) me.calculate();
+      expect(me.set(tickDishesAtom, ["curry"])).toBe(false);
+      me.set(tickDishesAtom, ["curry"], answer);
+      expect(me.transfers()).toEqual(transfers);
+    },
+  );
+
   test("ticking a settled dish brings its setup back", () => {
     me.save();
     me.edit(() => BLANK_SETUP);

@@ -76,14 +76,18 @@ export const tickDishesAtom: Action<[ids: readonly string[], answer?: PartyAnswe
   (get, set, ids, answer) => {
     const history = get(historyAtom);
     const newIds = ids.filter((id) => !get(tickedIdsAtom).has(id));
-    const ticked = tickDishes(get(setupAtom), newIds, history);
     const dishes = newIds.flatMap((id) => get(dishByIdAtom).get(id) ?? []);
-    const party = answer ?? whichParty(ticked, dishes, today());
+    const party = answer ?? whichParty(get(setupAtom), dishes, history, today());
     if (party === "unclear") return false;
 
     const unsettledIds = newIds.filter((id) => !get(settledDishIdsAtom).has(id));
-    set(editSetupAtom, () => {
-      if (party === "same") return answer ? extendParty(ticked, today()) : ticked;
+    set(editSetupAtom, (setup) => {
+      if (party === "same") {
+        const ticked = tickDishes(setup, newIds, history);
+        return answer ? extendParty(ticked, today()) : ticked;
+      }
+      // A setup that was never calculated is itself the new party.
+      if (!setup.party) return tickDishes(setup, unsettledIds, history);
       return tickDishes(BLANK_SETUP, unsettledIds.length > 0 ? unsettledIds : newIds, history);
     });
     return true;

@@ -1,5 +1,5 @@
 import { couldBeOneParty } from "../dates";
-import type { Calculation, Dish, ParticipantChoices, Report, Setup } from "../model";
+import type { Calculation, Dish, Report, Setup } from "../model";
 import { standingEntries } from "./corrections";
 import { addParticipants, changeParticipants, choicesIn, toggleIds } from "./participant-edits";
 
@@ -12,14 +12,26 @@ export function keepBuyers(setup: Setup, buyerIds: Iterable<string>): Setup {
   );
 }
 
-/** Whether newly ticked dishes belong to the party that was last calculated. */
+function entriesWith(ids: readonly string[], history: readonly Calculation[]): Calculation[] {
+  const wanted = new Set(ids);
+  return standingEntries(history).filter(({ dishIds }) => dishIds.some((id) => wanted.has(id)));
+}
+
+/** Whether newly ticked dishes and the setup's own belong to one party. */
 export function whichParty(
-  { party }: Setup,
+  { party, dishIds }: Setup,
   dishes: readonly Dish[],
+  history: readonly Calculation[],
   today: string,
 ): "same" | "new" | "unclear" {
-  if (!party || party.extendedOn === today) return "same";
-  if (dishes.every(({ id }) => party.dishIds.includes(id))) return "same";
+  const ids = dishes.map(({ id }) => id);
+  if (!party) {
+    const holdsAll = (entry: Calculation): boolean =>
+      [...dishIds, ...ids].every((id) => entry.dishIds.includes(id));
+    const entries = entriesWith(ids, history);
+    return entries.length === 0 || entries.some(holdsAll) ? "same" : "unclear";
+  }
+  if (party.extendedOn === today || ids.every((id) => party.dishIds.includes(id))) return "same";
   const isLater = ({ date }: Dish): boolean =>
     party.dates.every((partyDate) => date > partyDate && !couldBeOneParty(date, partyDate));
   return party.isFinished && dishes.every(isLater) ? "new" : "unclear";
@@ -29,23 +41,41 @@ export function extendParty(setup: Setup, today: string): Setup {
   return { ...setup, party: setup.party && { ...setup.party, extendedOn: today } };
 }
 
-/** Ticking a settled dish in an untouched setup brings back the choices that it was settled with. */
+/** Adds an entry's party and choices to a setup. Nothing that the organiser has said is changed. */
+function takeUp(setup: Setup, entry: Calculation): Setup {
+  const participants = { ...setup.participants };
+  for (const line of entry.lines) {
+    const said = participants[line.participantId] ?? {};
+    const newSkips = toggleIds(line.skippedDishIds ?? [], setup.party?.dishIds ?? [], false);
+    participants[line.participantId] = {
+      ...choicesIn(line),
+      ...said,
+      presence: said.presence === "removed" ? "removed" : "added",
+      skippedDishIds: toggleIds(said.skippedDishIds ?? [], newSkips, true),
+    };
+  }
+  const party = setup.party ?? { ...partyOf(entry), savedId: entry.id };
+  return {
+    ...setup,
+    participants,
+    party: { ...party, dishIds: toggleIds(party.dishIds, entry.dishIds, true) },
+  };
+}
+
+/** The whole setup that an entry was calculated with. Its payments follow from the entry itself. */
+export function setupOf(entry: Calculation): Setup {
+  return takeUp({ ...BLANK_SETUP, dishIds: entry.dishIds }, entry);
+}
+
+/** Ticking a settled dish brings back the choices that it was settled with, the latest first. */
 export function tickDishes(
   setup: Setup,
   ids: readonly string[],
   history: readonly Calculation[],
 ): Setup {
-  const dishIds = toggleIds(setup.dishIds, ids, true);
-  const isUntouched = !setup.party && setup.dishIds.length === 0;
-  const entry = standingEntries(isUntouched ? history : [])
-    .reverse()
-    .find((saved) => ids.some((id) => saved.dishIds.includes(id)));
-  if (!entry) return { ...setup, dishIds };
-  const saved = { ...setupOf(entry), dishIds };
-  return changeParticipants(saved, Object.keys(setup.participants), (choices, id) => ({
-    ...choices,
-    ...setup.participants[id],
-  }));
+  const otherIds = toggleIds(ids, setup.party?.dishIds ?? [], false);
+  const ticked = { ...setup, dishIds: toggleIds(setup.dishIds, ids, true) };
+  return entriesWith(otherIds, history).reduceRight(takeUp, ticked);
 }
 
 export function untickDishes(
@@ -76,20 +106,6 @@ export function markCalculated(setup: Setup, report: Report, savedId?: string): 
       savedId: savedId ?? setup.party?.savedId,
       isFinished: savedId !== undefined,
     },
-  };
-}
-
-/** The whole setup that an entry was calculated with. Its payments follow from the entry itself. */
-export function setupOf(entry: Calculation): Setup {
-  const choices = entry.lines.map((line): [string, ParticipantChoices] => [
-    line.participantId,
-    { ...choicesIn(line), presence: "added", skippedDishIds: line.skippedDishIds ?? [] },
-  ]);
-  return {
-    dishIds: entry.dishIds,
-    participants: Object.fromEntries(choices),
-    paid: {},
-    party: { ...partyOf(entry), savedId: entry.id },
   };
 }
 
