@@ -6,7 +6,7 @@ import { useReplaceSetup } from "@splitter/app/hooks/use-replace-setup";
 import { links } from "@splitter/app/navigation/links";
 import { formatDateRange } from "@splitter/app/wording/formats";
 import { BLANK_SETUP } from "@splitter/core";
-import { Button, ChevronUpIcon, Heading, ParticipantsIcon, Text } from "@splitter/ui";
+import { Button, Caption, ChevronUpIcon, Heading, ParticipantsIcon, Text } from "@splitter/ui";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
@@ -83,6 +83,11 @@ export function RecentDishes(): ReactNode {
           );
         })}
       </View>
+      {choices.length === 0 && (
+        <Caption className="pb-1">
+          {count === 0 ? t`There are no dishes to tick.` : t`Every dish has been calculated.`}
+        </Caption>
+      )}
       {unseenCount > 0 && (
         <Text size="sm" strong>
           {t`Also ticked: ${plural(unseenCount, { one: "# dish", other: "# dishes" })} of ${dates}`}

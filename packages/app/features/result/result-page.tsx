@@ -31,6 +31,9 @@ import { columnsFor } from "./table-layout";
 import { TransfersCard } from "./transfers-card";
 import { type Bill, footnotesOf } from "./words";
 
+/** Beside each name, on the screen only. */
+const ARROW_WIDTH = 18;
+
 type ResultPageProps = ResultActionsProps & { title: string; back: Href; warning?: string };
 
 export function ResultPage({
@@ -48,7 +51,7 @@ export function ResultPage({
   const bill = { ...unmarked, dishes };
   const columns = columnsFor(
     bill.lines,
-    useContentWidth(),
+    useContentWidth() - ARROW_WIDTH,
     TYPE_SCALE.xs.fontSize * useTextScale(),
   );
   const scrollView = useRef<ScrollView>(null);
