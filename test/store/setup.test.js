@@ -303,6 +303,12 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
         finish("save"),
         me.restart,
         () => {
+          finish("save")();
+          me.set(reopenCalculationAtom, me.get(historyAtom).at(-1));
+          day += anyOf([0, 7]);
+          addDish(`d${serial}`, "same");
+        },
+        () => {
           finish(anyOf(["calculate", "save"]))();
           day += anyOf([0, 1, 7, 30]);
           startParty(`d${serial}`);

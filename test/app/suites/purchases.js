@@ -84,6 +84,17 @@ test.each([
   expect(usedCostYen(stored("ingredients").filter(({ name }) => name === "Roux"))).toBe(costYen);
 });
 
+test("another pack of a taxed purchase ends on the receipt's total", async () => {
+  const tofu = { name: "Tofu", buyer: "Aki", priceYen: 105, preTaxYen: 98, taxPercent: 8 };
+  await openApp(
+    "/ingredient?dishId=d1",
+    storeOf(["Aki"], [{ name: "Nabe", ingredients: [tofu] }, { name: "Soup" }]),
+  );
+  await type({ Ingredient: "to" });
+  await taps(/None left/, "Save and add another", "Another pack for ¥106");
+  expectText("Their total for the day: ¥211");
+});
+
 test("a row typed out in full links if it fits, and is a second pack if not", async () => {
   await openNewRow();
   await type({ Ingredient: "Roux", "Price paid": "258" });

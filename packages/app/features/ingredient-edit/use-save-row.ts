@@ -13,6 +13,7 @@ import {
   foldName,
   formatYen,
   type Ingredient,
+  priceWithTax,
   quantityLeft,
   shareOut,
   usedCostYen,
@@ -22,7 +23,7 @@ import { useStore } from "jotai";
 import { useState } from "react";
 import { blankValues, TEXT_FIELDS } from "./form-values";
 import { purchaseBookAtom } from "./purchase-book";
-import { readForm } from "./read-form";
+import { readForm, receiptOf } from "./read-form";
 import { useIngredientForm } from "./use-ingredient-form";
 import { chosenTaxAtom, usualTaxAtom } from "./usual-tax";
 
@@ -36,6 +37,14 @@ export function useSaveRow(row: Ingredient | undefined, close: () => void): RowS
   const [justAdded, setJustAdded] = useState<string>();
   const dishNameOf = (dishId: string): string => store.get(dishByIdAtom).get(dishId)?.name ?? "";
 
+  /** It is one more line on the receipt, so the till may have taxed it a yen differently. */
+  function asAnotherPack(entry: IngredientEntry): IngredientEntry {
+    const { preTaxYen = 0, taxPercent } = entry;
+    const receipt = receiptOf(form.getValues(), store.get(purchaseBookAtom));
+    const priceYen = taxPercent ? priceWithTax(preTaxYen, taxPercent, receipt) : entry.priceYen;
+    return { ...entry, priceYen, purchaseId: newId() };
+  }
+
   /** A purchase is never charged for more than it cost, so an overuse has to be explained. */
   function fitIntoPurchase(entry: IngredientEntry, write: OnEntry): void {
     const rows = [entry, ...readForm(form.getValues(), store.get(purchaseBookAtom)).others];
@@ -48,7 +57,8 @@ export function useSaveRow(row: Ingredient | undefined, close: () => void): RowS
       const usage = formatUsage({ ...entry, usedQty });
       return t`${dishName}: ${usage}`;
     });
-    const price = formatYen(entry.priceYen);
+    const pack = asAnotherPack(entry);
+    const price = formatYen(pack.priceYen);
     ask({
       title: t`That is more than was bought`,
       message: [t`If it was all one purchase, the dishes can share it like this:`, ...shares].join(
@@ -58,7 +68,7 @@ export function useSaveRow(row: Ingredient | undefined, close: () => void): RowS
         {
           label: t`Another pack for ${price}`,
           variant: "secondary",
-          onPress: () => write({ ...entry, purchaseId: newId() }),
+          onPress: () => write(pack),
         },
         { label: t`Share the purchase`, onPress: () => write({ ...entry, sharesOut: true }) },
       ],
