@@ -69,6 +69,8 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode
             top: covered.y - REACH,
             width: 2 * REACH,
             height: 2 * REACH,
+            // In a browser, an open dialog switches this off for everything outside it.
+            pointerEvents: "auto",
           }}
         />
       )}
