@@ -184,3 +184,21 @@ test("after a late receipt, Calculate again asks only for what is still owed", a
   );
   expect(button(/¥3,200/)).toHaveTextContent(/Replaced by a later correction$/);
 });
+
+test("dishes beyond the latest are ticked on a screen of their own", async () => {
+  const dishes = Array.from({ length: 8 }, (_, index) =>
+    dish(`Dish ${index}`, "Aki", 100, `2026-04-1${index}`),
+  );
+  await openApp("/calculate", storeOf(["Aki"], dishes));
+  expectNoText("Dish 0");
+  await taps("Show all 8 dishes", "Tick all", "Done");
+  expectText("Dish 0", "8 dishes · ¥800");
+});
+
+test("Start over asks first, unless History holds the choices", async () => {
+  await openApp("/calculate", setUp(THREE));
+  await tap("Start over");
+  expectText("Discard the current setup?");
+  await taps("Cancel", "Calculate", "Save calculation", "Back", "Start over");
+  expectText("Every dish has been calculated.", "0 dishes · ¥0");
+});

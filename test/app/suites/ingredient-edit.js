@@ -255,6 +255,23 @@ test.each([
   expect(button("Save and add another")).toBeDisabled();
 });
 
+test("each kind of bad number gets a message naming its cause", async () => {
+  await openNewRow();
+  for (const [price, bought, ...messages] of [
+    ["198+", "1/0", /A number is missing/, "Can't divide by 0"],
+    ["-140", "2-3", "Can't be negative", "Use one number, not a range"],
+    ["100-140", "1-1/2", "That comes to less than 0", /use a space: 1 1\/2/],
+    ["abc", "some", /^Use digits for the price/, /^Use a number with one unit/],
+    ["12,80", "1000000", /commas only between thousands/, "Amount can't exceed 999,999"],
+    ["10000000", "1 2", "Price can't exceed ¥9,999,999", /spaces in “1 2”/],
+    ["298+8%", "0.0000001", /For tax, tap/, "Amount can't be below 0.000001"],
+    ["100+298-30%", "1".repeat(201), /which price is reduced/, /too long to be a number/],
+  ]) {
+    await type({ "Price paid": price, "Amount bought": bought });
+    expectText(...messages);
+  }
+});
+
 test("lowering the amount bought checks the amount used again", async () => {
   await openApp("/ingredient?id=i2-0", STORE);
   await type({ "Amount bought": "2" });

@@ -67,6 +67,19 @@ test.each([
   expect(transfers()).toEqual([]);
 });
 
+test("one household has nobody to pay", async () => {
+  await openResult(THREE, 1, (index) => index > 0 && { paysWithId: "p0" });
+  expectText("Only one household");
+});
+
+test("once every transfer has been made, the text says so and lists them", async () => {
+  await openResult({ Aki: 1000, Ben: null });
+  await taps("Save calculation", "Back", /Has anyone paid already/);
+  await tap(/Ben has paid Aki/, "checkbox");
+  await tap("Calculate");
+  expect(await copied()).toMatch(/All paid\n.*\n\nBen has already paid Aki ¥500$/);
+});
+
 test("a buyer whom rounding leaves unpaid is not called even", async () => {
   await openResult(
     { A: 3900, ...Object.fromEntries([..."BCDEFGH"].map((name) => [name, null])) },
@@ -179,6 +192,14 @@ describe("sending", () => {
     expect(devices.photos[outcome]).toHaveLength(0);
     await tap(name);
     expect(devices.photos[outcome]).toHaveLength(1);
+  });
+
+  test("a picture that would be too tall is never captured", async () => {
+    devices.photos.pixelHeightOf = async () => 16_001;
+    await tap("Save image");
+    await settleDown();
+    expectText(/too many transfers for one image/);
+    expect(devices.photos.saved).toEqual([]);
   });
 
   test("an empty image is never a success", async () => {

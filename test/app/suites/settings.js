@@ -1,7 +1,7 @@
 import { useLocales } from "expo-localization";
 import version1 from "../../fixtures/store-v1.json";
 import { storeOfSpending } from "../../party";
-import { choose, expectText, openApp, restartApp, tap, taps } from "../support/app";
+import { button, choose, expectText, openApp, restartApp, tap, taps } from "../support/app";
 import { devices } from "../support/devices";
 
 const offer = (text, byteCount = text.length) =>
@@ -53,4 +53,12 @@ test("the app follows the phone's language, History too, unless Settings says ot
   expectText("Mar 14, 2026 · 2 ingredients");
   await restartApp();
   expectText("Dishes");
+});
+
+test("unreadable data can be deleted only once a backup holds it", async () => {
+  await openApp("/settings", { ...version1, calculations: "{oops" });
+  expect(button("Delete unreadable data")).toBeDisabled();
+  await taps("Back up", "Delete unreadable data", "Delete", "Back", "History");
+  expect(devices.files.give.mock.lastCall[1]).toContain("{oops");
+  expectText("No saved calculations yet");
 });
