@@ -70,7 +70,7 @@ function PromptDialog({
             <View aria-modal className="shrink rounded-lg border border-border bg-card p-6">
               <ScrollView tabIndex={0} contentContainerClassName="gap-2">
                 <AlertDialog.Title asChild>
-                  <Heading isLimited>{title}</Heading>
+                  <Heading>{title}</Heading>
                 </AlertDialog.Title>
                 <AlertDialog.Description asChild>
                   <Text color="subtle">{message}</Text>
