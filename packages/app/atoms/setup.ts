@@ -86,8 +86,7 @@ export const reportAtom: Atom<Parsed<Report, Obstacle>> = atom((get) =>
 
 /** Whether starting afresh would lose something that History does not hold. */
 export const hasUnsavedChoicesAtom: Atom<boolean> = atom((get) => {
+  if (!hasOpenChoices(get(setupAtom))) return false;
   const report = get(reportAtom);
-  return (
-    hasOpenChoices(get(setupAtom)) && !(report.ok && findSaved(report.value, get(historyAtom)))
-  );
+  return !report.ok || !findSaved(report.value, get(historyAtom));
 });

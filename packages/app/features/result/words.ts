@@ -101,7 +101,7 @@ export function describeCorrection({ createdAt, replacedTotalYen }: Bill): strin
   return t`Corrected ${time}, replacing ${total}`;
 }
 
-/** Names everyone whom rounding moves by a whole unit or more. */
+/** Names everyone whom rounding moves by a whole unit or more, which a double may hold a hair short. */
 function describeLargeShifts(report: Report): string[] {
   const isAllRoundedAway = outcomeOf(report) === "rounded-away";
   return householdsOf(report.lines)

@@ -9,14 +9,13 @@ import {
 import { isRatio, parseRatio } from "../parsing/quantity";
 import { DEFAULT_RATIO_TEXT, ratioTextOf } from "./calculate";
 
-export function toggleIds(
-  list: readonly string[],
-  ids: readonly string[],
-  isIn: boolean,
-): string[] {
-  const changed = new Set(ids);
-  const rest = list.filter((id) => !changed.has(id));
-  return isIn ? [...rest, ...changed] : rest;
+export function withoutIds(list: readonly string[], ids: readonly string[]): string[] {
+  const gone = new Set(ids);
+  return list.filter((id) => !gone.has(id));
+}
+
+export function withIds(list: readonly string[], ids: readonly string[]): string[] {
+  return [...withoutIds(list, ids), ...new Set(ids)];
 }
 
 export function changeParticipants(
@@ -66,7 +65,7 @@ export function stepRatio(setup: Setup, id: string, steps: number): Setup {
 
 export function setHad(setup: Setup, id: string, dishId: string, had: boolean): Setup {
   const skips = setup.participants[id]?.skippedDishIds ?? [];
-  return choose(setup, id, { skippedDishIds: toggleIds(skips, [dishId], !had) });
+  return choose(setup, id, { skippedDishIds: (had ? withoutIds : withIds)(skips, [dishId]) });
 }
 
 /** Anyone who paid with this person comes along, so that no chain forms. */

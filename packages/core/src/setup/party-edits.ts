@@ -1,7 +1,13 @@
 import { couldBeOneParty } from "../dates";
 import type { Calculation, Dish, Report, Setup } from "../model";
 import { standingEntries } from "./corrections";
-import { addParticipants, changeParticipants, choicesIn, toggleIds } from "./participant-edits";
+import {
+  addParticipants,
+  changeParticipants,
+  choicesIn,
+  withIds,
+  withoutIds,
+} from "./participant-edits";
 
 export const BLANK_SETUP: Setup = { dishIds: [], participants: {}, paid: {} };
 
@@ -43,23 +49,17 @@ export function extendParty(setup: Setup, today: string): Setup {
 
 /** Adds an entry's party and choices to a setup. Nothing that the organiser has said is changed. */
 function takeUp(setup: Setup, entry: Calculation): Setup {
-  const participants = { ...setup.participants };
-  for (const line of entry.lines) {
-    const said = participants[line.participantId] ?? {};
-    const newSkips = toggleIds(line.skippedDishIds ?? [], setup.party?.dishIds ?? [], false);
-    participants[line.participantId] = {
+  const chosen = entry.lines.reduce((before, line) => {
+    const newSkips = withoutIds(line.skippedDishIds ?? [], setup.party?.dishIds ?? []);
+    return changeParticipants(before, [line.participantId], (said) => ({
       ...choicesIn(line),
       ...said,
       presence: said.presence === "removed" ? "removed" : "added",
-      skippedDishIds: toggleIds(said.skippedDishIds ?? [], newSkips, true),
-    };
-  }
+      skippedDishIds: withIds(said.skippedDishIds ?? [], newSkips),
+    }));
+  }, setup);
   const party = setup.party ?? { ...partyOf(entry), savedId: entry.id };
-  return {
-    ...setup,
-    participants,
-    party: { ...party, dishIds: toggleIds(party.dishIds, entry.dishIds, true) },
-  };
+  return { ...chosen, party: { ...party, dishIds: withIds(party.dishIds, entry.dishIds) } };
 }
 
 /** The whole setup that an entry was calculated with. Its payments follow from the entry itself. */
@@ -73,8 +73,8 @@ export function tickDishes(
   ids: readonly string[],
   history: readonly Calculation[],
 ): Setup {
-  const otherIds = toggleIds(ids, setup.party?.dishIds ?? [], false);
-  const ticked = { ...setup, dishIds: toggleIds(setup.dishIds, ids, true) };
+  const otherIds = withoutIds(ids, setup.party?.dishIds ?? []);
+  const ticked = { ...setup, dishIds: withIds(setup.dishIds, ids) };
   return entriesWith(otherIds, history).reduceRight(takeUp, ticked);
 }
 
@@ -83,7 +83,7 @@ export function untickDishes(
   ids: readonly string[],
   theirBuyerIds: Iterable<string>,
 ): Setup {
-  const unticked = { ...setup, dishIds: toggleIds(setup.dishIds, ids, false) };
+  const unticked = { ...setup, dishIds: withoutIds(setup.dishIds, ids) };
   return changeParticipants(unticked, theirBuyerIds, (choices) => {
     const { presence, ...rest } = choices;
     return presence === "buyer" ? rest : choices;
