@@ -3,11 +3,11 @@ import { partySetUp } from "../test/party";
 import { expect, test } from "./support/app";
 
 /** A finger does not wait for the app, so neither do these taps. */
-async function tapRepeatedly(page, control, { gapMs, count = 2, x }) {
+async function tapRepeatedly(page, control, { gapMs, count = 2, x, y, lateMs = 0 }) {
   await control.scrollIntoViewIfNeeded();
   await page.waitForTimeout(800);
   const box = await control.boundingBox();
-  const point = { x: x ?? box.x + box.width / 2, y: box.y + box.height / 2 };
+  const point = { x: x ?? box.x + box.width / 2, y: y ?? box.y + box.height / 2 };
   const session = await page.context().newCDPSession(page);
   const start = Date.now();
   const sent = [];
@@ -21,7 +21,7 @@ async function tapRepeatedly(page, control, { gapMs, count = 2, x }) {
       }),
       session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [], timestamp }),
     );
-    await new Promise((resolve) => setTimeout(resolve, gapMs));
+    await new Promise((resolve) => setTimeout(resolve, gapMs + lateMs));
   }
   await Promise.all(sent);
   await page.waitForTimeout(800);
@@ -74,3 +74,17 @@ for (const [gapMs, slowdown] of [
     await expect(app.text("Enter a name")).toHaveCount(0);
   });
 }
+
+test("a second tap that is handled late does not focus the field under it", async ({
+  page,
+  app,
+}) => {
+  await app.open("/ingredient?id=i1-0", partySetUp);
+  const { x, y } = await app.field("Amount used").boundingBox();
+  await app.open("/dish?id=d1");
+  const point = { x: x + 20, y: y + 20 };
+  await tapRepeatedly(page, app.button(/^鶏もも肉/), { ...point, gapMs: 150, lateMs: 800 });
+  const underFinger = ({ x, y }) => document.elementFromPoint(x, y).ariaLabel;
+  expect(await page.evaluate(underFinger, point)).toBe("Amount used");
+  await expect(app.field("Ingredient")).toBeFocused();
+});

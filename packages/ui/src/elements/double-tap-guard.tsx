@@ -6,12 +6,18 @@ const GUARD_MS = 350;
 const REACH = 20;
 
 type Tap = { x: number; y: number; time: number };
-type AdmitTap = (event: GestureResponderEvent) => boolean;
+type TapCheck = (event: GestureResponderEvent) => boolean;
 
-const AdmitContext = createContext<AdmitTap>(() => true);
+type Guard = {
+  isSecondTap: TapCheck;
+  /** Whether the tap may act. One that may is the first half of the next pair. */
+  admit: TapCheck;
+};
 
-export function useAdmitTap(): AdmitTap {
-  return useContext(AdmitContext);
+const GuardContext = createContext<Guard>({ isSecondTap: () => false, admit: () => true });
+
+export function useDoubleTapGuard(): Guard {
+  return useContext(GuardContext);
 }
 
 /** A press from a keyboard or a screen reader has no place on the screen. */
@@ -42,9 +48,10 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode
     return () => clearTimeout(timer);
   }, [covered]);
 
-  const admit: AdmitTap = (event) => {
+  const isSecondTap: TapCheck = (event) => isPair(lastTap.current, tapOf(event));
+  const admit: TapCheck = (event) => {
+    if (isSecondTap(event)) return false;
     const tap = tapOf(event);
-    if (isPair(lastTap.current, tap)) return false;
     lastTap.current = tap;
     setCovered(tap);
     return true;
@@ -53,13 +60,13 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode
   // A browser moves the focus to whatever is pressed, and a busy one only after the cover has gone.
   const keepsFocus: object = {
     onMouseDown: (event: GestureResponderEvent): void => {
-      if (isPair(lastTap.current, tapOf(event))) event.preventDefault();
+      if (isSecondTap(event)) event.preventDefault();
     },
   };
 
   return (
     <View {...keepsFocus} className="flex-1">
-      <AdmitContext value={admit}>{children}</AdmitContext>
+      <GuardContext value={{ isSecondTap, admit }}>{children}</GuardContext>
       {covered && (
         <View
           collapsable={false}

@@ -2,7 +2,8 @@ import { t } from "@lingui/core/macro";
 import * as AlertDialog from "@rn-primitives/alert-dialog";
 import { createContext, type ReactNode, useContext, useEffect, useState } from "react";
 import { Animated, Keyboard, Platform, ScrollView, StyleSheet, View } from "react-native";
-import { OUT_OF_REACH, rememberFocus } from "../utils/background";
+import { OUT_OF_REACH } from "../utils/background";
+import { rememberFocus } from "../utils/focus";
 import { Button, type ButtonProps } from "./button";
 import { WrapRow } from "./page";
 import { Heading, Text, TextBlock } from "./text";
@@ -15,6 +16,8 @@ export type Question = {
   answers?: Pick<ButtonProps, "label" | "variant" | "onPress">[];
 };
 
+type OpenQuestion = Question & { onClose: () => void };
+
 const PromptContext = createContext<(question: Question) => void>(() => undefined);
 
 /** Opens the app's one dialog. */
@@ -23,14 +26,11 @@ export function usePrompt(): (question: Question) => void {
 }
 
 export function PromptHost({ children }: { children: ReactNode }): ReactNode {
-  const [question, setQuestion] = useState<Question & { restoreFocus: () => void }>();
-  const ask = (next: Question) => {
-    setQuestion({ ...next, restoreFocus: rememberFocus() });
+  const [question, setQuestion] = useState<OpenQuestion>();
+  const ask = (next: Question): void => {
+    const restoreFocusAfter = rememberFocus();
+    setQuestion({ ...next, onClose: () => restoreFocusAfter(() => setQuestion(undefined)) });
     Keyboard.dismiss();
-  };
-  const close = (): void => {
-    setQuestion(undefined);
-    question?.restoreFocus();
   };
   return (
     <PromptContext value={ask}>
@@ -39,7 +39,7 @@ export function PromptHost({ children }: { children: ReactNode }): ReactNode {
       </View>
       {question && (
         <Fade>
-          <PromptDialog {...question} onClose={close} />
+          <PromptDialog {...question} />
         </Fade>
       )}
     </PromptContext>
@@ -55,13 +55,7 @@ function Fade({ children }: { children: ReactNode }): ReactNode {
   return <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>{children}</Animated.View>;
 }
 
-function PromptDialog({
-  title,
-  message,
-  answers,
-  dismissLabel,
-  onClose,
-}: Question & { onClose: () => void }): ReactNode {
+function PromptDialog({ title, message, answers, dismissLabel, onClose }: OpenQuestion): ReactNode {
   return (
     <View className="absolute inset-0 items-center justify-center bg-scrim px-4 py-12">
       <AlertDialog.Root open onOpenChange={onClose} asChild>

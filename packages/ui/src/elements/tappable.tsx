@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from "react";
 import { Pressable, type PressableProps, type View } from "react-native";
-import { useAdmitTap } from "./double-tap-guard";
+import { useDoubleTapGuard } from "./double-tap-guard";
 
 export type TappableProps = Omit<PressableProps, "onPress"> & {
   onPress: () => void;
@@ -11,7 +11,7 @@ export type TappableProps = Omit<PressableProps, "onPress"> & {
 
 /** What every tappable thing is built on, so that a double tap acts once. */
 export function Tappable({ onPress, repeatable, ...props }: TappableProps): ReactNode {
-  const admit = useAdmitTap();
+  const { admit } = useDoubleTapGuard();
   return (
     <Pressable
       {...props}

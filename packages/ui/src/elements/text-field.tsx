@@ -4,9 +4,11 @@ import { Platform, TextInput, type TextInputProps, View } from "react-native";
 import { KeyboardIcon } from "../icons";
 import { languageFont } from "../theme/language-font";
 import { useTheme } from "../theme/theme-scope";
+import { focusWithoutCaret } from "../utils/focus";
 import { mergeClasses } from "../utils/merge-classes";
 import { useInputText } from "../utils/use-input-text";
 import { Button } from "./button";
+import { useDoubleTapGuard } from "./double-tap-guard";
 import { ariaValidity, controlFrame, Field, type FieldProps } from "./field";
 import { Text } from "./text";
 
@@ -69,6 +71,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
+  const { isSecondTap } = useDoubleTapGuard();
   const [isFocused, setIsFocused] = useState(false);
   const [showsLetters, setShowsLetters] = useState(false);
   const selects = selectsText ?? numeric;
@@ -97,8 +100,7 @@ export function TextField({
             // A field that acts on the return key keeps the keyboard up; any other dismisses it.
             blurOnSubmit={!inputProps.onSubmitEditing}
             placeholderTextColor={colors.subtle}
-            // A browser places the caret after the focus event, which would undo our selection.
-            selectTextOnFocus={Platform.OS === "web" && selects && value !== ""}
+            {...(selects && focusWithoutCaret(isSecondTap))}
             {...(numeric && NUMERIC)}
             {...(showsLetters && { keyboardType: "default" })}
             {...inputProps}

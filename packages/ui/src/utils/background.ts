@@ -1,7 +1,2 @@
 /** Takes what lies behind a dialog out of reach of screen readers. */
 export const OUT_OF_REACH: object = { "aria-hidden": true };
-
-/** Phones return focus by themselves. */
-export function rememberFocus(): () => void {
-  return () => undefined;
-}
