@@ -16,12 +16,19 @@ const SELECT_CSS: object = {
   borderRadius: 6,
   textOverflow: "ellipsis",
   color: "var(--foreground)",
-  backgroundColor: "var(--background)",
+  // Not transparent, since the open list takes this colour too.
+  backgroundColor: "inherit",
 };
 
 export function SelectControl(props: SelectControlProps): ReactNode {
   return (
-    <View className={props.arrowOnly ? "w-12 flex-row items-center" : controlFrame(props)}>
+    <View
+      className={
+        props.arrowOnly
+          ? "w-12 flex-row items-center rounded-md bg-[color:inherit]"
+          : controlFrame(props)
+      }
+    >
       <SelectOptions {...props} style={SELECT_CSS as TextStyle} />
       <View className="pointer-events-none absolute right-3">
         <Icon glyph={ChevronDownIcon} color="subtle" />
