@@ -84,15 +84,51 @@ test.each([
   expect(usedCostYen(stored("ingredients").filter(({ name }) => name === "Roux"))).toBe(costYen);
 });
 
-test("another pack of a taxed purchase ends on the receipt's total", async () => {
+describe("a second pack of ¥98 tofu, at 8% tax", () => {
   const tofu = { name: "Tofu", buyer: "Aki", priceYen: 105, preTaxYen: 98, taxPercent: 8 };
-  await openApp(
-    "/ingredient?dishId=d1",
-    storeOf(["Aki"], [{ name: "Nabe", ingredients: [tofu] }, { name: "Soup" }]),
-  );
-  await type({ Ingredient: "to" });
-  await taps(/None left/, "Save and add another", "Another pack for ¥106");
-  expectText("Their total for the day: ¥211");
+  beforeEach(async () => {
+    await openApp(
+      "/ingredient?dishId=d1",
+      storeOf(
+        ["Aki"],
+        [
+          { name: "Nabe", ingredients: [tofu] },
+          { name: "Soup" },
+          { name: "Mapo", date: "2026-01-10", ingredients: [{ ...tofu, name: "Silken tofu" }] },
+        ],
+      ),
+    );
+    await type({ Ingredient: "to" });
+    await tap(/None left/);
+  });
+
+  test.each([
+    ["as another pack", ["Save and add another", "Another pack for ¥106"]],
+    ["separated at once", ["Separate", "Save and add another"]],
+    [
+      "separated later",
+      ["Save", "Share the purchase", /Tofu/, "Separate", "Save", "Add ingredient"],
+    ],
+  ])("ends on the receipt's total: %s", async (_, buttons) => {
+    await taps(...buttons);
+    expectText("Their total for the day: ¥211");
+    await type({ Ingredient: "Leek", "Price paid": "155" });
+    expectText("Their total for the day: ¥379");
+  });
+
+  test("stays separate, and is taxed once, when a suggestion is then picked", async () => {
+    await taps("Save", "Share the purchase", /Tofu/, "Separate");
+    await type({ Ingredient: "silk" });
+    await taps(/Silken tofu/, "Save");
+    expect(stored("ingredients").at(0)).toMatchObject({ name: "Tofu", priceYen: 105 });
+    expect(stored("ingredients").at(-1)).toMatchObject({ name: "Silken tofu", priceYen: 106 });
+  });
+
+  test("keeps a typed price when it is separated", async () => {
+    await type({ "Price paid": "105円" });
+    await taps("Separate", "Save");
+    expect(stored("ingredients").at(-1)).toMatchObject({ dishId: "d1", priceYen: 105 });
+  });
 });
 
 test("a row typed out in full links if it fits, and is a second pack if not", async () => {

@@ -83,7 +83,7 @@ function IngredientPage({ dish, row }: Subject): ReactNode {
         <NameField isStoredRow={row !== undefined} suggestingAtom={suggestingAtom} />
         <PriceField onFocus={stopSuggesting} />
         <AmountFields onFocus={stopSuggesting} onDone={save} />
-        <SharedPurchase />
+        <SharedPurchase isStoredRow={row !== undefined} />
         {row && <DishPicker />}
       </FormScroll>
     </Page>

@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { newId } from "@splitter/app/atoms/new-id";
 import { findByName, foldFoodName, formatQuantity, purchaseIdOf } from "@splitter/core";
 import { usePrompt } from "@splitter/ui";
 import { useStore } from "jotai";
@@ -28,7 +29,8 @@ export function usePickSuggestion(isStoredRow: boolean): Picker {
   function unpicked(): { values: FormValues; isOwn(field: FilledField): boolean } {
     const current = form.getValues();
     const initial = form.formState.defaultValues as FormValues;
-    const values = { ...current, purchaseId: initial.purchaseId };
+    const isSeparated = form.isTouched("purchaseId");
+    const values = { ...current, purchaseId: isSeparated ? newId() : initial.purchaseId };
     for (const field of FILLED_FIELDS) if (!form.isTouched(field)) values[field] = initial[field];
     if (values.price === "" && !form.isTouched("tax")) values.tax = store.get(usualTaxAtom)(values);
     return {
