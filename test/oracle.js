@@ -15,12 +15,15 @@ export function settleByFractions({
   ingredients,
   participants,
   roundingUnit: unit,
+  equalDishIds = [],
   payments = [],
 }) {
   const cost = (row) =>
     new Fraction(...row.used).div(new Fraction(...row.bought)).mul(row.priceYen);
-  const halves = (person, row) =>
-    person.skippedDishIds?.includes(row.dishId) ? 0 : person.ratio * 2;
+  const halves = (person, row) => {
+    if (person.skippedDishIds?.includes(row.dishId)) return 0;
+    return 2 * (equalDishIds.includes(row.dishId) ? Math.sign(person.ratio) : person.ratio);
+  };
   const shareOf = (person, row) =>
     halves(person, row) === 0
       ? ZERO

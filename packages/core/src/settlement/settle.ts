@@ -15,6 +15,8 @@ type Terms = {
   /** In roster order, which breaks ties. Lines come back in this order. */
   participants: readonly SharingParticipant[];
   roundingUnit: number;
+  /** Dishes, such as a kitchen's rent, for which every ratio above 0 counts as 1. */
+  equalDishIds?: readonly string[];
   /** Money already handed over. */
   payments?: readonly Transfer[];
 };
@@ -38,7 +40,7 @@ export function settleSpending(
   terms: Terms,
 ): Parsed<Settlement, SharingProblem> {
   const { participants, roundingUnit, payments = [] } = terms;
-  const shares = exactShares(spending, participants);
+  const shares = exactShares(spending, participants, terms.equalDishIds);
   if (!shares.ok) return shares;
   assertConsistent(spending, terms);
 

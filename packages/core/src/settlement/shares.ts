@@ -15,47 +15,50 @@ export function skipped({ skippedDishIds }: Omit<Portion, "ratio">, dishId: stri
   return skippedDishIds?.includes(dishId) ?? false;
 }
 
-/** Each person's exact share: every dish goes by ratio to those who did not skip it. */
+/**
+ * Each person's exact share: every dish goes by ratio to those who did not skip it. An equal dish
+ * counts every ratio above 0 alike.
+ */
 export function exactShares(
   spending: Spending,
   participants: readonly Portion[],
+  equalDishIds: readonly string[] = [],
 ): Parsed<Amount[], SharingProblem> {
-  // Ratios are counted in steps, which makes them whole.
-  const allSteps = sumOfRatios(participants) / RATIO_STEP;
-  if (allSteps === 0) return refuse("no-share");
+  if (sumOfRatios(participants) === 0) return refuse("no-share");
 
-  const skips = participants.map(({ skippedDishIds }) => new Set(skippedDishIds));
-  const skippedSteps = new Map<string, number>();
-  participants.forEach(({ ratio }, index) => {
-    skips[index]?.forEach((dishId) => {
-      skippedSteps.set(dishId, (skippedSteps.get(dishId) ?? 0) + ratio / RATIO_STEP);
-    });
-  });
+  const equalIds = new Set(equalDishIds);
+  const sharers = participants.map(({ ratio, skippedDishIds }) => ({
+    // Ratios are counted in steps, which makes them whole.
+    steps: ratio / RATIO_STEP,
+    skips: new Set(skippedDishIds),
+  }));
+  // Where all share everything by ratio, any way of splitting up the total will do.
+  const isPlain = equalIds.size === 0 && sharers.every(({ skips }) => skips.size === 0);
+  const outlays = isPlain ? spending.byBuyer : spending.byDish();
 
-  // Where all share everything, any way of splitting up the total will do.
-  const outlays = skippedSteps.size > 0 ? spending.byDish() : spending.byBuyer;
-  const costsOfAStep: { key: string; part: Part; estimate: number }[] = [];
-  let error = 0;
+  const slices: { weights: number[]; part: Part; estimate: number; error: number }[] = [];
   for (const [key, { costs }] of outlays) {
-    const part = { sum: costs, weight: 1, divisor: allSteps - (skippedSteps.get(key) ?? 0) };
     if (costs.estimate === 0) continue;
+    const mostSteps = equalIds.has(key) ? 1 : Number.POSITIVE_INFINITY;
+    const weights = sharers.map(({ steps, skips }) =>
+      skips.has(key) ? 0 : Math.min(steps, mostSteps),
+    );
+    const part = { sum: costs, weight: 1, divisor: weights.reduce((sum, each) => sum + each) };
     if (part.divisor === 0) return refuse("dish-unshared", { dishId: key });
-    const measured = measure(part, outlays.size);
-    costsOfAStep.push({ key, part, estimate: measured.estimate });
-    error += measured.error;
+    slices.push({ weights, part, ...measure(part, outlays.size) });
   }
   return accept(
-    participants.map(({ ratio }, index) => {
-      const steps = ratio / RATIO_STEP;
-      const own = skips[index] as Set<string>;
+    sharers.map((_, index) => {
       let estimate = 0;
-      for (const cost of costsOfAStep) if (!own.has(cost.key)) estimate += cost.estimate;
-      return {
-        estimate: estimate * steps,
-        error: error * steps,
-        parts: () =>
-          costsOfAStep.flatMap(({ key, part }) => (own.has(key) ? [] : { ...part, weight: steps })),
-      };
+      let error = 0;
+      for (const slice of slices) {
+        const weight = slice.weights[index] as number;
+        estimate += slice.estimate * weight;
+        error += slice.error * weight;
+      }
+      const parts = (): Part[] =>
+        slices.map(({ weights, part }) => ({ ...part, weight: weights[index] as number }));
+      return { estimate, error, parts };
     }),
   );
 }
