@@ -8,9 +8,11 @@ import {
   parsePrice,
   parseQuantity,
   settle,
+  stillOwed,
 } from "@splitter/core";
 import { listCodec } from "../packages/app/atoms/stored/codecs";
 import fairShareCases from "./cases/fair-shares.json";
+import paymentCases from "./cases/payments.json";
 import receipts from "./cases/receipts.json";
 import settlementCases from "./cases/settlement.json";
 import typed from "./cases/typed-input.json";
@@ -35,6 +37,8 @@ for (const { name, input, expected } of [...settlementCases, ...fairShareCases, 
   check(name, [totalYen, transfers], [expected.totalYen, expected.transfers]);
   if (expected.lines) check(name, balancesOf(lines), balancesOf(expected.lines));
 }
+for (const { name, input, expected } of paymentCases)
+  check(name, stillOwed(input.calculation, input.payments), expected);
 for (const [text, value] of [...typed.price, ...receipts.price])
   check(text, parsePrice(text).value ?? null, value);
 for (const [text, value] of typed.quantity) check(text, parseQuantity(text).value ?? null, value);

@@ -1,4 +1,5 @@
 export * from "./backup";
+export * from "./bills/still-owed";
 export * from "./dates";
 export * from "./format";
 export * from "./group-by";

@@ -1,0 +1,6 @@
+import cases from "../../../../test/cases/payments.json";
+import { stillOwed } from "../index";
+
+test.each(cases)("$name", ({ input, expected }) => {
+  expect(stillOwed(input.calculation, input.payments)).toEqual(expected);
+});
