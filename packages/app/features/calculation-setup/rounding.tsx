@@ -8,6 +8,7 @@ import {
   calculate,
   findGentlerUnit,
   formatYen,
+  harshShifts,
   largestShift,
   ROUNDING_UNITS,
   type RoundingUnit,
@@ -21,11 +22,14 @@ const effectAtom = atom((get) => {
   const report = get(reportAtom);
   if (!report.ok) return undefined;
   const shift = largestShift(report.value.lines);
-  const gentlerUnit = findGentlerUnit(report.value.roundingUnit, shift, (unit) => {
-    const other = calculate(get(setupAtom), get(factsAtom), unit);
-    return other.ok ? other.value.lines : [];
-  });
-  return { shift, gentlerUnit };
+  const [harsh] = harshShifts(report.value.lines, report.value.roundingUnit);
+  const gentlerUnit =
+    harsh &&
+    findGentlerUnit(report.value.roundingUnit, (unit) => {
+      const other = calculate(get(setupAtom), get(factsAtom), unit);
+      return other.ok ? other.value.lines : [];
+    });
+  return { shift: harsh ?? shift, gentlerUnit };
 });
 
 export function RoundingPicker(): ReactNode {

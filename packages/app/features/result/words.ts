@@ -6,7 +6,7 @@ import {
   formatYen,
   groupBy,
   type Household,
-  householdsOf,
+  harshShifts,
   largestShift,
   lastDateOf,
   outcomeOf,
@@ -101,15 +101,8 @@ export function describeCorrection({ createdAt, replacedTotalYen }: Bill): strin
   return t`Corrected ${time}, replacing ${total}`;
 }
 
-/** Names everyone whom rounding moves by a whole unit or more, which a double may hold a hair short. */
-function describeLargeShifts(report: Report): string[] {
-  const isAllRoundedAway = outcomeOf(report) === "rounded-away";
-  return householdsOf(report.lines)
-    .filter(
-      ({ shiftYen, exactShiftYen }) =>
-        Math.abs(exactShiftYen) > report.roundingUnit - 1e-6 || (isAllRoundedAway && shiftYen < 0),
-    )
-    .map(({ head, shiftYen }) => describeShift({ name: head.nameSnapshot, shiftYen }));
+function describeLargeShifts({ lines, roundingUnit }: Report): string[] {
+  return harshShifts(lines, roundingUnit).map(describeShift);
 }
 
 export function footnotesOf(report: Report): string[] {

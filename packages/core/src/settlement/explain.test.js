@@ -1,4 +1,4 @@
-import { findGentlerUnit, largestShift, outcomeOf, settle } from "../index";
+import { findGentlerUnit, harshShifts, outcomeOf, settle } from "../index";
 
 const settleAt = (paid) => (roundingUnit) =>
   settle({
@@ -12,9 +12,6 @@ const settleAt = (paid) => (roundingUnit) =>
     })),
   });
 
-const gentlerThan = (unit, party) =>
-  findGentlerUnit(unit, largestShift(party(unit).lines), (other) => party(other).lines);
-
 test.each([
   [[0, 0], 1, "nothing-to-settle"],
   [[500], 100, "one-person"],
@@ -25,13 +22,19 @@ test.each([
   expect(outcomeOf(settleAt(paid)(unit))).toBe(outcome);
 });
 
-test("a unit that costs someone a whole unit or more comes with a gentler one", () => {
-  const party = settleAt([3200, 0, 0, 0, 0, 0, 0, 0]);
-  expect(largestShift(party(1000).lines)).toEqual({ name: "p0", shiftYen: -2800 });
-  expect(gentlerThan(1000, party)).toBe(500);
+test.each([
+  ["costs someone whole units", [3200, 0, 0, 0, 0, 0, 0, 0], 1000, -2800, 500],
+  ["leaves no transfer at all", [1300, 0, 0, 0], 1000, -975, 500],
+  ["hides a small difference", [520, 480], 100, -20, 10],
+  ["leaves one buyer unpaid", [2900, 1700, 1700, 1700, 2000], 1000, -900, 500],
+])("a unit that %s is harsh, and has a gentler one", (_, paid, unit, shiftYen, gentler) => {
+  const linesAt = (other) => settleAt(paid)(other).lines;
+  expect(harshShifts(linesAt(unit), unit)).toEqual([{ name: "p0", shiftYen }]);
+  expect(findGentlerUnit(unit, linesAt)).toBe(gentler);
 });
 
-test("no gentler unit is offered for a small shift, or below one yen", () => {
-  expect(gentlerThan(50, settleAt([1000, 0, 0]))).toBeUndefined();
-  expect(gentlerThan(1, settleAt([3, 0, 0, 0, 0, 0, 0, 0]))).toBeUndefined();
+test("small change is not harsh, and nothing is gentler than one yen", () => {
+  const linesAt = (unit) => settleAt([1000, 0, 0])(unit).lines;
+  for (const unit of [50, 100]) expect(harshShifts(linesAt(unit), unit)).toEqual([]);
+  expect(findGentlerUnit(1, linesAt)).toBeUndefined();
 });

@@ -75,17 +75,30 @@ export function largestShift(lines: readonly CalcLine[]): Shift {
   );
 }
 
-/** When someone is moved by a whole unit or more: the largest smaller unit that moves less. */
+/**
+ * Those whom rounding moves by more than small change: by a whole unit, or from being owed most of
+ * a unit to nothing. If it leaves no balance at all, that is everyone who was owed something.
+ */
+export function harshShifts(lines: readonly CalcLine[], unit: RoundingUnit): Shift[] {
+  const isAllGone = lines.every(({ balanceYen }) => balanceYen === 0);
+  return householdsOf(lines)
+    .filter(
+      ({ head, shiftYen, exactShiftYen }) =>
+        // A double may hold a whole unit a hair short.
+        Math.abs(exactShiftYen) > unit - 1e-6 ||
+        (head.balanceYen === 0 && -shiftYen > (isAllGone ? 0 : unit / 2)),
+    )
+    .map(({ head, shiftYen }) => ({ name: head.nameSnapshot, shiftYen }));
+}
+
+/** The largest smaller unit that is harsh on nobody, or else one yen. */
 export function findGentlerUnit(
   unit: RoundingUnit,
-  { shiftYen }: Shift,
   linesAt: (unit: RoundingUnit) => readonly CalcLine[],
 ): RoundingUnit | undefined {
-  const worst = Math.abs(shiftYen);
-  if (worst < unit) return undefined;
   return ROUNDING_UNITS.filter((candidate) => candidate < unit)
     .reverse()
-    .find((smaller) => Math.abs(largestShift(linesAt(smaller)).shiftYen) < worst);
+    .find((smaller) => smaller === 1 || harshShifts(linesAt(smaller), smaller).length === 0);
 }
 
 /** Whether today's rows still give a report's dish totals, and what each person paid. */
