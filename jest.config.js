@@ -55,7 +55,8 @@ module.exports = {
     {
       ...shared,
       displayName: "node",
-      testMatch: ["<rootDir>/packages/**/*.test.js", "<rootDir>/test/{,store/}*.test.js"],
+      testMatch: ["<rootDir>/**/*.test.[jt]s"],
+      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/test/app/"],
       transform: { "\\.[jt]s$": "<rootDir>/test/support/strip-types.js" },
       moduleNameMapper: { "^@splitter/app/device/storage$": EMPTY },
     },
