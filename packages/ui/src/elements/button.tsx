@@ -15,7 +15,7 @@ const frameStyles = cva(
       variant: {
         solid: "bg-primary",
         outline: "border border-input",
-        secondary: "bg-secondary",
+        secondary: "border border-primary bg-secondary",
         ghost: "",
         destructive: "bg-destructive",
       },

@@ -17,7 +17,7 @@ export function FormScroll({ footer, children }: FormScrollProps): ReactNode {
         bottomOffset={footerHeight + ROOM_UNDER_CARET}
         keyboardShouldPersistTaps="handled"
       >
-        <View className="gap-4 px-4 pt-2 pb-4">{children}</View>
+        <View className="gap-4 px-4 pt-1 pb-4">{children}</View>
       </KeyboardAwareScrollView>
       <PageFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
         {footer}

@@ -3,8 +3,9 @@ import { type ReactNode, type Ref, useLayoutEffect, useRef } from "react";
 import { View, type ViewProps } from "react-native";
 
 export type ListHandle<Item> = FlashListRef<Item>;
+export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<ListHandle<Item>> };
 
-const PADDING = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 16 };
+const PADDING = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 };
 // Left on, it would hold the scroll position and so hide a new first row.
 const NO_ANCHORING = { disabled: true };
 
@@ -25,9 +26,7 @@ function Cell({ onLayout, ...props }: ViewProps): ReactNode {
 }
 
 /** Rows are recycled, so they must keep no state of their own. */
-export function List<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<ListHandle<Item>> },
-): ReactNode {
+export function List<Item>(props: ListProps<Item>): ReactNode {
   return (
     <FlashList
       contentContainerStyle={PADDING}

@@ -10,7 +10,7 @@ import { Button } from "./button";
 import { Caption, Heading, TextBlock } from "./text";
 
 /** With a subtitle, at the usual text size. */
-export const HEADER_HEIGHT = 56;
+export const HEADER_HEIGHT = 64;
 
 /** How wide a page's content is, inside its padding. */
 export function useContentWidth(): number {
@@ -37,20 +37,20 @@ export function Page({ title, subtitle, onBack, headerActions, children }: PageP
       {/* Android is edge-to-edge, so there too the window does not shrink for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="w-full max-w-phone flex-1 self-center">
-          <View className="min-h-12 flex-row flex-wrap content-center items-center px-2">
+          <View className="min-h-16 flex-row flex-wrap content-center items-center px-2 pt-3 pb-2">
             <TextBlock isLimited>
               {onBack && (
                 <Button label={t`Back`} icon={BackIcon} iconOnly variant="ghost" onPress={onBack} />
               )}
-              <View
-                className={onBack ? "shrink grow basis-20 py-1 pr-2" : "max-w-full grow py-2 pl-2"}
-              >
+              <View className={onBack ? "shrink grow basis-28 pr-1" : "max-w-full grow pl-2"}>
                 <Heading level={1} numberOfLines={2}>
                   {title}
                 </Heading>
-                {subtitle !== undefined && <Caption numberOfLines={1}>{subtitle}</Caption>}
+                {subtitle !== undefined && <Caption numberOfLines={2}>{subtitle}</Caption>}
               </View>
-              {headerActions && <View className="shrink flex-row flex-wrap">{headerActions}</View>}
+              {headerActions && (
+                <View className="ml-auto shrink flex-row flex-wrap">{headerActions}</View>
+              )}
             </TextBlock>
           </View>
           {children}
@@ -67,7 +67,7 @@ export function PageFooter(props: Pick<ViewProps, "children" | "onLayout">): Rea
       <View
         {...props}
         testID="footer"
-        className="gap-2 border-border border-t bg-background px-4 py-2"
+        className="gap-2 border-border border-t bg-background px-4 py-3"
       />
     </TextBlock>
   );

@@ -17,6 +17,7 @@ const textStyles = cva("min-w-0 text-left font-sans", {
       "2xs": "text-2xs",
       xs: "text-xs",
       sm: "text-sm",
+      md: "text-md",
       base: "text-base",
       lg: "text-lg",
       xl: "text-xl tracking-tight",

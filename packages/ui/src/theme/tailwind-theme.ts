@@ -13,7 +13,7 @@ export const tailwindTheme = {
       [rem(fontSize), rem(lineHeight)],
     ]),
   ),
-  borderRadius: { sm: "4px", md: "6px", lg: "8px", full: "9999px" },
+  borderRadius: { none: "0px", sm: "4px", md: "6px", lg: "8px", full: "9999px" },
   extend: {
     // Japanese faces come before the system's, which may draw kanji in their Chinese forms.
     fontFamily: {
