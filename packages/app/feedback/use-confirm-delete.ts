@@ -1,8 +1,11 @@
 import { t } from "@lingui/core/macro";
-import { usePrompt } from "@splitter/ui";
+import { type Question, usePrompt } from "@splitter/ui";
 import { trySaving } from "./try-saving";
 
-type Deletion = { title: string; message: string; remove: () => void; onDeleted?: () => void };
+type Deletion = Pick<Question, "title" | "message" | "warning"> & {
+  remove: () => void;
+  onDeleted?: () => void;
+};
 
 export function useConfirmDelete(): (deletion: Deletion) => void {
   const ask = usePrompt();

@@ -11,6 +11,8 @@ import { Heading, Text, TextBlock } from "./text";
 export type Question = {
   title: string;
   message: string;
+  /** What an answer would lose. It stays in view beside the buttons, however the rest scrolls. */
+  warning?: string;
   dismissLabel?: string;
   /** Without any, the dialog only explains. */
   answers?: Pick<ButtonProps, "label" | "variant" | "onPress">[];
@@ -55,13 +57,23 @@ function Fade({ children }: { children: ReactNode }): ReactNode {
   return <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>{children}</Animated.View>;
 }
 
-function PromptDialog({ title, message, answers, dismissLabel, onClose }: OpenQuestion): ReactNode {
+function PromptDialog({
+  title,
+  message,
+  warning,
+  answers,
+  dismissLabel,
+  onClose,
+}: OpenQuestion): ReactNode {
   return (
-    <View className="absolute inset-0 items-center justify-center bg-scrim px-4 py-12">
+    <View className="absolute inset-0 items-center justify-center bg-scrim px-4 py-8">
       <AlertDialog.Root open onOpenChange={onClose} asChild>
         <View className="max-h-full w-full max-w-dialog">
           <AlertDialog.Content asChild>
-            <View aria-modal className="shrink rounded-lg border border-border bg-card p-6">
+            <View
+              aria-modal
+              className="shrink rounded-lg border border-border bg-card px-4 pt-6 pb-4"
+            >
               <ScrollView tabIndex={0} contentContainerClassName="gap-2">
                 <AlertDialog.Title asChild>
                   <Heading>{title}</Heading>
@@ -71,6 +83,11 @@ function PromptDialog({ title, message, answers, dismissLabel, onClose }: OpenQu
                 </AlertDialog.Description>
               </ScrollView>
               <TextBlock isLimited>
+                {warning && (
+                  <Text size="sm" strong color="destructive" className="mt-3">
+                    {warning}
+                  </Text>
+                )}
                 <WrapRow
                   className={
                     answers && answers.length > 1 ? "mt-4 flex-col-reverse flex-nowrap" : "mt-4"
