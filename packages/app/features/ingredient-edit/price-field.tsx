@@ -44,7 +44,6 @@ export function PriceField({ onFocus }: { onFocus: () => void }): ReactNode {
             ...TAX_PERCENTS.map((value) => ({ value, label: `+${value}%` })),
           ]}
           selected={tax}
-          className="shrink grow"
           onSelect={(choice) => {
             form.setValue("tax", choice, { shouldTouch: true });
             form.fill({ tax: choice });
