@@ -60,9 +60,10 @@ for (const [gapMs, slowdown] of [
     const calculations = Array.from({ length: 9 }, (_, index) => ({
       ...version1.calculations[0],
       id: `c${index}`,
+      billId: `c${index}`,
     }));
     await app.open("/history", { calculations });
-    await doubleTap(app.button(/^Delete the calculation/).first());
+    await doubleTap(app.button(/^Delete the bill/).first());
     await doubleTap(app.button("Delete"));
     await expect(page).toHaveURL(/history/);
     expect(await app.stored("calculations")).toHaveLength(8);

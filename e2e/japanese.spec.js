@@ -32,17 +32,28 @@ test("the whole job is done in Japanese, and meets no English", async ({ page, a
   await app.tapEach("保存", "戻る", "計算する");
   await app.tap(/2026年3月14日/, "checkbox");
   await app.fill({ 新しい人を追加: "けん" });
-  await app.tapEach("追加", "カレーを食べた人", /^けん ¥/, "計算する", /^あき/);
+  await app.tapEach("追加", /の料理$/, "カレーを負担する人", /^けん ¥/, "計算する", /^あき/);
   await expect(app.transfers()).toHaveText(["けん が あき に払う ¥1,000"]);
 
-  await (await app.download("画像を保存")).saveAs(test.info().outputPath("picture.png"));
+  const picture = await app.download("画像を保存");
+  expect(picture.suggestedFilename()).toBe("割り勘-2026-03-14.png");
+  await picture.saveAs(test.info().outputPath("picture.png"));
   await expect(app.text("画像を保存しました")).toBeVisible();
   await app.tap("テキストをコピー");
   await expect(app.text("コピーしました")).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
-    "2026年3月14日：カレー\n合計 ¥2,000\n\nけん が あき に ¥1,000 払う",
+    "2026年3月14日：カレー\n合計 ¥2,000\n\nけん が あき に ¥1,000 払う\n\n各自の負担額\nあき：¥1,000\nけん：¥1,000",
   );
-  await app.tapEach("戻る", "戻る", "履歴", "戻る", "メンバー", "戻る");
+  await app.tapEach(
+    "支払い記録",
+    /支払い済みにする$/,
+    "戻る",
+    "戻る",
+    "履歴",
+    "戻る",
+    "メンバー",
+    "戻る",
+  );
   expect(await page.evaluate(() => [...window.english])).toEqual([]);
 
   await app.tap("設定");

@@ -7,6 +7,7 @@ const STORE = {
   calculations: Array.from({ length: 30 }, (_, index) => ({
     ...version1.calculations[0],
     id: `c${index}`,
+    billId: `c${index}`,
     totalYen: 1001 + index,
   })),
 };
@@ -55,7 +56,7 @@ for (const [link, key] of [
 test("deleting the top History entry leaves the list at its top", async ({ page, app }) => {
   await app.open("/history", STORE);
   await app
-    .button(/^Delete the calculation/)
+    .button(/^Delete the bill/)
     .first()
     .tap();
   await app.tap("Delete");

@@ -5,9 +5,11 @@ import {
   partySetUp,
   partyStore,
   sentenceOf,
+  setUp,
   storeOfSpending,
   yen,
 } from "../test/party";
+import { sampleStore } from "../test/sample-store";
 import { expect, test } from "./support/app";
 
 const CHIPS = { [3 / 4]: "¾", [1 / 2]: "½", [1 / 3]: "⅓", [1 / 4]: "¼" };
@@ -95,14 +97,14 @@ test("the party, typed in, settles at ¥100, is saved, and survives a restart", 
   await app.tap("History");
   await app.tap(/¥11,006/);
   await expect(app.transfers()).toHaveCount(7);
-  expect((await app.transfers().allTextContents()).sort()).toEqual(
-    partyAt100.transfers.map(sentenceOf).sort(),
-  );
+  expect(
+    (await app.transfers().evaluateAll((rows) => rows.map((row) => row.ariaLabel))).sort(),
+  ).toEqual(partyAt100.transfers.map(sentenceOf).sort());
   await expect(page.getByTestId("result-line")).toHaveText(
     partyAt100.lines.map(
       ({ participantId, balanceYen, paidYen, shareYen }) =>
         new RegExp(
-          `^${participantId}[\\d.]+${yen(paidYen)}${yen(shareYen)}${balanceYen > 0 ? "receives" : "pays"}${yen(balanceYen)}$`,
+          `^${participantId}( ×0.5)?${yen(paidYen)}${yen(shareYen)}${balanceYen > 0 ? "receives" : "pays"}${yen(balanceYen)}$`,
         ),
     ),
   );
@@ -165,11 +167,10 @@ test("party.json, families, at 100 is set up through the screens", async ({ page
   expect([before.length, await places()]).toEqual([4, before]);
 
   app.taps = 0;
-  await app.tap(/^Who had お酒/);
+  await app.tapEach(/^Dishes of/, /^Who had お酒/);
   for (const { name } of participants.filter((person) => person.skippedDishIds))
     await app.tap(new RegExp(`^${name} had`), "checkbox");
-  await app.tap(/^Who had お酒/);
-  await expect(app.text("Not 佐藤 ひな, 鈴木 あおい, Leo Carter")).toBeVisible();
+  await expect(app.text("5 dishes · 3 people skip a dish")).toBeVisible();
   expect(app.taps).toBe(5);
 
   for (const { name, ratio, paysWithId } of participants) {
@@ -189,10 +190,35 @@ test("a latecomer who had only the last of four dishes takes 5 taps", async ({ a
   for (const { name } of party.dishes.slice(0, 3)) await app.tap(`髙橋 蓮 had ${name}`, "checkbox");
   await app.tap(/^髙橋 蓮/);
   await expect(app.text("Had only フルーツポンチ")).toBeVisible();
-  await expect(app.text("¥338 · 4%").last()).toBeVisible();
+  await expect(app.text("¥338").last()).toBeVisible();
 });
 
-test("eight people and the first transfer fit one screen, and a jump lands on the heading", async ({
+test("with the party ticked, five ratios are in view", async ({ page, app }) => {
+  await app.open("/calculate", partyStore);
+  await app.tap(/Mar 14, 2026/, "checkbox");
+  await app.tap("Add everyone");
+  for (const place of [0, 4])
+    await expect(page.getByTestId("participant").nth(place)).toBeInViewport({ ratio: 1 });
+});
+
+test("a plain bill takes 5 taps to its image, and every Back then leads to the dishes", async ({
+  page,
+  app,
+}) => {
+  await app.open("/", partyStore);
+  await app.tap("Calculate");
+  await app.tap(/Mar 14, 2026/, "checkbox");
+  await app.tapEach("Add everyone", "Calculate");
+  const summary = await page.getByTestId("summary").elementHandle();
+  await app.saveImage();
+  expect([app.taps, await summary.evaluate((shown) => shown.isConnected)]).toEqual([5, true]);
+  await page.reload();
+  await expect(app.button("Payments")).toBeVisible();
+  await page.goBack();
+  await expect(app.button(/Open the bill/)).toBeVisible();
+});
+
+test("eight people and the first transfer fit one screen, and with more, a jump leads there", async ({
   page,
   app,
 }) => {
@@ -200,8 +226,7 @@ test("eight people and the first transfer fit one screen, and a jump lands on th
   for (const row of [page.getByTestId("result-line").first(), app.transfers().first()])
     await expect(row).toBeInViewport({ ratio: 1 });
 
-  await page.setViewportSize({ width: 320, height: 400 });
-  await app.tap("7 payments to even out");
-  await page.waitForTimeout(1000);
+  await app.open("/result", setUp(sampleStore({ dishCount: 2, rowsPerDish: 5, peopleCount: 20 })));
+  await app.tap(/payments to even out/);
   await expect(app.text("Who pays whom")).toBeInViewport({ ratio: 1 });
 });

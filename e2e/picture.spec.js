@@ -93,7 +93,7 @@ function crowdOf(count) {
 const SIZES = [
   { name: "1 person", store: setUp(storeOfSpending({ Aki: 1000 })), text: "Only one participant" },
   { name: "2 long names", store: setUp(hardStore(2), 100), text: "¥79,999,972" },
-  { name: "30 long names", store: setUp(hardStore(30), 100), text: "The ratios add up to 30" },
+  { name: "30 long names", store: setUp(hardStore(30), 100), text: "Sum of ratios: 30" },
   { name: "8 people", store: partySetUp, text: "Rounded to ¥100", tallest: 2.2 },
   {
     name: "8 in families, corrected",
@@ -105,7 +105,7 @@ const SIZES = [
   {
     name: "30 people, corrected",
     store: crowdOf(30),
-    text: "+ 佐藤 ひな",
+    text: "佐藤 健太 +1",
     tallest: 6,
     isCorrected: true,
   },
@@ -126,19 +126,19 @@ for (const { name, store, text, tallest = 16_000 / 1080, isCorrected } of SIZES)
   test(`the image for ${name} is sharp, opaque and whole`, async ({ page, app }) => {
     await app.open("/result", store);
     if (isCorrected) {
-      await app.tapEach("Save calculation", "Back", /^Has anyone paid/);
-      await page
-        .getByRole("checkbox", { name: /has paid/ })
+      await app.tapEach("Save calculation", "Payments");
+      await app
+        .button(/^Mark as paid/)
         .first()
         .tap();
-      await app.tap("Calculate");
+      await app.tapEach("Back", "Calculate again", "Raise ratio for 佐藤 美咲", "Calculate");
     }
     const { png, sheet, name: fileName } = await savePicture(page, app, "picture.png");
 
-    expect(fileName).toBe(`cost-split-${store.dishes.at(-1).date}.png`);
+    expect(fileName).toBe(`cost-split-${store.dishes.at(-1).date}${isCorrected ? "-v2" : ""}.png`);
     expect(sheet.text).toContain(text);
     expect(sheet.clipped).toEqual([]);
-    expect(/replacing ¥[\d,]+.*Already paid/.test(sheet.text)).toBe(Boolean(isCorrected));
+    expect(/The shares changed.*Already paid/.test(sheet.text)).toBe(Boolean(isCorrected));
     expect([sheet.width, sheet.smallestText]).toEqual([360, 12]);
     expect(png.height / png.width).toBeLessThanOrEqual(tallest);
 
@@ -192,7 +192,7 @@ test("a History entry's image marks deleted dishes", async ({ page, app }) => {
   await app.open("/history", { dishes: partyStore.dishes.slice(1) });
   await app.tap(/¥11,006/);
   const { png, sheet } = await savePicture(page, app, "picture.png");
-  expect(sheet.text).toContain("餃子 (deleted)¥1,649チキンカレー¥2,926");
+  expect(sheet.text).toContain("餃子 (deleted)¥1,649¥236チキンカレー¥2,926");
   expect(partThatIs(isWhite, png, sheet.lastAmount, png.width / sheet.width)).toBeGreaterThan(0.08);
 });
 

@@ -44,8 +44,8 @@ test("a finger, a mouse and a key each step once, and every share follows", asyn
   await raise.press("Enter");
   await raise.tap();
   await expect(app.field("Ratio for C")).toHaveValue("3");
-  await expect(app.text("¥9,750 · 38%")).toHaveCount(1);
-  await expect(app.text("¥3,250 · 13%")).toHaveCount(5);
+  await expect(app.text("¥9,750")).toHaveCount(1);
+  await expect(app.text("¥3,250")).toHaveCount(5);
 });
 
 for (const [way, right, down] of [

@@ -50,18 +50,21 @@ export function storeOfSpending(spending) {
   return storeOf(Object.keys(spending), [{ name: "Curry", ingredients }]);
 }
 
-/** The store with all its dishes and people set up, so that /result shows them. */
+/** The store with all its dishes and people set up, so that /result shows them. It saves as bill b0. */
 export function setUp(store, lastRoundingUnit = 1, choicesOf = () => ({})) {
   const choices = store.participants.map(({ id }, index) => [
     id,
-    { presence: "added", ...choicesOf(index) },
+    { isListed: true, ...choicesOf(index) },
   ]);
-  const setup = {
+  const draft = {
     dishIds: store.dishes.map(({ id }) => id),
+    equalDishIds: [],
+    chargedAgainIds: [],
     participants: Object.fromEntries(choices),
-    paid: {},
+    roundingUnit: lastRoundingUnit,
   };
-  return { ...store, settings: { lastRoundingUnit, setup } };
+  const settings = { lastRoundingUnit, newBill: { billId: "b0", draft } };
+  return { ...store, formatVersion: 3, settings };
 }
 
 const names = party.people.map(({ name }) => name);

@@ -58,27 +58,36 @@ export async function tour({ page, app, store, language }, inspect) {
   await inspect("transfers");
   await tap("Save calculation");
 
+  const link = page.url();
+  await tap("Payments");
+  await page.getByTestId("still-owed").getByRole("button").first().tap();
+  await inspect("payments");
+  await tap("Other amount");
+  await tap("Save");
+  await inspect("other amount");
+
   await app.open("/calculate");
-  await inspect("setup");
+  await page.getByRole("checkbox").first().tap();
+  await inspect("other bill");
+  await tap("Correct that bill");
+  await inspect("correction");
+  await page.getByRole("button", { expanded: false }).first().tap();
   await tap("Who had {dishName}", { dishName: store.dishes[0].name });
-  await page.getByTestId("who-had").scrollIntoViewIfNeeded();
+  await page.getByRole("switch").tap();
   await inspect("who had");
-  await tap(new RegExp(say("Has anyone paid already?")));
-  await page
-    .getByRole("checkbox", { name: /has paid|に払った/ })
-    .first()
-    .tap();
-  await inspect("paid");
   await page.getByTestId("participant").getByRole("button", { name: second.name }).first().tap();
   await inspect("household");
   await tap("Calculate");
   await tap("Save calculation");
+  await page.getByTestId("earlier-versions").scrollIntoViewIfNeeded();
+  await inspect("saved correction");
 
+  await app.open(link, { ingredients: store.ingredients.slice(1) });
+  await inspect("replaced");
+  await app.open("/");
+  await inspect("out of date");
   await app.open("/history");
   await inspect("history");
-  await tap(/¥/);
-  await page.getByTestId("payments").scrollIntoViewIfNeeded();
-  await inspect("saved correction");
 
   const many = sampleStore({ dishCount: 40, rowsPerDish: 2, peopleCount: 3 });
   await app.open("/", { ...many, ingredients: JSON.stringify(many.ingredients).slice(0, -20) });

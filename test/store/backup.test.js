@@ -33,7 +33,9 @@ test("restoring a backup over any other data gives the same data", () => {
         ingredients: data.ingredients.map((row, index) =>
           index % 2 ? { ...row, name, purchaseId: "shared", preTaxYen: 98, taxPercent: 8 } : row,
         ),
-        calculations: version1.calculations.slice(0, saved),
+        calculations: version1.calculations
+          .slice(0, saved)
+          .map((each) => ({ ...each, billId: "b1" })),
         ...Object.fromEntries(unread.map((each, index) => [`unread.dishes.${index + 1}`, each])),
       });
     });
@@ -76,7 +78,7 @@ test.each([
   ["not-a-backup", "null"],
   ["not-utf-8", Buffer.from(`\ufeff${FILE}`, "utf16le").toString()],
   ["cut-short", FILE.slice(0, -1)],
-  ["newer-format", changed({ formatVersion: 3, dishes: {} })],
+  ["newer-format", changed({ formatVersion: 4, dishes: {} })],
   ["bad-records", changed({ ingredients: undefined })],
   ["bad-records", changed({ dishes: [version1.dishes[0], version1.dishes[0]] })],
   ["bad-records", FILE.replace('"priceYen":603', '"priceYen":"603"')],
@@ -89,7 +91,7 @@ describe("500 dishes of 50 rows", () => {
     storageWith(
       {
         ...sampleStore({ dishCount: 500, rowsPerDish: 50, peopleCount: 30, seed }),
-        formatVersion: 2,
+        formatVersion: 3,
       },
       BROWSER_QUOTA,
     );
@@ -104,6 +106,7 @@ describe("500 dishes of 50 rows", () => {
 
   test("change nothing in a store without room for them", () => {
     const storage = storageWith({ ...version1, formatVersion: 2 }, 1_000_000);
+    start(storage);
     const before = new Map(storage.values);
     expect(() => start(storage).set(restoreBackupAtom, backup)).toThrow("Store full");
     expect(storage.values).toEqual(before);

@@ -1,8 +1,7 @@
 import { makeBackupAtom, restoreBackupAtom } from "@splitter/app/atoms/backup";
-import { saveCalculationAtom } from "@splitter/app/atoms/calculations";
+import { addCalculationAtom, addPaymentAtom } from "@splitter/app/atoms/bills";
 import { deleteDishAtom, saveDishAtom } from "@splitter/app/atoms/dishes";
-import { saveIngredientAtom } from "@splitter/app/atoms/ingredients";
-import { deleteParticipantAtom, saveParticipantAtom } from "@splitter/app/atoms/participants";
+import { addParticipantAtom, deleteParticipantAtom } from "@splitter/app/atoms/participants";
 import { saveSettingsAtom } from "@splitter/app/atoms/settings";
 import {
   damagesAtom,
@@ -11,15 +10,21 @@ import {
 } from "@splitter/app/atoms/stored/damage";
 import version1 from "../fixtures/store-v1.json";
 import { sampleStore } from "../sample-store";
-import { BROWSER_QUOTA, dataIn, start, storageWith } from "./support";
+import { BROWSER_QUOTA, dataIn, NOW, saveRow, start, storageWith } from "./support";
 
-const KEYS = ["participants", "dishes", "ingredients", "calculations", "settings"];
-const LISTS = KEYS.slice(0, 4);
-const [entry] = version1.calculations;
+const KEYS = ["participants", "dishes", "ingredients", "calculations", "payments", "settings"];
+const LISTS = KEYS.slice(0, 5);
+const [saved] = version1.calculations;
 const WHOLE = {
   ...version1,
-  formatVersion: 2,
-  calculations: ["a", "b", "c"].map((id) => ({ ...entry, id })),
+  formatVersion: 3,
+  calculations: ["a", "b", "c"].map((id) => ({ ...saved, id, billId: id })),
+  payments: ["a", "b", "c"].map((id) => ({
+    id,
+    billId: id,
+    ...saved.transfers[0],
+    createdAt: NOW,
+  })),
 };
 const SOUP = { id: "soup", name: "Soup", date: "2026-05-05" };
 
@@ -30,23 +35,15 @@ const damagedKeys = (storage) =>
     .map(({ key }) => key);
 
 function savesNamed(name) {
-  const { id, createdAt, ...report } = entry;
-  const row = {
-    id: name,
-    dishId: name,
-    name,
-    purchasedQty: 1,
-    usedQty: 1,
-    unit: "",
-    priceYen: 1,
-    buyerName: name,
-  };
+  const { id, createdAt, ...figures } = saved;
   return {
-    participants: [saveParticipantAtom, name],
-    dishes: [saveDishAtom, { ...SOUP, id: name }],
-    ingredients: [saveIngredientAtom, row],
-    calculations: [saveCalculationAtom, { ...report, totalYen: name.length }],
-    settings: [saveSettingsAtom, { lastRoundingUnit: 10 }],
+    participants: (store) => store.set(addParticipantAtom, name),
+    dishes: (store) => store.set(saveDishAtom, { ...SOUP, id: name }),
+    ingredients: (store) =>
+      saveRow(store, { id: name, dishId: name, name, buyer: name, priceYen: 1 }),
+    calculations: (store) => store.set(addCalculationAtom, name, figures),
+    payments: (store) => store.set(addPaymentAtom, name, saved.transfers[0]),
+    settings: (store) => store.set(saveSettingsAtom, { lastRoundingUnit: 10 }),
   };
 }
 
@@ -54,7 +51,7 @@ function savesNamed(name) {
 function saveEverywhere(storage, names = ["First", "Second"]) {
   for (const name of names) {
     const store = start(storage);
-    for (const save of Object.values(savesNamed(name))) store.set(...save);
+    for (const save of Object.values(savesNamed(name))) save(store);
   }
 }
 
@@ -74,11 +71,12 @@ describe.each(KEYS)("%s", (key) => {
   });
 
   test("that throws on reading is reported, and neither written nor backed up", () => {
-    const storage = damaged({ dishes: [...WHOLE.dishes, { ...WHOLE.dishes[0], id: "New" }] });
+    const storage = damaged({});
+    saveEverywhere(storage, ["New"]);
     const before = storage.get(key);
     storage.unreadableKeys.add(key);
     expect(damagedKeys(storage)).toEqual([key]);
-    expect(() => start(storage).set(...savesNamed("New")[key])).toThrow("Read failed");
+    expect(() => savesNamed("New")[key](start(storage))).toThrow("Read failed");
     expect(() => start(storage).set(makeBackupAtom)).toThrow("Read failed");
     expect(storage.values.get(key)).toBe(before);
   });
@@ -116,7 +114,7 @@ describe.each(LISTS)("%s", (key) => {
       const from = raw.indexOf(text);
       for (let at = from; at < from + text.length; at += text.length > 500 ? 41 : 1) {
         const changed = raw.slice(0, at) + '"}x{\\'[at % 5] + raw.slice(at + 1);
-        const ids = dataIn(start(storageWith({ formatVersion: 2, [key]: changed })))[key].map(
+        const ids = dataIn(start(storageWith({ formatVersion: 3, [key]: changed })))[key].map(
           ({ id }) => id,
         );
         expect(ids).toEqual(expect.arrayContaining([records[1 - place].id, records[2].id]));
@@ -126,14 +124,14 @@ describe.each(LISTS)("%s", (key) => {
 });
 
 test("a transfer from an unknown id is damage", () => {
-  const transfers = [{ ...entry.transfers[0], fromId: "stranger" }];
-  expect(damagedKeys(damaged({ calculations: [{ ...entry, transfers }] }))).toEqual([
+  const transfers = [{ ...saved.transfers[0], fromId: "stranger" }];
+  expect(damagedKeys(damaged({ calculations: [{ ...saved, billId: "a", transfers }] }))).toEqual([
     "calculations",
   ]);
 });
 
 test("one bad setting leaves the others", () => {
-  const store = start(damaged({ settings: { lastRoundingUnit: 50, language: "ja", setup: 7 } }));
+  const store = start(damaged({ settings: { lastRoundingUnit: 50, language: "ja", newBill: 7 } }));
   expect(dataIn(store).settings).toEqual({ lastRoundingUnit: 50, language: "ja" });
 });
 
@@ -167,15 +165,15 @@ test("unreadable dishes never get good ingredients, or their buyers, swept away"
 });
 
 test("data of a newer format is never overwritten", () => {
-  const storage = damaged({ formatVersion: 3, dishes: "{newer" });
+  const storage = damaged({ formatVersion: 4, dishes: "{newer" });
   const before = new Map(storage.values);
   const backup = start(damaged({})).set(makeBackupAtom);
   for (const save of [
     ...Object.values(savesNamed("New")),
-    [restoreBackupAtom, backup],
-    [discardUnreadAtom],
+    (store) => store.set(restoreBackupAtom, backup),
+    (store) => store.set(discardUnreadAtom),
   ]) {
-    expect(() => start(storage).set(...save)).toThrow("newer-format");
+    expect(() => save(start(storage))).toThrow("newer-format");
   }
   expect(storage.values).toEqual(before);
 });
@@ -183,7 +181,7 @@ test("data of a newer format is never overwritten", () => {
 describe("in a browser's store that is nearly full", () => {
   const full = {
     ...sampleStore({ dishCount: 500, rowsPerDish: 50, peopleCount: 30 }),
-    formatVersion: 2,
+    formatVersion: 3,
   };
   const raw = JSON.stringify(full.ingredients);
 

@@ -1,6 +1,8 @@
 // The app's atoms on an in-memory store, without a screen.
+import { saveIngredientAtom } from "@splitter/app/atoms/ingredients";
+import { current } from "@splitter/app/atoms/stored/current";
 import { storageAtom } from "@splitter/app/atoms/stored/slot";
-import { STORED_KEYS, slots } from "@splitter/app/atoms/stored/slots";
+import { COLLECTION_KEYS } from "@splitter/app/atoms/stored/slots";
 import { openStoredAtom } from "@splitter/app/atoms/stored/write-action";
 import { createMemoryStorage } from "@splitter/app/device/storage/memory";
 import { createStore } from "jotai";
@@ -28,8 +30,20 @@ export function start(storage) {
   return store;
 }
 
+/** The collections as screens see them. */
 export const dataIn = (store) =>
-  Object.fromEntries(STORED_KEYS.map((key) => [key, store.get(slots[key].valueAtom)]));
+  Object.fromEntries(COLLECTION_KEYS.map((key) => [key, store.get(current[key])]));
+
+/** Adds a fully used row, or changes the one with this id. */
+export function saveRow(store, { buyer, ...row }) {
+  store.set(saveIngredientAtom, {
+    purchasedQty: 1,
+    usedQty: 1,
+    unit: "",
+    ...row,
+    buyerName: buyer,
+  });
+}
 
 /** Fails the given write. With `stops` every later one fails too, as if the app had died there. */
 export function breakingAt(storage, brokenWrite, stops) {

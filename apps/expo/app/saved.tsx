@@ -1,1 +1,1 @@
-export { SavedResultScreen as default } from "@splitter/app/features/result/saved-screen";
+export { ResultScreen as default } from "@splitter/app/features/result/screen";

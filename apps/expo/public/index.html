@@ -43,6 +43,10 @@
         visibility: hidden;
         contain: strict;
       }
+      /* Chromium narrows 」（ when they meet, but html2canvas draws each at its full width. */
+      [data-testid="picture"] {
+        text-spacing-trim: space-all;
+      }
       /* html2canvas finds the text baseline with an inline image, which Tailwind makes a block. */
       body > div > img {
         display: inline;

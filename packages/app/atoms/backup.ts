@@ -1,6 +1,6 @@
-import type { Backup } from "@splitter/core";
+import { type Backup, FORMAT_VERSION } from "@splitter/core";
 import { atom } from "jotai";
-import { unstoredChoicesAtom } from "./setup";
+import { unstoredDraftsAtom } from "./drafts";
 import { isNewerFormatAtom } from "./stored/damage";
 import { Refusal } from "./stored/refusal";
 import { committed, replaceAll } from "./stored/replace-all";
@@ -13,6 +13,7 @@ import { type Action, readAll, reloadStoredAtom } from "./stored/write-action";
 export const makeBackupAtom: Action<[], Backup> = atom(null, (get, set) => ({
   savedAt: new Date().toISOString(),
   ...readAll(get, set),
+  formatVersion: Math.max(FORMAT_VERSION, get(slots.formatVersion.valueAtom)),
   unread: Object.fromEntries(
     STORED_KEYS.map((key) => [key, get(slots[key].unreadAtom)] as const).filter(
       ([, texts]) => texts.length > 0,
@@ -31,6 +32,6 @@ export const restoreBackupAtom: Action<[Backup]> = atom(null, (get, set, backup)
     for (let index = 0; index < count; index += 1) texts.set(asideKey(key, index), unread[index]);
   }
   replaceAll(storage, texts);
-  set(unstoredChoicesAtom, undefined);
+  set(unstoredDraftsAtom, undefined);
   set(reloadStoredAtom);
 });

@@ -1,29 +1,29 @@
-import { type Dish, groupBy } from "@splitter/core";
+import { type Dish, groupBy, laterFirst } from "@splitter/core";
 import { type Atom, atom } from "jotai";
-import { upsert, without } from "./rows";
+import { upsert } from "./rows";
+import { current } from "./stored/current";
 import { isDamagedAtom } from "./stored/damage";
 import { ifPossible } from "./stored/if-possible";
 import { slots } from "./stored/slots";
 import { type Action, writeAction } from "./stored/write-action";
 
-function descending(a: string, b: string): number {
-  return Number(a < b) - Number(a > b);
-}
-
 /** Newest first: by date, then by when it was made. */
 export const dishesAtom: Atom<readonly Dish[]> = atom((get) =>
-  [...get(slots.dishes.valueAtom)]
+  [...get(current.dishes)]
     .reverse()
-    .sort((a, b) => descending(a.date, b.date) || descending(a.createdAt, b.createdAt)),
+    .sort((a, b) => laterFirst(a.date, b.date) || laterFirst(a.createdAt, b.createdAt)),
+);
+
+/** By date, newest first. */
+export const daysAtom: Atom<ReadonlyMap<string, readonly Dish[]>> = atom((get) =>
+  groupBy(get(dishesAtom), ({ date }) => date),
 );
 
 export const dishByIdAtom: Atom<ReadonlyMap<string, Dish>> = atom(
-  (get) => new Map(get(slots.dishes.valueAtom).map((dish) => [dish.id, dish])),
+  (get) => new Map(get(current.dishes).map((dish) => [dish.id, dish])),
 );
 
-export const lastAddedDishAtom: Atom<Dish | undefined> = atom((get) =>
-  get(slots.dishes.valueAtom).at(-1),
-);
+export const lastAddedDishAtom: Atom<Dish | undefined> = atom((get) => get(current.dishes).at(-1));
 
 export type DishState = "present" | "deleted" | "unreadable";
 
@@ -37,18 +37,6 @@ export const dishStateAtom: Atom<(id: string) => DishState> = atom((get) => {
   };
 });
 
-export type DayOrDish =
-  | { kind: "day"; id: string; date: string; dishIds: string[] }
-  | { kind: "dish"; id: string; dish: Dish };
-
-/** Rows for a list in which each day is followed by its dishes. */
-export function underDays(dishes: readonly Dish[]): DayOrDish[] {
-  return [...groupBy(dishes, ({ date }) => date)].flatMap(([date, ofDay]): DayOrDish[] => [
-    { kind: "day", id: date, date, dishIds: ofDay.map(({ id }) => id) },
-    ...ofDay.map((dish) => ({ kind: "dish" as const, id: dish.id, dish })),
-  ]);
-}
-
 export const saveDishAtom: Action<[Pick<Dish, "id" | "name" | "date">]> = writeAction(
   (stores, { id, name, date }) =>
     stores.update("dishes", (dishes) => {
@@ -60,6 +48,6 @@ export const saveDishAtom: Action<[Pick<Dish, "id" | "name" | "date">]> = writeA
 
 /** The dish goes first: rows without a dish are never shown, but an emptied dish would be. */
 export const deleteDishAtom: Action<[id: string]> = writeAction((stores, id) => {
-  stores.update("dishes", (dishes) => without(dishes, id));
-  ifPossible(() => stores.update("ingredients", (rows) => rows.filter((row) => row.dishId !== id)));
+  stores.remove("dishes", (dish) => dish.id === id);
+  ifPossible(() => stores.remove("ingredients", (row) => row.dishId === id));
 });

@@ -1,6 +1,8 @@
 import {
+  changeDrafts,
   groupBy,
   type Ingredient,
+  keepBuyers,
   purchaseIdOf,
   quantityLeft,
   rowsAfterSaving,
@@ -9,13 +11,13 @@ import {
 import { type Atom, atom } from "jotai";
 import { findOrAddParticipant } from "./participants";
 import { upsert, without } from "./rows";
+import { current } from "./stored/current";
 import { ifPossible } from "./stored/if-possible";
 import { Refusal } from "./stored/refusal";
-import { slots } from "./stored/slots";
-import { type Action, writeAction } from "./stored/write-action";
+import { type Action, type Stores, writeAction } from "./stored/write-action";
 
 /** In the order they were entered. */
-export const ingredientsAtom: Atom<readonly Ingredient[]> = slots.ingredients.valueAtom;
+export const ingredientsAtom: Atom<readonly Ingredient[]> = current.ingredients;
 
 const NO_ROWS: readonly Ingredient[] = [];
 
@@ -23,6 +25,16 @@ export const rowsOfDishAtom: Atom<(dishId: string) => readonly Ingredient[]> = a
   const byDish = groupBy(get(ingredientsAtom), (row) => row.dishId);
   return (dishId) => byDish.get(dishId) ?? NO_ROWS;
 });
+
+/** Editing a receipt takes nobody out of a draft, so these rows' buyers are noted there first. */
+function keepInDrafts(stores: Stores, rows: readonly Ingredient[]): void {
+  if (rows.length === 0) return;
+  ifPossible(() => {
+    const before = stores.read("settings");
+    const after = changeDrafts(before, (draft) => keepBuyers(draft, rows));
+    if (JSON.stringify(after) !== JSON.stringify(before)) stores.update("settings", () => after);
+  });
+}
 
 export type IngredientEntry = Omit<Ingredient, "buyerId" | "updatedAt"> & {
   buyerName: string;
@@ -42,6 +54,10 @@ export const saveIngredientAtom: Action<[IngredientEntry]> = writeAction(
     const buyer = findOrAddParticipant(stores, buyerName);
     const row = { id, ...fields, buyerId: buyer.id, updatedAt: new Date().toISOString() };
     const purchaseId = purchaseIdOf(row);
+    keepInDrafts(
+      stores,
+      stores.read("ingredients").filter((old) => old.id === id && old.buyerId !== buyer.id),
+    );
     try {
       stores.update("ingredients", (rows) => {
         const others = rows.filter(
@@ -63,6 +79,10 @@ export const saveIngredientAtom: Action<[IngredientEntry]> = writeAction(
   },
 );
 
-export const deleteIngredientAtom: Action<[id: string]> = writeAction((stores, id) =>
-  stores.update("ingredients", (rows) => without(rows, id)),
-);
+export const deleteIngredientAtom: Action<[id: string]> = writeAction((stores, id) => {
+  keepInDrafts(
+    stores,
+    stores.read("ingredients").filter((row) => row.id === id),
+  );
+  stores.remove("ingredients", (row) => row.id === id);
+});

@@ -1,6 +1,7 @@
 import {
   findByName,
   foldName,
+  idsOf,
   type NamedParticipant,
   type Participant,
   placeholderName,
@@ -8,11 +9,11 @@ import {
 import { type Atom, atom } from "jotai";
 import { newId } from "./new-id";
 import { upsert, without } from "./rows";
+import { current } from "./stored/current";
 import { Refusal, type WriteProblem } from "./stored/refusal";
-import { slots } from "./stored/slots";
 import { type Action, type Stores, writeAction } from "./stored/write-action";
 
-export const rosterAtom: Atom<readonly Participant[]> = slots.participants.valueAtom;
+export const rosterAtom: Atom<readonly Participant[]> = current.participants;
 
 /** A buyer lacks a name only if their record could not be read. Their money still counts. */
 export const nameOfAtom: Atom<(id: string) => string> = atom((get) => {
@@ -20,13 +21,25 @@ export const nameOfAtom: Atom<(id: string) => string> = atom((get) => {
   return (id) => names.get(id) ?? placeholderName(id);
 });
 
+/** Someone who has left the roster, but whom History knows by this name. */
+function findDeleted(stores: Stores, name: string): NamedParticipant | undefined {
+  const rosterIds = new Set(idsOf(stores.read("participants")));
+  const deleted = stores
+    .read("calculations")
+    .flatMap(({ lines }) => lines.filter((line) => !rosterIds.has(line.participantId)))
+    .map((line) => ({ id: line.participantId, name: line.nameSnapshot }));
+  return findByName(deleted.reverse(), name);
+}
+
+/** A name is one person, so one that comes back gets the id that it has in History. */
 export function findOrAddParticipant(
   stores: Stores,
   name: string,
 ): NamedParticipant & { isNew: boolean } {
   const known = findByName(stores.read("participants"), name);
   if (known) return { ...known, isNew: false };
-  const participant = { id: newId(), name, createdAt: new Date().toISOString() };
+  const id = findDeleted(stores, name)?.id ?? newId();
+  const participant = { id, name, createdAt: new Date().toISOString() };
   stores.update("participants", (roster) => [...roster, participant]);
   return { ...participant, isNew: true };
 }
@@ -34,16 +47,23 @@ export function findOrAddParticipant(
 export const findOrAddParticipantAtom: Action<[name: string], NamedParticipant> =
   writeAction(findOrAddParticipant);
 
-/** Adds a person, or renames the one with this id. */
-export const saveParticipantAtom: Action<[name: string, id?: string]> = writeAction(
-  (stores, name, id = newId()) =>
+export const addParticipantAtom: Action<[name: string]> = writeAction((stores, typedName) => {
+  const { name, isNew } = findOrAddParticipant(stores, typedName);
+  if (!isNew) throw new Refusal({ reason: "name-taken", name });
+});
+
+export const renameParticipantAtom: Action<[NamedParticipant]> = writeAction(
+  (stores, { id, name }) =>
     stores.update("participants", (roster) => {
       const before = roster.find((participant) => participant.id === id);
       const namesake = findByName(without(roster, id), name);
       // Two stored people whose names fold alike may each keep theirs.
       const keepsName =
         before && foldName(before.name) === foldName(name) && namesake?.name !== name;
-      if (namesake && !keepsName) throw new Refusal({ reason: "name-taken", name: namesake.name });
+      if (!keepsName) {
+        if (namesake) throw new Refusal({ reason: "name-taken", name: namesake.name });
+        if (findDeleted(stores, name)) throw new Refusal({ reason: "name-in-history", name });
+      }
       return upsert(roster, { id, name, createdAt: before?.createdAt ?? new Date().toISOString() });
     }),
 );
@@ -70,9 +90,7 @@ export const deleteParticipantAtom: Action<[NamedParticipant]> = writeAction(
   (stores, participant) => {
     const problem = whyNotDeletable(stores, participant);
     if (problem) throw new Refusal(problem);
-    if (stores.read("ingredients").some((row) => row.buyerId === participant.id)) {
-      stores.update("ingredients", (rows) => rows.filter((row) => row.buyerId !== participant.id));
-    }
-    stores.update("participants", (roster) => without(roster, participant.id));
+    stores.remove("ingredients", (row) => row.buyerId === participant.id);
+    stores.remove("participants", ({ id }) => id === participant.id);
   },
 );

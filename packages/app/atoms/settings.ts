@@ -1,9 +1,9 @@
 import type { Language, Settings } from "@splitter/core";
 import { type Atom, atom } from "jotai";
-import { slots } from "./stored/slots";
+import { current } from "./stored/current";
 import { type Action, writeAction } from "./stored/write-action";
 
-export const settingsAtom: Atom<Settings> = slots.settings.valueAtom;
+export const settingsAtom: Atom<Settings> = current.settings;
 
 /** Undefined follows the phone. */
 export const languageChoiceAtom: Atom<Language | undefined> = atom(

@@ -1,17 +1,18 @@
 import { trySaving } from "@splitter/app/feedback/try-saving";
 import { describeInputProblem } from "@splitter/app/wording/input-problems";
 import { parseParticipantName } from "@splitter/core";
-import { Button, TextField } from "@splitter/ui";
+import { Button, TextField, type TextFieldProps } from "@splitter/ui";
 import { type ReactNode, useState } from "react";
 
-type ParticipantNameFormProps = {
-  label: string;
+type ParticipantNameFormProps = Pick<
+  TextFieldProps,
+  "label" | "hideLabel" | "placeholder" | "autoFocus"
+> & {
   buttonLabel: string;
   value: string;
   onChangeText: (text: string) => void;
   /** Throws if the name was not stored. */
   save: (name: string) => void;
-  autoFocus?: boolean;
 };
 
 export function ParticipantNameForm({

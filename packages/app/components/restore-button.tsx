@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { restoreBackupAtom } from "@splitter/app/atoms/backup";
-import { historyAtom } from "@splitter/app/atoms/calculations";
+import { calculationsAtom } from "@splitter/app/atoms/bills";
 import { dishesAtom } from "@splitter/app/atoms/dishes";
 import { ingredientsAtom } from "@splitter/app/atoms/ingredients";
 import { rosterAtom } from "@splitter/app/atoms/participants";
@@ -42,7 +42,7 @@ export function RestoreButton(look: Omit<ButtonProps, "onPress">): ReactNode {
       participants: store.get(rosterAtom),
       dishes: store.get(dishesAtom),
       ingredients: store.get(ingredientsAtom),
-      calculations: store.get(historyAtom),
+      calculations: store.get(calculationsAtom),
     };
     ask({
       title: t`Restore this backup?`,

@@ -22,6 +22,7 @@ function describeDamage(key: StoredKey): string {
     dishes: t`Couldn't read some dishes, so a bill may be incomplete.`,
     ingredients: t`Couldn't read some ingredients, so totals may be too low.`,
     calculations: t`Couldn't read some saved calculations.`,
+    payments: t`Couldn't read some payments, so someone may be asked to pay again.`,
     settings: t`Couldn't read some settings. Check the calculation setup.`,
     formatVersion: t`Couldn't read which version of the app saved this data.`,
   }[key];

@@ -9,7 +9,7 @@ export function hideToast(): void {
 }
 
 /** Always a new toast: one that reuses the id of a toast on its way out leaves with it. */
-function show(kind: "success" | "error", message: string, description?: string): void {
+function show(kind: "success" | "info" | "error", message: string, description?: string): void {
   hideToast();
   shownId = toast[kind](message, { description });
   // A toast is a live region, which only VoiceOver lacks.
@@ -22,6 +22,10 @@ function show(kind: "success" | "error", message: string, description?: string):
 
 export function showSuccess(message: string): void {
   show("success", message);
+}
+
+export function showNote(message: string): void {
+  show("info", message);
 }
 
 /** Tells the user what failed, and logs why. */

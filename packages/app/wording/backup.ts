@@ -7,7 +7,7 @@ import {
 } from "@splitter/core";
 import { countDishes, countIngredients, countParticipants, formatTime, joinFacts } from "./formats";
 
-type Lists = Omit<Collections, "settings">;
+type Lists = Omit<Collections, "settings" | "payments">;
 
 export function describeBackupProblem({ reason }: BackupProblem): string {
   return {

@@ -9,9 +9,9 @@ import {
 import { i18n, isolate } from "@splitter/ui";
 import dayjs from "dayjs";
 
-const CONVENTIONS: Record<Language, Record<"date" | "time" | "comma", string>> = {
-  en: { date: "MMM D, YYYY", time: "MMM D, YYYY, H:mm", comma: ", " },
-  ja: { date: "YYYY年M月D日", time: "YYYY年M月D日 H:mm", comma: "、" },
+const CONVENTIONS: Record<Language, Record<"date" | "day" | "time" | "comma" | "space", string>> = {
+  en: { date: "MMM D, YYYY", day: "MMM D", time: "MMM D, YYYY, H:mm", comma: ", ", space: " " },
+  ja: { date: "YYYY年M月D日", day: "M月D日", time: "YYYY年M月D日 H:mm", comma: "、", space: "" },
 };
 
 function conventions(): (typeof CONVENTIONS)[Language] {
@@ -21,6 +21,11 @@ function conventions(): (typeof CONVENTIONS)[Language] {
 /** Takes a YYYY-MM-DD date, which reads the same in every time zone, or a timestamp. */
 export function formatDate(date: string): string {
   return dayjs(date).format(conventions().date);
+}
+
+/** Without the year, for where that stands nearby. */
+export function formatDay(date: string): string {
+  return dayjs(date).format(conventions().day);
 }
 
 export function formatTime(timestamp: string): string {
@@ -42,9 +47,21 @@ export function formatList(items: readonly string[], limit: number = items.lengt
   return count > 0 ? t`${names} and ${count} more` : names;
 }
 
+export function formatNames(named: readonly { name: string }[], limit?: number): string {
+  return formatList(
+    named.map(({ name }) => name),
+    limit,
+  );
+}
+
 /** Sets separate facts side by side. Each is a whole message, or a user's text. */
 export function joinFacts(...facts: (string | false | undefined)[]): string {
   return facts.flatMap((fact) => (fact ? isolate(fact) : [])).join(" · ");
+}
+
+/** Whole sentences as one paragraph. */
+export function joinSentences(...sentences: (string | false | undefined)[]): string {
+  return sentences.filter(Boolean).join(conventions().space);
 }
 
 export function withUnit(quantity: number, unit: string): string {

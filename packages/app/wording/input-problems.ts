@@ -87,6 +87,12 @@ export function describeInputProblem(problem: InputProblem): string {
       return t`Can't convert “${unit}” to “${otherUnit}”. Use one unit for both amounts`;
     }
 
+    case "not-a-payment":
+      return t`Enter whole yen, from ¥1 to ${maxPrice}`;
+    case "person-missing":
+      return t`Choose a person`;
+    case "same-person":
+      return t`Choose someone other than the payer`;
     case "not-a-ratio":
       return t`Use a ratio from 0 to ${MAX_RATIO}, in steps of ${RATIO_STEP}`;
   }

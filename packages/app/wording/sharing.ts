@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import type { DishState } from "@splitter/app/atoms/dishes";
 import { formatYen, type Shift, skipped } from "@splitter/core";
-import { formatList } from "./formats";
+import { formatNames } from "./formats";
 
 export function describeShift({ name, shiftYen }: Shift): string {
   const amount = formatYen(Math.abs(shiftYen));
@@ -18,11 +18,11 @@ export function describeWhoHad(
   const had = participants.filter((participant) => !without.includes(participant));
   if (had.length === 0) return t`Nobody had this`;
   const isFew = had.length < without.length;
-  const names = formatList((isFew ? had : without).map(({ name }) => name));
+  const names = formatNames(isFew ? had : without);
   return isFew ? t`Only ${names}` : t`Not ${names}`;
 }
 
-export function markDishName(name: string, state: DishState): string {
+export function markName(name: string, state: DishState): string {
   if (state === "present") return name;
   return state === "deleted" ? t`${name} (deleted)` : t`${name} (unreadable)`;
 }

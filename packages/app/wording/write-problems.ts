@@ -11,6 +11,10 @@ export function describeWriteProblem(problem: WriteProblem): string {
       return t`With the other dishes, that is more than was bought`;
     case "name-taken":
       return t`${{ name: problem.name }} is already a participant`;
+    case "name-in-history":
+      return t`${{ name: problem.name }} is someone else in History. To bring them back, add that name again`;
+    case "bill-changed":
+      return t`This bill has just changed. Check it, then try again`;
     case "already-listed":
       return t`${{ name: problem.name }} is already listed`;
     case "still-buyer": {

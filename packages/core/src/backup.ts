@@ -1,11 +1,13 @@
 import * as z from "zod/mini";
-import { FORMAT_VERSION, migrate } from "./migrate";
+import { FORMAT_VERSION, migrate } from "./formats/migrate";
+import { olderCalculationSchema, olderSettingsSchema } from "./formats/older-schemas";
 import {
   type Collections,
   calculationSchema,
   dishSchema,
   ingredientSchema,
   participantSchema,
+  paymentSchema,
   settingsSchema,
   timestampSchema,
 } from "./model";
@@ -48,8 +50,15 @@ const backupSchema = z.object({
   dishes: listOf(dishSchema),
   ingredients: listOf(ingredientSchema),
   calculations: listOf(calculationSchema),
+  payments: listOf(paymentSchema),
   settings: settingsSchema,
   unread: z.record(z.string(), z.array(z.string())),
+});
+
+const olderBackupSchema = z.extend(backupSchema, {
+  calculations: listOf(olderCalculationSchema),
+  payments: z._default(listOf(paymentSchema), []),
+  settings: olderSettingsSchema,
 });
 
 /** U+FFFD is escaped, so that a bare one in a file can only come from a wrong encoding. */
@@ -76,7 +85,8 @@ export function parseBackup(text: string): Parsed<Backup, BackupProblem> {
   if (!header) return refuse("not-a-backup");
   if (Number(header.formatVersion) > FORMAT_VERSION) return refuse("newer-format");
 
-  const backup = z.compile(backupSchema).safeParse(file).data;
+  const schema = header.formatVersion === FORMAT_VERSION ? backupSchema : olderBackupSchema;
+  const backup = z.compile(schema).safeParse(file).data;
   if (!backup) return refuse("bad-records");
   return accept({
     ...backup,

@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import type { Report } from "./model";
+import type { Calculation } from "./model";
 
 /** A party can run past midnight, or over a weekend. */
 const PARTY_SPAN_DAYS = 2;
@@ -14,7 +14,12 @@ export function couldBeOneParty(date: string, otherDate: string): boolean {
   return Math.abs(Date.parse(date) - Date.parse(otherDate)) <= PARTY_SPAN_DAYS * DAY_MS;
 }
 
-/** A report lists its dishes oldest first. */
-export function lastDateOf({ dishes }: Report): string {
+/** A calculation lists its dishes oldest first. */
+export function lastDateOf({ dishes }: Pick<Calculation, "dishes">): string {
   return dishes.at(-1)?.date ?? "";
+}
+
+/** Sorts dates or timestamps. `localeCompare` is far slower on Hermes. */
+export function laterFirst(a: string, b: string): number {
+  return Number(a < b) - Number(a > b);
 }

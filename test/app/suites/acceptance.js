@@ -107,7 +107,7 @@ test("8. All ratios zero", async () => {
 
 test("9. Saved calculation kept", async () => {
   await setUpEveryone(storeOfSpending({ A: 1000, B: 0 }));
-  for (const name of ["Calculate", "Save calculation", "Back", "Back"]) await tap(name);
+  for (const name of ["Calculate", "Save calculation", "Back"]) await tap(name);
   fireEvent(button(/Curry/), "longPress");
   await tap("Delete");
   expect(stored("dishes")).toHaveLength(1);
@@ -115,7 +115,7 @@ test("9. Saved calculation kept", async () => {
   expect([stored("dishes"), stored("ingredients")]).toEqual([[], []]);
   await tap("History");
   await tap(/Curry \(deleted\)/);
-  expectText("Saved result", "Curry (deleted)", "¥1,000");
+  expectText("Curry (deleted)", "¥1,000");
   expect(transfers()).toEqual(["B pays A ¥500"]);
 });
 

@@ -80,7 +80,7 @@ test("a buyer whose record is unreadable still counts in a settlement", async ()
 });
 
 test("data of a newer format says so, and refuses changes", async () => {
-  await openApp("/participants", { ...version1, formatVersion: 3 });
+  await openApp("/participants", { ...version1, formatVersion: 4 });
   expectText(/saved by a newer version/);
   await type({ Name: "Aki" });
   await tap("Add");
@@ -109,7 +109,7 @@ test("every screen opens on all that a stop between two writes can leave behind"
     ["/dish?id=d0", "¥9,900"],
     ["/ingredient?id=i0-0", "100% used"],
     ["/ingredient?id=orphan", "This ingredient is gone"],
-    ["/calculate", "1 dish · ¥9,900"],
+    ["/calculate", "¥9,900"],
     ["/result", "¥9,900"],
   ]) {
     await openApp(link, leftovers);

@@ -12,6 +12,9 @@ test.each([
   ["/ingredient?id=gone", "This ingredient is gone"],
   ["/ingredient?dishId=gone", "This dish is gone"],
   ["/saved?id=gone", "This calculation is gone"],
+  ["/calculate?bill=gone", "This bill is gone"],
+  ["/payments?bill=gone", "This bill is gone"],
+  ["/other-amount?bill=gone", "This bill is gone"],
   ["/nowhere", "There is no such page"],
 ])("%s shows a way back", async (link, message) => {
   await openApp(link, STORE);

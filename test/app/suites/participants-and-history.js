@@ -51,12 +51,12 @@ test("stored names that differ only by a space stay two people, but make no thir
   expect(names()).toEqual(twins);
 });
 
-test("a History entry can be deleted, and its dishes stay", async () => {
+test("a bill can be deleted, and its dishes stay", async () => {
   await openApp("/result", partySetUp);
   await tap("Save calculation");
   await restartApp("/history");
-  await tap(/^Delete the calculation/);
-  expectText("Delete the calculation for Mar 14, 2026?", /¥11,006 · 8 people · Saved /);
+  await tap(/^Delete the bill/);
+  expectText("Delete the bill for Mar 14, 2026?", /¥11,006 · 8 people · Saved /);
   await tap("Delete");
   expectText("No saved calculations yet");
   expect(stored("dishes")).toHaveLength(5);

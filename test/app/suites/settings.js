@@ -50,7 +50,7 @@ test("the app follows the phone's language, History too, unless Settings says ot
   await taps("戻る", "設定");
   await choose("言語", "English");
   await tap("Back");
-  expectText("Mar 14, 2026 · 2 ingredients");
+  expectText("Mar 14 · 2 ingredients");
   await restartApp();
   expectText("Dishes");
 });

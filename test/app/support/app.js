@@ -2,6 +2,7 @@
 import path from "node:path";
 import { Picker } from "@react-native-picker/picker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
 import { renderRouter } from "expo-router/testing-library";
 import { Provider } from "jotai";
 import { Platform } from "react-native";
@@ -87,6 +88,9 @@ export function expectNoText(text) {
   expect(screen.queryAllByText(text)).toHaveLength(0);
 }
 
+export const textOf = (node) =>
+  typeof node === "string" ? node : node.children.map(textOf).join("");
+
 export function transfers() {
   return screen.queryAllByRole("listitem").map(({ props }) => props["aria-label"]);
 }
@@ -95,6 +99,11 @@ export const checkbox = (name) => screen.getByRole("checkbox", { name });
 
 export async function taps(...names) {
   for (const name of names) await tap(name);
+}
+
+export async function copied() {
+  await tap("Copy as text");
+  return setStringAsync.mock.lastCall[0];
 }
 
 export function resultLine(index) {

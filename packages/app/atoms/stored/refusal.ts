@@ -1,6 +1,6 @@
 export type WriteProblem =
-  | { reason: "newer-format" | "dish-deleted" | "purchase-overused" }
-  | { reason: "name-taken" | "already-listed"; name: string }
+  | { reason: "newer-format" | "dish-deleted" | "purchase-overused" | "bill-changed" }
+  | { reason: "name-taken" | "name-in-history" | "already-listed"; name: string }
   | { reason: "still-buyer"; name: string; rowCount: number; dishName?: string };
 
 /** A write that a retry would not help. */

@@ -27,8 +27,10 @@ export type Slot<Value> = {
   discardUnread(get: Getter): void;
 };
 
-export function createSlot<Value>(key: string, codec: Codec<Value>): Slot<Value> {
-  function read(storage: DeviceStorage, known?: Snapshot<Value>): Snapshot<Value> {
+export function createSlot<Value>(key: string, codecAtom: Atom<Codec<Value>>): Slot<Value> {
+  function read(get: Getter, known?: Snapshot<Value>): Snapshot<Value> {
+    const storage = get(committedAtom);
+    const codec = get(codecAtom);
     const raw = storage.get(key);
     const aside = readAside(storage, key);
     const isKnown =
@@ -39,10 +41,10 @@ export function createSlot<Value>(key: string, codec: Codec<Value>): Slot<Value>
 
   const snapshotAtom = atomWithDefault<Snapshot<Value>>((get) => {
     try {
-      return read(get(committedAtom));
+      return read(get);
     } catch (error) {
       console.warn(`Could not read ${key}`, error);
-      return { value: codec.empty, aside: [], readThrew: true };
+      return { value: get(codecAtom).empty, aside: [], readThrew: true };
     }
   });
 
@@ -59,7 +61,7 @@ export function createSlot<Value>(key: string, codec: Codec<Value>): Slot<Value>
     readThrewAtom: atom((get) => get(snapshotAtom).readThrew ?? false),
 
     readLatest(get, set) {
-      set(snapshotAtom, read(get(committedAtom), get(snapshotAtom)));
+      set(snapshotAtom, read(get, get(snapshotAtom)));
       return get(snapshotAtom).value;
     },
 

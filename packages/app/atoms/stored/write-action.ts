@@ -1,42 +1,48 @@
-import { isStoreFull } from "@splitter/app/device/storage/types";
-import { FORMAT_VERSION, migrate } from "@splitter/core";
+import { type Collections, FORMAT_VERSION } from "@splitter/core";
 import { atom, type Getter, type Setter, type WritableAtom } from "jotai";
+import { current } from "./current";
 import { ifPossible } from "./if-possible";
 import { Refusal } from "./refusal";
-import { STORED_KEYS, type Stored, type StoredKey, slots } from "./slots";
+import type { Slot } from "./slot";
+import { COLLECTION_KEYS, type StoredKey, slots } from "./slots";
 
 export type Action<Args extends unknown[], Result = void> = WritableAtom<null, Args, Result>;
 
+type ListKey = Exclude<keyof Collections, "settings">;
+
 export type Stores = {
-  read<Key extends StoredKey>(key: Key): Stored[Key];
+  read<Key extends keyof Collections>(key: Key): Collections[Key];
   /** Reads the key afresh and stores what `change` makes of it. */
-  update<Key extends StoredKey>(key: Key, change: (latest: Stored[Key]) => Stored[Key]): void;
+  update<Key extends keyof Collections>(
+    key: Key,
+    change: (latest: Collections[Key]) => Collections[Key],
+  ): void;
+  /** It takes no room, so it also works in a store that is too full to be migrated. */
+  remove<Key extends ListKey>(
+    key: Key,
+    isGone: (record: Collections[Key][number]) => boolean,
+  ): void;
   hasUnread(key: StoredKey): boolean;
 };
 
-export function readAll(get: Getter, set: Setter): Stored {
-  return Object.fromEntries(
-    STORED_KEYS.map((key) => [key, slots[key].readLatest(get, set)]),
-  ) as Stored;
+function slotOf<Value>(key: StoredKey): Slot<Value> {
+  return slots[key] as Slot<unknown> as Slot<Value>;
 }
 
-/** The version is written last, so after a stop the migration simply runs again. */
-function upgrade(get: Getter, set: Setter): void {
-  const version = slots.formatVersion.readLatest(get, set);
-  if (version === FORMAT_VERSION) return;
-  if (version > FORMAT_VERSION) throw new Refusal({ reason: "newer-format" });
+/** Throws if a key cannot be read. */
+export function readAll(get: Getter, set: Setter): Collections {
+  for (const slot of Object.values(slots)) slot.readLatest(get, set);
+  const collections = COLLECTION_KEYS.map((key) => [key, get<unknown>(current[key])]);
+  return Object.fromEntries(collections) as Collections;
+}
 
-  const before = readAll(get, set);
-  const after: Stored = { ...migrate(before, version), formatVersion: version };
-  const store = <Key extends StoredKey>(key: Key): void => {
-    if (after[key] !== before[key]) slots[key].write(get, set, after[key]);
-  };
-  try {
-    STORED_KEYS.forEach(store);
-  } catch (error) {
-    // Format 2 only adds links, which change no figure. Insisting on them in a full store would
-    // block the very deletes that make room.
-    if (!isStoreFull(error)) throw error;
+/** The version is written last, so after a stop or a failure the migration simply runs again. */
+function storeMigration(get: Getter, set: Setter): void {
+  if (slots.formatVersion.readLatest(get, set) >= FORMAT_VERSION) return;
+  const migrated = readAll(get, set);
+  for (const key of COLLECTION_KEYS) {
+    const slot = slotOf(key);
+    if (migrated[key] !== get(slot.valueAtom)) slot.write(get, set, migrated[key]);
   }
   slots.formatVersion.write(get, set, FORMAT_VERSION);
 }
@@ -46,19 +52,34 @@ export function writeAction<Args extends unknown[], Result>(
   run: (stores: Stores, ...args: Args) => Result,
 ): Action<Args, Result> {
   return atom(null, (get, set, ...args: Args) => {
-    upgrade(get, set);
+    if (slots.formatVersion.readLatest(get, set) > FORMAT_VERSION)
+      throw new Refusal({ reason: "newer-format" });
     const stores: Stores = {
-      read: (key) => slots[key].readLatest(get, set),
-      update: (key, change) => slots[key].write(get, set, change(stores.read(key))),
+      read: (key) => {
+        slots[key].readLatest(get, set);
+        return get(current[key]);
+      },
+      update: (key, change) => {
+        storeMigration(get, set);
+        slotOf(key).write(get, set, change(stores.read(key)));
+      },
+      remove: (key, isGone) => {
+        const ids = new Set<string>();
+        for (const record of stores.read(key)) if (isGone(record)) ids.add(record.id);
+        if (ids.size === 0) return;
+        const slot = slotOf<readonly { id: string }[]>(key);
+        const kept = get(slot.valueAtom).filter(({ id }) => !ids.has(id));
+        slot.write(get, set, kept);
+      },
       hasUnread: (key) => get(slots[key].unreadAtom).length > 0,
     };
     return run(stores, ...args);
   });
 }
 
-/** Older data can be shown as it is, and the next write tries again. */
+/** If this fails, the next write tries again. */
 export const openStoredAtom: Action<[]> = atom(null, (get, set) =>
-  ifPossible(() => upgrade(get, set)),
+  ifPossible(() => storeMigration(get, set)),
 );
 
 export const reloadStoredAtom: Action<[]> = atom(null, (get, set) => {

@@ -1,53 +1,64 @@
 import { t } from "@lingui/core/macro";
-import { dishesAtom, underDays } from "@splitter/app/atoms/dishes";
-import { tickedDishesAtom } from "@splitter/app/atoms/setup";
+import { dishesAtom } from "@splitter/app/atoms/dishes";
+import { DayList, underDays } from "@splitter/app/components/day-list";
 import { links } from "@splitter/app/navigation/links";
-import { Button, List, Page, PageFooter } from "@splitter/ui";
+import { countDishes, joinFacts } from "@splitter/app/wording/formats";
+import { formatYen, searchDishes } from "@splitter/core";
+import { Button, Page, PageFooter, Text } from "@splitter/ui";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
-import { DishChoiceRow } from "./dish-choice-row";
-import { TickedTotal } from "./ticked-total";
-import { useTickDishes } from "./use-tick-dishes";
-
-function backToSetup(): void {
-  router.dismissTo(links.setup);
-}
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { DayChoiceRow, DishChoiceRow } from "./dish-choice-row";
+import { DraftScope, useDraft, useSubtitle } from "./draft-scope";
+import { useTicks } from "./use-ticks";
 
 export function AllDishesScreen(): ReactNode {
-  const dishes = useAtomValue(dishesAtom);
   return (
-    <Page title={t`All dishes`} onBack={backToSetup} headerActions={<TickAllButton />}>
-      <List
-        data={underDays(dishes)}
-        keyExtractor={({ id }) => id}
-        getItemType={({ kind }) => kind}
-        ItemSeparatorComponent={null}
-        renderItem={({ item }) => <DishChoiceRow choice={item} />}
-      />
-      <PageFooter>
-        <TickedTotal />
-        <Button label={t`Done`} onPress={backToSetup} />
-      </PageFooter>
-    </Page>
+    <DraftScope>
+      <AllDishesPage />
+    </DraftScope>
   );
 }
 
-function TickAllButton(): ReactNode {
-  const dishes = useAtomValue(dishesAtom);
-  const isAllTicked = useAtomValue(tickedDishesAtom).length === dishes.length;
-  const tickDishes = useTickDishes();
+function AllDishesPage(): ReactNode {
+  const { billId, dataAtom } = useDraft();
+  const { dishes: ticked, spending } = useAtomValue(dataAtom);
+  const [query, setQuery] = useState("");
+  const found = searchDishes(useAtomValue(dishesAtom), query);
+  const { isFull, toggle } = useTicks(found);
+  const backToSetup = (): void => router.dismissTo(links.setup(billId));
   return (
-    <Button
-      label={isAllTicked ? t`Untick all` : t`Tick all`}
-      variant="ghost"
-      compact
-      onPress={() =>
-        tickDishes(
-          dishes.map(({ id }) => id),
-          !isAllTicked,
-        )
+    <Page
+      title={t`All dishes`}
+      subtitle={useSubtitle()}
+      onBack={backToSetup}
+      headerActions={
+        <Button
+          label={isFull ? t`Untick all` : t`Tick all`}
+          variant="ghost"
+          compact
+          disabled={found.length === 0}
+          onPress={toggle}
+        />
       }
-    />
+    >
+      <DayList
+        data={underDays(found)}
+        query={query}
+        onQueryChange={setQuery}
+        renderRow={({ date, dish }) => (
+          <View className="flex-row px-3">
+            {dish ? <DishChoiceRow dish={dish} /> : <DayChoiceRow date={date} />}
+          </View>
+        )}
+      />
+      <PageFooter>
+        <Text size="sm" strong tabular className="text-right">
+          {joinFacts(countDishes(ticked.length), formatYen(spending.totalYen))}
+        </Text>
+        <Button label={t`Done`} onPress={backToSetup} />
+      </PageFooter>
+    </Page>
   );
 }

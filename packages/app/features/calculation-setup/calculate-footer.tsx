@@ -1,53 +1,53 @@
 import { t } from "@lingui/core/macro";
 import { dishByIdAtom } from "@splitter/app/atoms/dishes";
-import { reportAtom } from "@splitter/app/atoms/setup";
-import { markCalculatedAtom } from "@splitter/app/atoms/setup-actions";
-import { trySaving } from "@splitter/app/feedback/try-saving";
-import { links } from "@splitter/app/navigation/links";
-import { Button, FooterNote, LiveText, WrapRow } from "@splitter/ui";
-import { router } from "expo-router";
-import { atom, type Getter, useAtomValue, useStore } from "jotai";
+import type { DraftAtoms } from "@splitter/app/atoms/drafts";
+import { Button, FooterNote, LiveText, useTextScale, WrapRow } from "@splitter/ui";
+import { type Atom, atom, type Getter, useAtomValue, useStore } from "jotai";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { newNameAtom } from "./new-name-atom";
+import { useDraft } from "./draft-scope";
 import { RoundingEffect, RoundingPicker } from "./rounding";
-import { TickedTotal } from "./ticked-total";
+import { useQuestions } from "./use-questions";
 
-function describeObstacle(get: Getter): string | undefined {
-  const name = get(newNameAtom).trim();
+/** Enough for the longest unit, at the usual text size. */
+const PICKER_WIDTH = 150;
+
+function describeObstacle(get: Getter, which: DraftAtoms, name: string): string | undefined {
   if (name !== "") return t`Tap Add to include ${name}, or clear that name`;
-  const report = get(reportAtom);
-  if (report.ok) return undefined;
-  switch (report.reason) {
+  const calculation = get(which.calculationAtom);
+  if (calculation.ok) return undefined;
+  switch (calculation.reason) {
     case "no-dish":
       return t`Tick at least one dish`;
     case "no-share":
       return t`Give at least one person a share`;
     case "bad-ratio":
-      return t`Check the ratio for ${{ name: report.name }}`;
+      return t`Check the ratio for ${{ name: calculation.name }}`;
     case "dish-unshared": {
-      const dishName = get(dishByIdAtom).get(report.dishId)?.name ?? "";
+      const dishName = get(dishByIdAtom).get(calculation.dishId)?.name ?? "";
       return t`Nobody shares “${dishName}”. Say who had it, or untick it`;
     }
   }
 }
 
-export function CalculateFooter(): ReactNode {
+export function CalculateFooter({ newNameAtom }: { newNameAtom: Atom<string> }): ReactNode {
   const store = useStore();
+  const which = useDraft();
+  const { calculate } = useQuestions();
+  const textScale = useTextScale();
   // It holds translated text, so it lasts only as long as the screen.
-  const [obstacleAtom] = useState(() => atom(describeObstacle));
+  const [obstacleAtom] = useState(() =>
+    atom((get) => describeObstacle(get, which, get(newNameAtom).trim())),
+  );
   const obstacle = useAtomValue(obstacleAtom);
   // An obstacle is named once Calculate has met it, and until it is cleared.
   const [metObstacle, setMetObstacle] = useState<string>();
   if (metObstacle !== undefined && metObstacle !== obstacle) setMetObstacle(undefined);
 
   function showResult(): void {
-    const report = store.get(reportAtom);
     const met = store.get(obstacleAtom);
     setMetObstacle(met);
-    if (met || !report.ok) return;
-    trySaving(() => store.set(markCalculatedAtom, report.value));
-    router.navigate(links.result);
+    if (!met) calculate();
   }
 
   return (
@@ -61,12 +61,11 @@ export function CalculateFooter(): ReactNode {
           <RoundingEffect />
         )}
       </FooterNote>
-      <WrapRow className="items-end">
-        <RoundingPicker />
-        <View className="shrink grow basis-32 gap-1">
-          <TickedTotal />
-          <Button label={t`Calculate`} onPress={showResult} />
+      <WrapRow>
+        <View className="shrink grow" style={{ flexBasis: PICKER_WIDTH * textScale }}>
+          <RoundingPicker />
         </View>
+        <Button label={t`Calculate`} className="grow basis-32" onPress={showResult} />
       </WrapRow>
     </>
   );

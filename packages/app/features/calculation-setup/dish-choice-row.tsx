@@ -1,59 +1,54 @@
-import { t } from "@lingui/core/macro";
-import { isDaySettledAtom, settledDishIdsAtom } from "@splitter/app/atoms/calculations";
-import type { DayOrDish } from "@splitter/app/atoms/dishes";
-import { tickedIdsAtom } from "@splitter/app/atoms/setup";
+import { plural, t } from "@lingui/core/macro";
+import { daysAtom } from "@splitter/app/atoms/dishes";
 import { useDishTotal } from "@splitter/app/hooks/use-dish-total";
 import { countDishes, formatDate, joinFacts } from "@splitter/app/wording/formats";
-import type { Dish } from "@splitter/core";
+import { type Dish, idsOf } from "@splitter/core";
 import { Caption, CheckRow, FigureRow, Text } from "@splitter/ui";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { useTickDishes } from "./use-tick-dishes";
+import { useDraft } from "./draft-scope";
+import { useTicks } from "./use-ticks";
 
-export function DishChoiceRow({ choice }: { choice: DayOrDish }): ReactNode {
-  const ticked = useAtomValue(tickedIdsAtom);
-  const tickDishes = useTickDishes();
-  const ids = choice.kind === "day" ? choice.dishIds : [choice.id];
-  const isAllTicked = ids.every((id) => ticked.has(id));
+export function DayChoiceRow({ date }: { date: string }): ReactNode {
+  const { listedAtom, otherBillAtom } = useDraft();
+  const dishes = useAtomValue(daysAtom).get(date) ?? [];
+  const ids = idsOf(dishes);
+  const { tickedCount, toggle } = useTicks(dishes);
+  const { total } = useDishTotal(ids);
+  const isBilled = ids.every(useAtomValue(otherBillAtom));
+  const skipperCount = useAtomValue(listedAtom).filter(({ skippedDishIds }) =>
+    skippedDishIds.some((id) => ids.includes(id)),
+  ).length;
+  const count = dishes.length;
+  const isPartly = tickedCount > 0 && tickedCount < count;
   return (
-    <CheckRow
-      checked={isAllTicked || (ids.some((id) => ticked.has(id)) && "mixed")}
-      onToggle={() => tickDishes(ids, !isAllTicked)}
-      className={choice.kind === "day" ? "rounded-md bg-muted px-3" : "px-3"}
-    >
-      {choice.kind === "day" ? (
-        <DayLabel date={choice.date} dishCount={ids.length} />
-      ) : (
-        <DishLabel dish={choice.dish} />
-      )}
+    <CheckRow checked={isPartly ? "mixed" : tickedCount > 0} onToggle={toggle} className="flex-1">
+      <FigureRow figure={total}>
+        <Text strong>{formatDate(date)}</Text>
+      </FigureRow>
+      <Caption>
+        {joinFacts(
+          isPartly ? t`${tickedCount} of ${count} dishes` : countDishes(count),
+          isBilled && t`In another bill`,
+          skipperCount > 0 &&
+            plural(skipperCount, { one: "# person skips a dish", other: "# people skip a dish" }),
+        )}
+      </Caption>
     </CheckRow>
   );
 }
 
-function DayLabel({ date, dishCount }: { date: string; dishCount: number }): ReactNode {
-  const isSettled = useAtomValue(isDaySettledAtom)(date);
-  return (
-    <FigureRow
-      figure={joinFacts(isSettled && t`Calculated`, countDishes(dishCount))}
-      size="sm"
-      color="subtle"
-      strong={false}
-    >
-      <Text strong>{formatDate(date)}</Text>
-    </FigureRow>
-  );
-}
-
-function DishLabel({ dish }: { dish: Dish }): ReactNode {
+export function DishChoiceRow({ dish, note }: { dish: Dish; note?: string }): ReactNode {
+  const { tickedCount, toggle } = useTicks([dish]);
   const { total } = useDishTotal([dish.id]);
-  const isSettled = useAtomValue(settledDishIdsAtom).has(dish.id);
-  const isDaySettled = useAtomValue(isDaySettledAtom)(dish.date);
+  const otherBill = useAtomValue(useDraft().otherBillAtom)(dish.id);
   return (
-    <>
+    <CheckRow checked={tickedCount > 0} onToggle={toggle} className="flex-1">
       <FigureRow figure={total} strong={false} isLimited>
         <Text>{dish.name}</Text>
       </FigureRow>
-      {isSettled && !isDaySettled && <Caption>{t`Calculated`}</Caption>}
-    </>
+      {otherBill && <Caption>{t`In another bill`}</Caption>}
+      {note ? <Caption color="primary">{note}</Caption> : null}
+    </CheckRow>
   );
 }

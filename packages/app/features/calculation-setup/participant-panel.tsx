@@ -1,5 +1,4 @@
 import { t } from "@lingui/core/macro";
-import { listedAtom, tickedDishesAtom } from "@splitter/app/atoms/setup";
 import type { ListedParticipant } from "@splitter/core";
 import { removeParticipant, setHad, setPaysWith, skipped } from "@splitter/core";
 import {
@@ -15,14 +14,15 @@ import {
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useEditSetup } from "./use-edit-setup";
+import { useDraft, useEditDraft } from "./draft-scope";
 
 /** One person's dishes and household. */
 export function ParticipantPanel({ participant }: { participant: ListedParticipant }): ReactNode {
   const { id, name } = participant;
+  const { listedAtom, tickedDishesAtom } = useDraft();
   const dishes = useAtomValue(tickedDishesAtom);
   const heads = useAtomValue(listedAtom).filter((other) => other.id !== id && !other.paysWithId);
-  const editSetup = useEditSetup();
+  const editDraft = useEditDraft();
 
   return (
     <View className="mt-2 w-full gap-3 border-border border-t pt-3 pb-1">
@@ -39,7 +39,7 @@ export function ParticipantPanel({ participant }: { participant: ListedParticipa
                   label={dish.name}
                   spokenLabel={t`${name} had ${{ dishName: dish.name }}`}
                   checked={!skipped(participant, dish.id)}
-                  onChange={(had) => editSetup((setup) => setHad(setup, id, dish.id, had))}
+                  onChange={(had) => editDraft((draft) => setHad(draft, id, dish.id, had))}
                 />
               )}
             />
@@ -54,11 +54,11 @@ export function ParticipantPanel({ participant }: { participant: ListedParticipa
             ...heads.map((head) => ({ value: head.id, label: head.name })),
           ]}
           value={participant.paysWithId ?? ""}
-          onChange={(headId) => editSetup((setup) => setPaysWith(setup, id, headId || null))}
+          onChange={(headId) => editDraft((draft) => setPaysWith(draft, id, headId || null))}
         />
       )}
       {participant.isRequired ? (
-        <Caption>{t`Their money is in this calculation, so they stay in it. Ratio 0 gives them no share.`}</Caption>
+        <Caption>{t`Their money is in this bill, so they stay in it. Ratio 0 gives them no share.`}</Caption>
       ) : (
         <Button
           label={t`Remove ${name}`}
@@ -67,7 +67,7 @@ export function ParticipantPanel({ participant }: { participant: ListedParticipa
           color="subtle"
           compact
           className="-ml-2 self-start"
-          onPress={() => editSetup((setup) => removeParticipant(setup, id))}
+          onPress={() => editDraft((draft) => removeParticipant(draft, id))}
         />
       )}
     </View>

@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
-import { factsAtom, reportAtom, roundingUnitAtom, setupAtom } from "@splitter/app/atoms/setup";
-import { chooseRoundingUnitAtom } from "@splitter/app/atoms/setup-actions";
+import { chooseRoundingUnitAtom } from "@splitter/app/atoms/draft-actions";
+import type { DraftAtoms } from "@splitter/app/atoms/drafts";
 import { trySaving } from "@splitter/app/feedback/try-saving";
 import { roundingUnitLabel } from "@splitter/app/wording/formats";
 import { describeShift } from "@splitter/app/wording/sharing";
@@ -9,70 +9,83 @@ import {
   findGentlerUnit,
   formatYen,
   harshShifts,
-  largestShift,
+  largestShiftYen,
   ROUNDING_UNITS,
   type RoundingUnit,
+  type Shift,
 } from "@splitter/core";
-import { Button, Caption, LiveText, Select } from "@splitter/ui";
-import { atom, useAtomValue, useSetAtom } from "jotai";
-import type { ReactNode } from "react";
+import { Button, Caption, LiveText, SelectControl, Text } from "@splitter/ui";
+import { atom, type Getter, useAtomValue, useSetAtom } from "jotai";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { useDraft } from "./draft-scope";
 
-const effectAtom = atom((get) => {
-  const report = get(reportAtom);
-  if (!report.ok) return undefined;
-  const shift = largestShift(report.value.lines);
-  const [harsh] = harshShifts(report.value.lines, report.value.roundingUnit);
+type Effect = { mostYen: number; harsh?: Shift; gentlerUnit?: RoundingUnit };
+
+function findEffect(get: Getter, { calculationAtom, draftAtom, dataAtom }: DraftAtoms): Effect {
+  const calculation = get(calculationAtom);
+  if (!calculation.ok) return { mostYen: 0 };
+  const { lines, roundingUnit } = calculation.value;
+  const [harsh] = harshShifts(lines, roundingUnit).sort((a, b) => a.shiftYen - b.shiftYen);
   const gentlerUnit =
     harsh &&
-    findGentlerUnit(report.value.roundingUnit, (unit) => {
-      const other = calculate(get(setupAtom), get(factsAtom), unit);
+    findGentlerUnit(roundingUnit, (unit) => {
+      const other = calculate({ ...get(draftAtom), roundingUnit: unit }, get(dataAtom));
       return other.ok ? other.value.lines : [];
     });
-  return { shift: harsh ?? shift, gentlerUnit };
-});
+  return { mostYen: largestShiftYen(lines), harsh, gentlerUnit };
+}
+
+function useChooseUnit(): (unit: RoundingUnit) => void {
+  const which = useDraft();
+  const choose = useSetAtom(chooseRoundingUnitAtom);
+  return (unit) => trySaving(() => choose(which, unit));
+}
 
 export function RoundingPicker(): ReactNode {
-  const unit = useAtomValue(roundingUnitAtom);
-  const choose = useSetAtom(chooseRoundingUnitAtom);
+  const { draftAtom } = useDraft();
+  const [unitAtom] = useState(() => atom((get) => get(draftAtom).roundingUnit));
+  const unit = useAtomValue(unitAtom);
+  const choose = useChooseUnit();
   return (
-    <Select
+    <SelectControl
       label={t`Rounding unit`}
       choices={ROUNDING_UNITS.map((each) => ({
         value: String(each),
         label: roundingUnitLabel(each),
       }))}
       value={String(unit)}
-      className="shrink grow basis-32"
-      onChange={(value) => trySaving(() => choose(Number(value) as RoundingUnit))}
+      onChange={(value) => choose(Number(value) as RoundingUnit)}
     />
   );
 }
 
-/** Turns into a warning when the unit moves someone by a whole unit or more. */
+/** The picker's label, with what the unit does. A warning takes its place when that is harsh. */
 export function RoundingEffect(): ReactNode {
-  const effect = useAtomValue(effectAtom);
-  const choose = useSetAtom(chooseRoundingUnitAtom);
-  const hasDishes = useAtomValue(factsAtom).dishes.length > 0;
-  if (!effect)
-    return !hasDishes && <Caption>{t`Tick the dishes, then add everyone who ate.`}</Caption>;
-  const { shift, gentlerUnit } = effect;
-  if (shift.shiftYen === 0)
-    return <Caption>{t`Rounding moves nobody by as much as a yen.`}</Caption>;
-  const amount = formatYen(Math.abs(shift.shiftYen));
-  if (!gentlerUnit) return <Caption>{t`Rounding moves nobody by more than ${amount}.`}</Caption>;
-
-  const unit = formatYen(gentlerUnit);
+  const which = useDraft();
+  const [effectAtom] = useState(() => atom((get) => findEffect(get, which)));
+  const { mostYen, harsh, gentlerUnit } = useAtomValue(effectAtom);
+  const choose = useChooseUnit();
+  const amount = formatYen(mostYen);
+  if (!harsh || !gentlerUnit) {
+    return (
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 pt-2">
+        <Text aria-hidden size="sm" strong color="primary">{t`Rounding unit`}</Text>
+        {mostYen > 0 && <Caption>{t`Moves nobody by more than ${amount}`}</Caption>}
+      </View>
+    );
+  }
   return (
     <View className="flex-row flex-wrap items-center gap-x-2">
       <LiveText strong color="destructive" className="shrink grow basis-32">
-        {describeShift(shift)}
+        {describeShift(harsh)}
       </LiveText>
       <Button
-        label={t`Round to ${unit}`}
-        variant="secondary"
+        label={t`Round to ${{ unit: formatYen(gentlerUnit) }}`}
+        variant="ghost"
         compact
-        onPress={() => trySaving(() => choose(gentlerUnit))}
+        className="ml-auto pr-0"
+        onPress={() => choose(gentlerUnit)}
       />
     </View>
   );

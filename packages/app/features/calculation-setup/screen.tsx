@@ -1,23 +1,67 @@
 import { t } from "@lingui/core/macro";
+import { startOverAtom } from "@splitter/app/atoms/draft-actions";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
-import { links } from "@splitter/app/navigation/links";
-import { FormScroll, Page } from "@splitter/ui";
+import { trySaving } from "@splitter/app/feedback/try-saving";
+import { Button, FormScroll, Page, usePrompt } from "@splitter/ui";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { atom, useAtomValue, useSetAtom } from "jotai";
+import { type ReactNode, useState } from "react";
 import { CalculateFooter } from "./calculate-footer";
-import { PaidSection } from "./paid-section";
+import { DraftScope, useDraft, useSubtitle } from "./draft-scope";
 import { ParticipantsSection } from "./participants-section";
+import { PaymentsSection } from "./payments-section";
 import { RecentDishes } from "./recent-dishes";
 
 export function CalculationSetupScreen(): ReactNode {
   return (
-    <Page title={t`Calculation setup`} onBack={() => router.dismissTo(links.dishes)}>
-      <FormScroll footer={<CalculateFooter />}>
+    <DraftScope>
+      <SetupPage />
+    </DraftScope>
+  );
+}
+
+function SetupPage(): ReactNode {
+  // What stands in "Add someone new". Calculate looks at it, so that nobody is forgotten there.
+  const [newNameAtom] = useState(() => atom(""));
+  return (
+    <Page
+      title={t`Calculation setup`}
+      subtitle={useSubtitle()}
+      onBack={() => router.dismiss()}
+      headerActions={<StartOverButton />}
+    >
+      <FormScroll footer={<CalculateFooter newNameAtom={newNameAtom} />}>
         <StorageNotice />
+        <PaymentsSection />
         <RecentDishes />
-        <PaidSection />
-        <ParticipantsSection />
+        <ParticipantsSection newNameAtom={newNameAtom} />
       </FormScroll>
     </Page>
+  );
+}
+
+function StartOverButton(): ReactNode {
+  const which = useDraft();
+  const [isChangedAtom] = useState(() => atom((get) => get(which.changedDraftAtom) !== undefined));
+  const isChanged = useAtomValue(isChangedAtom);
+  const startOver = useSetAtom(startOverAtom);
+  const ask = usePrompt();
+  const onPress = (): boolean => trySaving(() => startOver(which));
+  return (
+    <Button
+      label={t`Start over`}
+      variant="ghost"
+      compact
+      disabled={!isChanged}
+      onPress={() =>
+        ask({
+          title: t`Discard the current setup?`,
+          message: which.billId
+            ? t`Its ticks, people and ratios go back to how the bill was saved. Payments stay.`
+            : t`Its ticks, people and ratios are not in a saved bill.`,
+          answers: [{ label: t`Discard`, variant: "destructive", onPress }],
+        })
+      }
+    />
   );
 }

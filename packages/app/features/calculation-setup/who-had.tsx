@@ -1,30 +1,17 @@
 import { t } from "@lingui/core/macro";
-import { listedAtom } from "@splitter/app/atoms/setup";
-import { describeWhoHad } from "@splitter/app/wording/sharing";
-import { type Dish, setHad, skipped } from "@splitter/core";
-import { Caption, Text, ToggleChip, WrapRow } from "@splitter/ui";
+import { type Dish, setEqual, setHad, skipped } from "@splitter/core";
+import { Caption, SwitchRow, ToggleChip, WrapRow } from "@splitter/ui";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useEditSetup } from "./use-edit-setup";
+import { useDraft, useEditDraft } from "./draft-scope";
 
-export function WhoHadCaption({ dishId }: { dishId: string }): ReactNode {
-  const text = describeWhoHad(useAtomValue(listedAtom), dishId);
+export function WhoHadPanel({ dish, isEqual }: { dish: Dish; isEqual: boolean }): ReactNode {
+  const listed = useAtomValue(useDraft().listedAtom);
+  const editDraft = useEditDraft();
   return (
-    text && (
-      <Caption color="primary" className="-mt-2 pb-1 pl-12">
-        {text}
-      </Caption>
-    )
-  );
-}
-
-export function WhoHadPanel({ dish }: { dish: Dish }): ReactNode {
-  const listed = useAtomValue(listedAtom);
-  const editSetup = useEditSetup();
-  return (
-    <View testID="who-had" className="mb-2 gap-2 rounded-lg bg-tint p-3">
-      <Text size="sm" strong>{t`Untick anyone who didn't have this.`}</Text>
+    <View testID="who-had" className="gap-2 px-3 pb-2">
+      <Caption>{t`Untick anyone who doesn't share this.`}</Caption>
       <WrapRow>
         {listed.map((participant) => (
           <ToggleChip
@@ -32,10 +19,16 @@ export function WhoHadPanel({ dish }: { dish: Dish }): ReactNode {
             label={participant.name}
             spokenLabel={t`${{ name: participant.name }} had ${{ dishName: dish.name }}`}
             checked={!skipped(participant, dish.id)}
-            onChange={(had) => editSetup((setup) => setHad(setup, participant.id, dish.id, had))}
+            onChange={(had) => editDraft((draft) => setHad(draft, participant.id, dish.id, had))}
           />
         ))}
       </WrapRow>
+      <SwitchRow
+        label={t`Split equally`}
+        detail={t`Everyone pays the same, as for rent.`}
+        isOn={isEqual}
+        onChange={(isOn) => editDraft((draft) => setEqual(draft, dish.id, isOn))}
+      />
     </View>
   );
 }

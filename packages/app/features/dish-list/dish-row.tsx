@@ -1,8 +1,8 @@
 import { useDishTotal } from "@splitter/app/hooks/use-dish-total";
 import { links } from "@splitter/app/navigation/links";
-import { countIngredients, formatDate, joinFacts } from "@splitter/app/wording/formats";
+import { countIngredients, formatDay, joinFacts } from "@splitter/app/wording/formats";
 import type { Dish } from "@splitter/core";
-import { Caption, FigureRow, PressableCard, Text } from "@splitter/ui";
+import { Caption, FigureRow, Tappable, Text } from "@splitter/ui";
 import { router } from "expo-router";
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
@@ -12,18 +12,21 @@ export function DishRow({ dish }: { dish: Dish }): ReactNode {
   const { rowCount, total } = useDishTotal([dish.id]);
   const [heldId, setHeldId] = useAtom(heldDishIdAtom);
   return (
-    <PressableCard
-      className={heldId === dish.id ? "border-destructive" : undefined}
+    <Tappable
+      role="button"
+      className="px-4 py-2 active:opacity-70"
       onPress={() => {
         setHeldId(undefined);
         router.navigate(links.dish(dish.id));
       }}
       onLongPress={() => setHeldId(dish.id)}
     >
-      <FigureRow figure={total}>
-        <Text strong>{dish.name}</Text>
-        <Caption>{joinFacts(formatDate(dish.date), countIngredients(rowCount))}</Caption>
+      <FigureRow figure={total} strong={false}>
+        <Text strong color={heldId === dish.id ? "destructive" : "foreground"}>
+          {dish.name}
+        </Text>
+        <Caption>{joinFacts(formatDay(dish.date), countIngredients(rowCount))}</Caption>
       </FigureRow>
-    </PressableCard>
+    </Tappable>
   );
 }

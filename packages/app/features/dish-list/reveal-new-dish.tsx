@@ -1,12 +1,13 @@
-import { type DayOrDish, dishesAtom, lastAddedDishAtom } from "@splitter/app/atoms/dishes";
+import { dishesAtom, lastAddedDishAtom } from "@splitter/app/atoms/dishes";
+import type { DayRow } from "@splitter/app/components/day-list";
 import type { ListHandle } from "@splitter/ui";
 import { useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactNode, type RefObject, useEffect, useState } from "react";
 
 type RevealNewDishProps = {
-  shown: readonly DayOrDish[];
-  list: RefObject<ListHandle<DayOrDish> | null>;
+  shown: readonly DayRow[];
+  list: RefObject<ListHandle<DayRow> | null>;
   /** Called when a search hides the new dish. */
   onHidden: () => void;
 };

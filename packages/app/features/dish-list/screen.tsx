@@ -93,7 +93,7 @@ export function DishListScreen(): ReactNode {
               variant={hasDishes ? "solid" : "secondary"}
               disabled={!hasDishes}
               className="grow"
-              onPress={() => router.navigate(links.setup)}
+              onPress={() => router.navigate(links.setup())}
             />
           </WrapRow>
         </DeleteOffer>

@@ -1,22 +1,32 @@
 import { t } from "@lingui/core/macro";
-import { historyAtom } from "@splitter/app/atoms/calculations";
+import { billsAtom } from "@splitter/app/atoms/bills";
 import { EmptyList } from "@splitter/app/components/empty-list";
+import { SearchableList } from "@splitter/app/components/searchable-list";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { links } from "@splitter/app/navigation/links";
-import { HistoryIcon, List, Page } from "@splitter/ui";
+import { searchBills } from "@splitter/core";
+import { HistoryIcon, Page } from "@splitter/ui";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { HistoryRow } from "./history-row";
 
+const ROW_HEIGHT = 110;
+
 export function HistoryScreen(): ReactNode {
-  const history = useAtomValue(historyAtom);
+  const bills = useAtomValue(billsAtom);
+  const [query, setQuery] = useState("");
   return (
     <Page title={t`History`} onBack={() => router.dismissTo(links.dishes)}>
-      <List
-        data={[...history].reverse()}
+      <SearchableList
+        label={t`Search History`}
+        placeholder={t`Search by dish, person, month or year`}
+        query={query}
+        onQueryChange={setQuery}
+        fullHeight={bills.length * ROW_HEIGHT}
+        data={searchBills(bills, query)}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <HistoryRow entry={item} />}
+        renderItem={({ item }) => <HistoryRow bill={item} />}
         ListHeaderComponent={<StorageNotice className="mb-4" />}
         ListEmptyComponent={
           <EmptyList

@@ -2,6 +2,7 @@ import { dishByIdAtom } from "@splitter/app/atoms/dishes";
 import { ingredientsAtom, rowsOfDishAtom } from "@splitter/app/atoms/ingredients";
 import { rosterAtom } from "@splitter/app/atoms/participants";
 import {
+  cached,
   couldBeOneParty,
   type Dish,
   groupBy,
@@ -22,14 +23,6 @@ export type PurchaseBook = {
   /** The purchases used at the party that this dish belongs to. */
   purchasesAround(dishId: string): readonly Purchase[];
 };
-
-export function cached<Value>(compute: (key: string) => Value): (key: string) => Value {
-  const known = new Map<string, Value>();
-  return (key) => {
-    if (!known.has(key)) known.set(key, compute(key));
-    return known.get(key) as Value;
-  };
-}
 
 export const purchaseBookAtom: Atom<PurchaseBook> = atom((get) => {
   const dishById = get(dishByIdAtom);

@@ -1,8 +1,8 @@
 import { dishByIdAtom } from "@splitter/app/atoms/dishes";
 import { ingredientsAtom } from "@splitter/app/atoms/ingredients";
-import { foldForSearch, type Ingredient, quantityLeft } from "@splitter/core";
+import { cached, foldForSearch, type Ingredient, quantityLeft } from "@splitter/core";
 import { type Atom, atom } from "jotai";
-import { cached, type Purchase, purchaseBookAtom } from "./purchase-book";
+import { type Purchase, purchaseBookAtom } from "./purchase-book";
 
 const MAX_SUGGESTIONS = 3;
 
@@ -36,7 +36,7 @@ type Typed = { name: string; dishId: string; rowId: string };
 export const suggestAtom: Atom<(typed: Typed) => Suggestion[]> = atom((get) => {
   const book = get(purchaseBookAtom);
   const latest = get(latestOfEachNameAtom);
-  const candidatesFor = cached((dishId): Candidate[] => [
+  const candidatesFor = cached((dishId: string): Candidate[] => [
     ...book
       .purchasesAround(dishId)
       .filter((purchase) => purchase.some((row) => row.dishId !== dishId))

@@ -1,5 +1,9 @@
 import { t } from "@lingui/core/macro";
-import { rosterAtom, saveParticipantAtom } from "@splitter/app/atoms/participants";
+import {
+  addParticipantAtom,
+  renameParticipantAtom,
+  rosterAtom,
+} from "@splitter/app/atoms/participants";
 import { EmptyList } from "@splitter/app/components/empty-list";
 import { ParticipantNameForm } from "@splitter/app/components/participant-name-form";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
@@ -15,7 +19,8 @@ import { ParticipantRow } from "./participant-row";
 
 export function ParticipantsScreen(): ReactNode {
   const roster = useAtomValue(rosterAtom);
-  const saveParticipant = useSetAtom(saveParticipantAtom);
+  const addParticipant = useSetAtom(addParticipantAtom);
+  const renameParticipant = useSetAtom(renameParticipantAtom);
   const ask = usePrompt();
   // The two are kept apart, so that a half-typed name is still there after a rename.
   const [newName, setNewName] = useState("");
@@ -50,7 +55,7 @@ export function ParticipantsScreen(): ReactNode {
               value={renaming.name}
               onChangeText={(name) => setRenaming({ ...renaming, name })}
               save={(name) => {
-                saveParticipant(name, renaming.id);
+                renameParticipant({ id: renaming.id, name });
                 setRenaming(undefined);
               }}
             />
@@ -69,7 +74,7 @@ export function ParticipantsScreen(): ReactNode {
             value={newName}
             onChangeText={setNewName}
             save={(name) => {
-              saveParticipant(name);
+              addParticipant(name);
               setNewName("");
               setAddedCount(addedCount + 1);
             }}

@@ -1,140 +1,174 @@
 import { t } from "@lingui/core/macro";
 import { joinFacts } from "@splitter/app/wording/formats";
-import { type CalcLine, formatYen, type Household, householdsOf } from "@splitter/core";
-import { isolate, Text } from "@splitter/ui";
+import { type Account, accountsOf, type CalcLine, formatYen, type Result } from "@splitter/core";
+import { isolate, Text, TextBlock } from "@splitter/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { Columns } from "./table-layout";
-import { describeBalance } from "./words";
+import { Cell, ColumnHeadings, useColumnWidths } from "./table-layout";
+import { describeBalance, describeHandedOver } from "./words";
 
-export type ParticipantProps = { line: CalcLine; household: Household; columns?: Columns };
-
-type ParticipantTableProps = {
-  lines: readonly CalcLine[];
-  /** Without them, each person's figures stand under their name. */
-  columns?: Columns;
-  renderParticipant: (participant: ParticipantProps) => ReactNode;
+export type AccountProps = {
+  account: Account;
+  /** Of the paid, share and balance columns. Without them, figures stand under their name. */
+  widths?: readonly number[];
 };
 
-export function ParticipantTable({
-  lines,
-  columns,
-  renderParticipant,
-}: ParticipantTableProps): ReactNode {
+type ParticipantTableProps = { result: Result; renderAccount: (props: AccountProps) => ReactNode };
+
+export function ParticipantTable({ result, renderAccount }: ParticipantTableProps): ReactNode {
+  const accounts = accountsOf(result);
+  const widths = useColumnWidths(
+    accounts.map(({ paidYen }) => paidYen),
+    accounts.map(({ shareYen }) => shareYen),
+    accounts.flatMap(({ toPayYen, toReceiveYen }) => [toPayYen, toReceiveYen]),
+  );
+  const last = result.payments.length > 0 ? t`Still owed` : t`Balance`;
   return (
     <View>
-      {columns && (
-        <View aria-hidden className="flex-row items-end pb-1">
-          <Text color="subtle" className="flex-1">{t`Person`}</Text>
-          <Cell width={columns.ratio} isQuiet text={t`Ratio`} />
-          <Cell width={columns.paid} isQuiet text={t`Paid`} />
-          <Cell width={columns.share} isQuiet text={t`Fair share`} />
-          <Cell width={columns.balance} isQuiet text={t`Balance`} />
-        </View>
-      )}
-      {householdsOf(lines).map((household) => (
-        <View key={household.head.participantId} className="border-border border-t py-0.5">
-          {[household.head, ...household.others].map((line) => (
-            <View key={line.participantId} testID="result-line">
-              {renderParticipant({ line, household, columns })}
-            </View>
-          ))}
+      {widths && <ColumnHeadings widths={widths} labels={[t`Paid`, t`Fair share`, last]} />}
+      {accounts.map((account) => (
+        <View
+          key={account.head.participantId}
+          testID="result-line"
+          className="border-border border-t"
+        >
+          {renderAccount({ account, widths })}
         </View>
       ))}
     </View>
   );
 }
 
-function Cell({
-  width,
-  text,
-  isQuiet,
-}: {
-  width: number;
-  text: string;
-  isQuiet?: boolean;
-}): ReactNode {
-  return (
-    <View style={{ width }} className={isQuiet ? "pl-0.5" : undefined}>
-      <Text tabular color={isQuiet ? "subtle" : "foreground"} className="text-right">
-        {text}
-      </Text>
-    </View>
+type Figures = Pick<CalcLine, "paidYen" | "shareYen">;
+
+function labelFigures({ paidYen, shareYen }: Figures): string[] {
+  const paid = formatYen(paidYen);
+  const share = formatYen(shareYen);
+  return [t`Paid ${paid}`, t`Fair share ${share}`];
+}
+
+/** A household's rows as a screen reader says them, since that sees no columns. */
+export function describeAccount(account: Account): string {
+  return joinFacts(
+    ...[account.head, ...account.others].flatMap(({ nameSnapshot, ratio, ...figures }) => [
+      nameSnapshot,
+      t`Ratio ${ratio}`,
+      ...labelFigures(figures),
+    ]),
+    ...describeBalance(account).flatMap(({ label, amount }) => [label, amount]),
+    describeHandedOver(account),
   );
 }
 
-function labelledFigures({ ratio, paidYen, shareYen }: CalcLine): string[] {
-  const paid = formatYen(paidYen);
-  const share = formatYen(shareYen);
-  return [t`Ratio ${ratio}`, t`Paid ${paid}`, t`Fair share ${share}`];
-}
+type RowProps = Pick<AccountProps, "widths"> & {
+  name: string;
+  /** Stands beside the name. */
+  tag?: string;
+  figures: Figures;
+  arrow?: ReactNode;
+  balance?: ReactNode;
+};
 
-/** A row as a screen reader says it, since that sees no columns. */
-export function describeParticipant({ line, household }: ParticipantProps): string {
-  const name = household.head.nameSnapshot;
-  const balance =
-    line === household.head ? Object.values(describeBalance(household)) : [t`Pays with ${name}`];
-  return joinFacts(line.nameSnapshot, ...labelledFigures(line), ...balance);
-}
-
-export function ParticipantFigures({
-  line,
-  household,
-  columns,
-  arrow,
-}: ParticipantProps & { arrow?: ReactNode }): ReactNode {
-  const isHead = line === household.head;
-  const { label, amount } = describeBalance(household);
-  const color = line.balanceYen > 0 ? "primary" : "foreground";
+function Row({ name, tag, figures, widths, arrow, balance }: RowProps): ReactNode {
   return (
-    <View className="flex-row flex-wrap items-center py-[1px]">
+    <>
       <View
-        className={
-          columns
-            ? "flex-1 flex-row items-center gap-0.5"
-            : "shrink grow basis-28 flex-row items-center gap-0.5"
-        }
+        className={widths ? "flex-row items-center" : "flex-row flex-wrap items-center gap-x-2"}
       >
-        <Text strong={isHead} className="shrink">
-          {isHead ? line.nameSnapshot : `+ ${isolate(line.nameSnapshot)}`}
-        </Text>
-        {arrow}
-      </View>
-      {columns && (
-        <>
-          <Cell width={columns.ratio} isQuiet text={String(line.ratio)} />
-          <Cell width={columns.paid} text={formatYen(line.paidYen)} />
-          <Cell width={columns.share} text={formatYen(line.shareYen)} />
-        </>
-      )}
-      <View
-        style={{ width: columns?.balance }}
-        className={
-          columns && !columns.isLabelBeside
-            ? "items-end"
-            : "ml-auto max-w-full flex-row flex-wrap justify-end gap-x-1"
-        }
-      >
-        {isHead && (
-          <Text color={amount ? color : "subtle"} className="text-right">
-            {label}
+        <View
+          className={
+            widths
+              ? "flex-1 flex-row items-center gap-0.5"
+              : "shrink grow basis-28 flex-row items-center gap-0.5"
+          }
+        >
+          <Text strong={Boolean(balance)} className={balance ? "shrink" : "shrink pl-3"}>
+            {tag ? `${isolate(name)} ${tag}` : isolate(name)}
           </Text>
+          {arrow}
+        </View>
+        {widths && (
+          <>
+            <Cell width={widths[0]}>{formatYen(figures.paidYen)}</Cell>
+            <Cell width={widths[1]}>{formatYen(figures.shareYen)}</Cell>
+          </>
         )}
-        {isHead && amount && (
-          <Text strong tabular color={color}>
-            {amount}
-          </Text>
-        )}
+        <View style={{ width: widths?.[2] }} className="ml-auto max-w-full">
+          {balance}
+        </View>
       </View>
-      {!columns && (
-        <View className="w-full flex-row flex-wrap gap-x-3">
-          {labelledFigures(line).map((figure) => (
+      {!widths && (
+        <View
+          className={balance ? "flex-row flex-wrap gap-x-3" : "flex-row flex-wrap gap-x-3 pl-3"}
+        >
+          {labelFigures(figures).map((figure) => (
             <Text key={figure} tabular color="subtle" className="max-w-full">
               {figure}
             </Text>
           ))}
         </View>
       )}
-    </View>
+    </>
+  );
+}
+
+function tagOf({ ratio }: CalcLine): string | undefined {
+  return ratio === 1 ? undefined : `×${ratio}`;
+}
+
+/** One line for a person. A family's line has its sums, with each member beneath. */
+export function AccountRows({
+  account,
+  widths,
+  arrow,
+}: AccountProps & { arrow?: ReactNode }): ReactNode {
+  const { head, others } = account;
+  const isFamily = others.length > 0;
+  const handedOver = describeHandedOver(account);
+  const balances = describeBalance(account);
+  // What has changed hands shares a line with the first label, which keeps the picture short.
+  const lifted = handedOver && balances[0]?.amount ? balances[0] : undefined;
+  return (
+    <>
+      {handedOver && (
+        <Text size="2xs" color={lifted?.color ?? "subtle"} className="-mb-0.5 text-right">
+          {joinFacts(handedOver, lifted?.label)}
+        </Text>
+      )}
+      <Row
+        name={head.nameSnapshot}
+        tag={isFamily ? `+${others.length}` : tagOf(head)}
+        figures={account}
+        widths={widths}
+        arrow={arrow}
+        balance={balances.map((balance) => (
+          <TextBlock key={balance.label} color={balance.color}>
+            {balance !== lifted && (
+              <Text size="2xs" className={balance.amount ? "-mb-0.5 text-right" : "text-right"}>
+                {balance.label}
+              </Text>
+            )}
+            {balance.amount && (
+              <Text strong tabular className="text-right">
+                {balance.amount}
+              </Text>
+            )}
+          </TextBlock>
+        ))}
+      />
+      {isFamily && (
+        <TextBlock color="subtle">
+          {[head, ...others].map((line) => (
+            <Row
+              key={line.participantId}
+              name={line.nameSnapshot}
+              tag={tagOf(line)}
+              figures={line}
+              widths={widths}
+            />
+          ))}
+        </TextBlock>
+      )}
+    </>
   );
 }

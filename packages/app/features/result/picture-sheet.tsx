@@ -1,21 +1,21 @@
 import { t } from "@lingui/core/macro";
 import { photos } from "@splitter/app/device/photos";
 import { PICTURE_POINTS } from "@splitter/app/device/photos/types";
-import { Text, TextBlock, ThemeScope, TYPE_SCALE } from "@splitter/ui";
+import type { Result } from "@splitter/core";
+import { Text, TextBlock, ThemeScope } from "@splitter/ui";
 import { type ReactNode, useEffect, useRef } from "react";
 import { View } from "react-native";
-import { DishesCard } from "./dishes-card";
-import { ParticipantFigures, ParticipantTable } from "./participant-table";
+import { DishTable } from "./dish-table";
+import { AccountRows, ParticipantTable } from "./participant-table";
 import { PaymentsCard } from "./payments-card";
-import { columnsFor } from "./table-layout";
+import { PICTURE_PADDING } from "./table-layout";
 import { TransfersCard } from "./transfers-card";
-import { type Bill, footnotesOf } from "./words";
+import { footnoteOf } from "./words";
 
 /** How much a picture holds. Each is tried in turn, until one is short enough. */
 export const EXTENTS = ["whole", "without-dishes", "transfers-only"] as const;
 
 const MOST_CLOSE_TRANSFERS = 12;
-const SIDE_PADDING = 12;
 
 export type SheetRequest = { extent: (typeof EXTENTS)[number]; onDrawn: (view: View) => void };
 
@@ -23,7 +23,12 @@ export type SheetRequest = { extent: (typeof EXTENTS)[number]; onDrawn: (view: V
  * The Result as it is captured: light, and drawn off screen. Transfers come before people here,
  * because a chat shows only the top of a tall picture.
  */
-export function PictureSheet({ bill, extent, onDrawn }: SheetRequest & { bill: Bill }): ReactNode {
+export function PictureSheet({
+  result,
+  extent,
+  onDrawn,
+}: SheetRequest & { result: Result }): ReactNode {
+  const { calculation } = result;
   const sheet = useRef<View>(null);
   useEffect(() => {
     const frame = requestAnimationFrame(() => sheet.current && onDrawn(sheet.current));
@@ -32,7 +37,6 @@ export function PictureSheet({ bill, extent, onDrawn }: SheetRequest & { bill: B
 
   const width = photos.layoutWidth;
   const scale = width / PICTURE_POINTS;
-  const columns = columnsFor(bill.lines, width - 2 * SIDE_PADDING, TYPE_SCALE.xs.fontSize * scale);
   return (
     <ThemeScope
       scheme="light"
@@ -44,25 +48,26 @@ export function PictureSheet({ bill, extent, onDrawn }: SheetRequest & { bill: B
         ref={sheet}
         testID="picture"
         collapsable={false}
-        className="gap-2 bg-background p-3"
-        style={{ width }}
+        className="gap-2 bg-background"
+        style={{ width, padding: PICTURE_PADDING }}
       >
         <TextBlock size="xs">
           <TransfersCard
-            bill={bill}
-            density={bill.transfers.length > MOST_CLOSE_TRANSFERS ? "tight" : "close"}
+            result={result}
+            density={result.owed.length > MOST_CLOSE_TRANSFERS ? "tight" : "close"}
           />
-          <PaymentsCard report={bill} />
-          {extent !== "transfers-only" && (
+          {/* The table says what each has paid or received, which a list would only repeat. */}
+          {extent === "transfers-only" ? (
+            <PaymentsCard result={result} />
+          ) : (
             <ParticipantTable
-              lines={bill.lines}
-              columns={columns}
-              renderParticipant={(participant) => <ParticipantFigures {...participant} />}
+              result={result}
+              renderAccount={(props) => <AccountRows {...props} />}
             />
           )}
-          <DishesCard
-            report={extent === "whole" ? bill : { ...bill, dishes: [] }}
-            firstCount={bill.dishes.length}
+          <DishTable
+            calculation={calculation}
+            firstCount={extent === "whole" ? calculation.dishes.length : 0}
           />
           {extent === "without-dishes" && (
             <Text
@@ -75,7 +80,7 @@ export function PictureSheet({ bill, extent, onDrawn }: SheetRequest & { bill: B
             >{t`Each person's figures and the list of dishes are left out, as they are too long for one image.`}</Text>
           )}
           <Text size="2xs" color="subtle">
-            {footnotesOf(bill).join("\n")}
+            {footnoteOf(calculation)}
           </Text>
         </TextBlock>
       </View>

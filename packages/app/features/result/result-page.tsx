@@ -1,127 +1,134 @@
+import { t } from "@lingui/core/macro";
 import { dishStateAtom } from "@splitter/app/atoms/dishes";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
-import { markDishName } from "@splitter/app/wording/sharing";
-import {
-  Disclosure,
-  DisclosureArrow,
-  Notice,
-  Page,
-  Text,
-  TextBlock,
-  TYPE_SCALE,
-  useContentWidth,
-  useTextScale,
-} from "@splitter/ui";
-import { type Href, router } from "expo-router";
+import { photos } from "@splitter/app/device/photos";
+import { showSuccess } from "@splitter/app/feedback/toast";
+import { links } from "@splitter/app/navigation/links";
+import type { Bill, Result } from "@splitter/core";
+import { Button, Notice, Page, PageFooter, Text, TextBlock, WrapRow } from "@splitter/ui";
+import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
-import { DishesCard } from "./dishes-card";
-import { ParticipantDetails } from "./participant-details";
-import {
-  describeParticipant,
-  ParticipantFigures,
-  type ParticipantProps,
-  ParticipantTable,
-} from "./participant-table";
+import { DishTable } from "./dish-table";
+import { OpenableTable } from "./openable-table";
 import { PaymentsCard } from "./payments-card";
-import { ResultActions, type ResultActionsProps } from "./result-actions";
+import { PictureSheet } from "./picture-sheet";
+import { PictureProblemNotice, useSending } from "./sending";
 import { Summary } from "./summary";
-import { columnsFor } from "./table-layout";
 import { TransfersCard } from "./transfers-card";
-import { type Bill, footnotesOf } from "./words";
+import { useWhenComplete } from "./use-when-complete";
+import { OutOfDateNotice, Versions } from "./versions";
+import { footnoteOf, withMarkedDishes } from "./words";
 
-/** Beside each name, on the screen only. */
-const ARROW_WIDTH = 18;
+type ResultPageProps = {
+  result: Result;
+  /** The bill that it belongs to, or corrects. */
+  bill?: Bill;
+  /** Present until it is saved. It gives what was saved, unless that failed. */
+  save?: () => Result | undefined;
+};
 
-type ResultPageProps = ResultActionsProps & { title: string; back: Href; warning?: string };
-
-export function ResultPage({
-  title,
-  back,
-  warning,
-  bill: unmarked,
-  ...actions
-}: ResultPageProps): ReactNode {
+export function ResultPage({ result: unmarked, bill, save }: ResultPageProps): ReactNode {
   const stateOf = useAtomValue(dishStateAtom);
-  const dishes = unmarked.dishes.map((dish) => ({
-    ...dish,
-    name: markDishName(dish.name, stateOf(dish.dishId)),
-  }));
-  const bill = { ...unmarked, dishes };
-  const columns = columnsFor(
-    bill.lines,
-    useContentWidth() - ARROW_WIDTH,
-    TYPE_SCALE.xs.fontSize * useTextScale(),
-  );
+  const result = withMarkedDishes(unmarked, stateOf);
+  const standingBill = save || result.replacedBy ? undefined : bill;
+  const whenComplete = useWhenComplete();
+  const [wasSent, setWasSent] = useState(false);
+  const { send, busyWith, sheet, problem } = useSending(whenComplete, () => {
+    setWasSent(true);
+    return withMarkedDishes(save?.() ?? unmarked, stateOf);
+  });
   const scrollView = useRef<ScrollView>(null);
   const heightAboveTransfers = useRef(0);
 
   return (
-    <Page title={title} onBack={() => router.dismissTo(back)}>
-      <ScrollView ref={scrollView} contentContainerClassName="gap-2 px-4 pb-4">
-        <TextBlock size="sm">
+    <Page
+      title={t`Result`}
+      onBack={() => (save ? router.dismissTo(links.setup(bill?.id)) : router.dismiss())}
+      headerActions={
+        <>
+          <Button label={t`Copy as text`} variant="ghost" compact onPress={() => send("copy")} />
+          {photos.canShare && (
+            <Button
+              label={t`Share`}
+              variant="ghost"
+              compact
+              busy={busyWith === "share"}
+              onPress={() => send("share")}
+            />
+          )}
+        </>
+      }
+    >
+      <ScrollView ref={scrollView} contentContainerClassName="gap-4 px-4 pb-4">
+        <TextBlock size="md">
           <View
-            className="gap-2"
+            className="-mb-2 gap-2"
             onLayout={({ nativeEvent }) => {
               heightAboveTransfers.current = nativeEvent.layout.height;
             }}
           >
             <StorageNotice />
-            {warning && <Notice message={warning} />}
+            {result.replacedBy && <Notice message={t`A later correction replaces this result.`} />}
+            {standingBill && <OutOfDateNotice bill={standingBill} />}
             <Summary
-              report={bill}
+              result={result}
               onShowTransfers={() =>
                 scrollView.current?.scrollTo({ y: heightAboveTransfers.current })
               }
             />
-            <TextBlock size="xs">
-              <ParticipantTable
-                lines={bill.lines}
-                columns={columns}
-                renderParticipant={(participant) => (
-                  <OpenableParticipant {...participant} bill={bill} />
-                )}
-              />
-            </TextBlock>
+            <OpenableTable result={result} />
           </View>
-          <TransfersCard bill={bill} density="roomy" />
-          <PaymentsCard report={bill} />
-          <DishesCard report={bill} firstCount={20} />
+          <TransfersCard result={result} density="roomy" />
+          <TextBlock size="sm">
+            <PaymentsCard result={result} />
+          </TextBlock>
+          {standingBill && <Versions bill={standingBill} />}
+          <DishTable calculation={result.calculation} firstCount={20} />
           <Text size="2xs" color="subtle">
-            {footnotesOf(bill).join("\n")}
+            {footnoteOf(result.calculation)}
           </Text>
         </TextBlock>
       </ScrollView>
-      <ResultActions bill={bill} {...actions} />
-    </Page>
-  );
-}
-
-function OpenableParticipant({
-  bill,
-  ...participant
-}: ParticipantProps & { bill: Bill }): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Disclosure
-        aria-label={describeParticipant(participant)}
-        isOpen={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-        className="-my-0.5"
-      >
-        <ParticipantFigures {...participant} arrow={<DisclosureArrow isOpen={isOpen} />} />
-      </Disclosure>
-      {isOpen && (
-        <TextBlock size="sm">
-          <ParticipantDetails
-            report={bill}
-            line={participant.line}
-            household={participant.household}
+      <PageFooter>
+        {wasSent && save && (
+          <Notice
+            message={t`Couldn't save this to History. Tap “Save calculation” to try again.`}
           />
-        </TextBlock>
-      )}
-    </>
+        )}
+        <PictureProblemNotice problem={problem} onShare={() => send("share")} />
+        <WrapRow>
+          {save ? (
+            <Button
+              label={t`Save calculation`}
+              variant="outline"
+              className="grow"
+              onPress={() => whenComplete(() => save() && showSuccess(t`Saved to History`))}
+            />
+          ) : (
+            bill && (
+              <Button
+                label={standingBill ? t`Payments` : t`Current version`}
+                variant="outline"
+                className="grow"
+                onPress={() =>
+                  router.navigate(
+                    standingBill ? links.payments(bill.id) : links.saved(bill.standing.id),
+                  )
+                }
+              />
+            )
+          )}
+          <Button
+            label={t`Save image`}
+            busy={busyWith === "save"}
+            className="grow"
+            onPress={() => send("save")}
+          />
+        </WrapRow>
+      </PageFooter>
+      {sheet && <PictureSheet result={result} {...sheet} />}
+    </Page>
   );
 }

@@ -1,34 +1,45 @@
 import { plural, t } from "@lingui/core/macro";
-import { formatDateRange, formatList, formatTime } from "@splitter/app/wording/formats";
-import { describeShift } from "@splitter/app/wording/sharing";
+import type { DishState } from "@splitter/app/atoms/dishes";
+import type { NamedTransfer } from "@splitter/app/wording/bills";
+import { formatList, formatTime, joinFacts, joinSentences } from "@splitter/app/wording/formats";
+import { describeShift, markName } from "@splitter/app/wording/sharing";
 import {
-  type Calculation,
+  type Account,
+  changeBetween,
   formatYen,
-  groupBy,
-  type Household,
   harshShifts,
-  largestShift,
+  largestShiftYen,
   lastDateOf,
   outcomeOf,
-  type Report,
+  type Result,
   sumOfRatios,
-  type Transfer,
+  type UnsavedCalculation,
 } from "@splitter/core";
 
-const NAMED_DISHES = 8;
+const NAMED_CHANGES = 8;
 
-/** A report as guests read it: with when it was made, and its deleted dishes marked by name. */
-export type Bill = Omit<Calculation, "id">;
+/** As guests read it, with its deleted dishes marked by name. */
+export function withMarkedDishes(result: Result, stateOf: (id: string) => DishState): Result {
+  const dishes = result.calculation.dishes.map((dish) => ({
+    ...dish,
+    name: markName(dish.name, stateOf(dish.dishId)),
+  }));
+  return { ...result, calculation: { ...result.calculation, dishes } };
+}
 
-export function pictureNameOf(report: Report): string {
-  return `cost-split-${lastDateOf(report)}`;
+/** Each version has a name of its own, so that none is taken for another. */
+export function pictureNameOf({ calculation, earlier, replacedBy }: Result): string {
+  const date = lastDateOf(calculation);
+  const version = earlier.length + 1;
+  if (replacedBy) return t`cost-split-${date}-v${version}-replaced`;
+  return version > 1 ? t`cost-split-${date}-v${version}` : t`cost-split-${date}`;
 }
 
 /** Whether the cost is shared evenly, and why there are no transfers if there are none. */
-export function verdictOf(report: Report): { title: string; detail?: string } {
-  const count = report.transfers.length;
-  const unit = formatYen(report.roundingUnit);
-  switch (outcomeOf(report)) {
+export function verdictOf(result: Result): { title: string; detail?: string } {
+  const count = result.owed.length;
+  const unit = formatYen(result.calculation.roundingUnit);
+  switch (outcomeOf(result)) {
     case "transfers":
       return {
         title: plural(count, { one: "# payment to even out", other: "# payments to even out" }),
@@ -54,35 +65,28 @@ export function verdictOf(report: Report): { title: string; detail?: string } {
   }
 }
 
-export function describeBalance({ head, unroundedYen }: Household): {
-  label: string;
-  amount?: string;
-} {
-  if (head.balanceYen === 0) return { label: unroundedYen === 0 ? t`even` : t`no transfer` };
-  return {
-    label: head.balanceYen > 0 ? t`receives` : t`pays`,
-    amount: formatYen(Math.abs(head.balanceYen)),
-  };
+type Balance = { label: string; amount?: string; color: "foreground" | "primary" | "subtle" };
+
+/** The sums of a household's transfers. After a payment to the wrong person, it can have both. */
+export function describeBalance(account: Account): Balance[] {
+  const { toPayYen, toReceiveYen, hasPaidYen, hasReceivedYen, unroundedYen } = account;
+  const open: Balance[] = [];
+  if (toPayYen > 0) open.push({ label: t`pays`, amount: formatYen(toPayYen), color: "foreground" });
+  if (toReceiveYen > 0)
+    open.push({ label: t`receives`, amount: formatYen(toReceiveYen), color: "primary" });
+  if (open.length > 0) return open;
+  if (hasPaidYen + hasReceivedYen > 0) return [{ label: t`settled`, color: "subtle" }];
+  return [{ label: unroundedYen === 0 ? t`even` : t`no transfer`, color: "subtle" }];
 }
 
-export type NamedTransfer = Record<"key" | "payer" | "receiver" | "amount", string> & {
-  isPayersFirst: boolean;
-};
-
-/** One payer's transfers stand together, so that nobody misses their second. */
-export function nameTransfers(
-  { lines }: Report,
-  transfers: readonly Transfer[] = [],
-): NamedTransfer[] {
-  const names = new Map(lines.map((line) => [line.participantId, line.nameSnapshot]));
-  return [...groupBy(transfers, ({ fromId }) => fromId).values()].flatMap((ofPayer) =>
-    ofPayer.map(({ fromId, toId, amountYen }, index) => ({
-      key: `${fromId} ${index}`,
-      payer: names.get(fromId) ?? "",
-      receiver: names.get(toId) ?? "",
-      amount: formatYen(amountYen),
-      isPayersFirst: index === 0,
-    })),
+export function describeHandedOver({ hasPaidYen, hasReceivedYen }: Account): string | undefined {
+  const paid = formatYen(hasPaidYen);
+  const received = formatYen(hasReceivedYen);
+  return (
+    joinFacts(
+      hasPaidYen > 0 && t`Already paid ${paid}`,
+      hasReceivedYen > 0 && t`Already received ${received}`,
+    ) || undefined
   );
 }
 
@@ -90,53 +94,57 @@ export function describeTransfer({ payer, receiver, amount }: NamedTransfer): st
   return t`${payer} pays ${receiver} ${amount}`;
 }
 
-function describePayment({ payer, receiver, amount }: NamedTransfer): string {
-  return t`${payer} has already paid ${receiver} ${amount}`;
+function describeChange(before: UnsavedCalculation, after: UnsavedCalculation): string {
+  const change = changeBetween(before, after);
+  switch (change.of) {
+    case "dishes": {
+      const each = change.dishes.map(({ name, changeYen }) => {
+        const amount = formatYen(Math.abs(changeYen));
+        return changeYen > 0 ? t`${name} up ${amount}` : t`${name} down ${amount}`;
+      });
+      return t`What changed: ${{ changes: formatList(each, NAMED_CHANGES) }}.`;
+    }
+    case "buyers":
+      return t`Who paid for what changed.`;
+    case "shares":
+      return t`The shares changed.`;
+    case "households":
+      return t`Who pays together changed.`;
+    case "rounding":
+      return t`The rounding changed.`;
+    case "nothing":
+      return t`No amount changed.`;
+  }
 }
 
-export function describeCorrection({ createdAt, replacedTotalYen }: Bill): string | undefined {
-  if (replacedTotalYen === undefined) return undefined;
-  const time = formatTime(createdAt);
-  const total = formatYen(replacedTotalYen);
-  return t`Corrected ${time}, replacing ${total}`;
-}
-
-function describeLargeShifts({ lines, roundingUnit }: Report): string[] {
-  return harshShifts(lines, roundingUnit).map(describeShift);
-}
-
-export function footnotesOf(report: Report): string[] {
-  const ratioSum = sumOfRatios(report.lines);
-  const unit = formatYen(report.roundingUnit);
-  const amount = formatYen(Math.max(1, Math.abs(largestShift(report.lines).shiftYen)));
-  const addsUp = report.dishes.reduce((sum, { totalYen }) => sum + totalYen, 0) === report.totalYen;
+export function describeCorrection({ calculation, earlier }: Result): string | undefined {
+  const { createdAt, replacedTotalYen } = calculation;
+  const before = earlier.at(-1);
+  if (!before && replacedTotalYen === undefined) return undefined;
   return [
-    ...(addsUp ? [] : [t`The total also counts fractions of a yen.`]),
-    ...(report.payments
-      ? [t`Each balance is the whole amount, including what was already paid.`]
-      : []),
-    t`Paid counts only what was used. The ratios add up to ${ratioSum}.`,
-    t`Rounded to ${unit}, which moves nobody by more than ${amount}.`,
-    ...describeLargeShifts(report),
-  ];
+    createdAt ? t`Corrected ${{ time: formatTime(createdAt) }}.` : t`This corrects the saved bill.`,
+    before
+      ? describeChange(before, calculation)
+      : t`The total was ${{ total: formatYen(replacedTotalYen ?? 0) }}.`,
+  ].join("\n");
 }
 
-/** For pasting into a chat. */
-export function billAsText(bill: Bill): string {
-  const dates = formatDateRange(bill.dishes);
-  const dishNames = formatList(
-    bill.dishes.map(({ name }) => name),
-    NAMED_DISHES,
+export function describeReplaced({ replacedBy }: Result): string | undefined {
+  return (
+    replacedBy &&
+    t`Replaced by a correction on ${{ time: formatTime(replacedBy.createdAt) }}. Don't pay from this version.`
   );
-  const total = formatYen(bill.totalYen);
-  const { title, detail } = verdictOf(bill);
-  return [
-    [t`${dates}: ${dishNames}`, t`Total ${total}`, describeCorrection(bill)],
-    detail ? [title, detail] : nameTransfers(bill, bill.transfers).map(describeTransfer),
-    nameTransfers(bill, bill.payments).map(describePayment),
-    describeLargeShifts(bill),
-  ]
-    .map((paragraph) => paragraph.filter(Boolean).join("\n"))
-    .filter(Boolean)
-    .join("\n\n");
+}
+
+export function footnoteOf({ lines, roundingUnit }: UnsavedCalculation): string {
+  const ratioSum = sumOfRatios(lines);
+  const unit = formatYen(roundingUnit);
+  const mostYen = largestShiftYen(lines);
+  const amount = formatYen(mostYen);
+  return joinSentences(
+    t`Sum of ratios: ${ratioSum}.`,
+    t`Only what was used counts.`,
+    mostYen > 0 && t`Rounded to ${unit}, which moves nobody by more than ${amount}.`,
+    ...harshShifts(lines, roundingUnit).map(describeShift),
+  );
 }

@@ -31,19 +31,6 @@ export function foldForSearch(text: string): string {
     .normalize("NFC");
 }
 
-/** The items whose name has every word of the query, in any order. */
-export function searchByName<Named extends { name: string }>(
-  items: readonly Named[],
-  query: string,
-): readonly Named[] {
-  const words = query.split(/\s+/).map(foldForSearch).filter(Boolean);
-  if (words.length === 0) return items;
-  return items.filter(({ name }) => {
-    const folded = foldForSearch(name);
-    return words.every((word) => folded.includes(word));
-  });
-}
-
 /** Stored names may fold alike, so the very spelling is looked for first. */
 export function findByName<Named extends { name: string }>(
   items: readonly Named[],

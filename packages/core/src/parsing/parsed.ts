@@ -26,7 +26,10 @@ type PlainReason =
   | "amount-too-low"
   | "nothing-bought"
   | "used-exceeds-bought"
-  | "not-a-ratio";
+  | "not-a-ratio"
+  | "not-a-payment"
+  | "person-missing"
+  | "same-person";
 
 /** Why typed text was refused. The app puts it into words. */
 export type InputProblem =

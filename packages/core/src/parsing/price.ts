@@ -55,3 +55,11 @@ export function parsePrice(text: string): Parsed<number> {
     .replace(CURRENCY_AFTER, "");
   return plain === "" ? refuse("price-missing") : readDiscounted(plain);
 }
+
+/** A payment's amount is typed as a price is, and is above 0. */
+export function parsePayment(text: string): Parsed<number> {
+  const yen = parsePrice(text);
+  if (yen.ok) return yen.value > 0 ? yen : refuse("not-a-payment");
+  // These reasons are worded for prices.
+  return /price|product|percent/.test(yen.reason) ? refuse("not-a-payment") : yen;
+}

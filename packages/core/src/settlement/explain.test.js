@@ -1,4 +1,4 @@
-import { findGentlerUnit, harshShifts, outcomeOf, settle } from "../index";
+import { findGentlerUnit, harshShifts, outcomeOf, settle, unsavedResult } from "../index";
 
 const settleAt = (paid) => (roundingUnit) =>
   settle({
@@ -19,7 +19,7 @@ test.each([
   [[520, 480], 100, "rounded-away"],
   [[520, 480], 10, "transfers"],
 ])("paid %j at unit %d is %s", (paid, unit, outcome) => {
-  expect(outcomeOf(settleAt(paid)(unit))).toBe(outcome);
+  expect(outcomeOf(unsavedResult(settleAt(paid)(unit)))).toBe(outcome);
 });
 
 test.each([

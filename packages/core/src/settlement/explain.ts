@@ -1,18 +1,13 @@
 import { groupBy } from "../group-by";
-import {
-  type CalcLine,
-  type Report,
-  ROUNDING_UNITS,
-  type RoundingUnit,
-  type Settlement,
-} from "../model";
-import { type BoughtUsage, tallySpending } from "./spending";
+import { type CalcLine, ROUNDING_UNITS, type RoundingUnit } from "../model";
 
 /** Those who have one balance between them. Most often that is one person. */
 export type Household = {
   head: CalcLine;
   /** Who pays with the head. */
   others: CalcLine[];
+  paidYen: number;
+  shareYen: number;
   /** The balance before rounding to the unit, in whole yen. */
   unroundedYen: number;
   /** What rounding gave them (positive) or cost them (negative), in whole yen. */
@@ -36,6 +31,8 @@ export function householdsOf(lines: readonly CalcLine[]): Household[] {
     return {
       head,
       others,
+      paidYen: paid,
+      shareYen: share,
       unroundedYen: toWholeYen(paid - share),
       shiftYen: toWholeYen(exactShiftYen),
       exactShiftYen,
@@ -43,36 +40,11 @@ export function householdsOf(lines: readonly CalcLine[]): Household[] {
   });
 }
 
-export type Outcome =
-  | "transfers"
-  | "paid-up"
-  | "nothing-to-settle"
-  | "one-person"
-  | "one-household"
-  | "even"
-  | "rounded-away";
-
-export function outcomeOf(report: Settlement & Pick<Report, "payments">): Outcome {
-  if (report.transfers.length > 0) return "transfers";
-  if (report.totalYen === 0) return "nothing-to-settle";
-  if (report.payments?.length) return "paid-up";
-  if (report.lines.length === 1) return "one-person";
-  const households = householdsOf(report.lines);
-  if (households.length === 1) return "one-household";
-  return households.every(({ shiftYen }) => shiftYen === 0) ? "even" : "rounded-away";
-}
-
 export type Shift = { name: string; shiftYen: number };
 
-/** Who rounding moves most. Ties: someone who loses by it, then earlier in the list. */
-export function largestShift(lines: readonly CalcLine[]): Shift {
-  return householdsOf(lines).reduce(
-    (most, { head, shiftYen }) => {
-      const lead = Math.abs(shiftYen) - Math.abs(most.shiftYen) || most.shiftYen - shiftYen;
-      return lead > 0 ? { name: head.nameSnapshot, shiftYen } : most;
-    },
-    { name: "", shiftYen: 0 },
-  );
+/** The furthest that rounding moves anyone, either way. */
+export function largestShiftYen(lines: readonly CalcLine[]): number {
+  return Math.max(0, ...householdsOf(lines).map(({ shiftYen }) => Math.abs(shiftYen)));
 }
 
 /**
@@ -99,20 +71,4 @@ export function findGentlerUnit(
   return ROUNDING_UNITS.filter((candidate) => candidate < unit)
     .reverse()
     .find((smaller) => smaller === 1 || harshShifts(linesAt(smaller), smaller).length === 0);
-}
-
-/** Whether today's rows still give a report's dish totals, and what each person paid. */
-export function stillAddsUp(
-  report: Report,
-  rowsOf: (dishId: string) => readonly BoughtUsage[],
-): boolean {
-  const { byBuyer, byDish } = tallySpending(report.dishIds.flatMap((id) => rowsOf(id)));
-  return (
-    report.dishes.every(
-      (dish) => Math.round(byDish().get(dish.dishId)?.yen ?? 0) === dish.totalYen,
-    ) &&
-    report.lines.every(
-      (line) => Math.abs((byBuyer.get(line.participantId)?.yen ?? 0) - line.paidYen) < 0.001,
-    )
-  );
 }

@@ -1,6 +1,6 @@
 import { type Amount, minus, plus, totalOf, toUnroundedYen } from "../exact/amount";
 import { groupBy } from "../group-by";
-import type { CalcLine, NamedParticipant, Settlement, Transfer } from "../model";
+import type { CalcLine, Calculation, NamedParticipant, Transfer } from "../model";
 import { accept, type Parsed } from "../parsing/parsed";
 import { isRatio } from "../parsing/quantity";
 import { matchTransfers } from "./match-transfers";
@@ -10,6 +10,8 @@ import { type BoughtUsage, NO_OUTLAY, type Spending, tallySpending } from "./spe
 
 export type SharingParticipant = NamedParticipant &
   Pick<CalcLine, "ratio" | "skippedDishIds" | "paysWithId">;
+
+type SettledField = "totalYen" | "lines" | "transfers";
 
 type Terms = {
   /** In roster order, which breaks ties. Lines come back in this order. */
@@ -38,7 +40,7 @@ function assertConsistent(spending: Spending, { participants, payments = [] }: T
 export function settleSpending(
   spending: Spending,
   terms: Terms,
-): Parsed<Settlement, SharingProblem> {
+): Parsed<Pick<Calculation, SettledField>, SharingProblem> {
   const { participants, roundingUnit, payments = [] } = terms;
   const shares = exactShares(spending, participants, terms.equalDishIds);
   if (!shares.ok) return shares;
@@ -85,7 +87,7 @@ export function settleSpending(
 export type SettleInput = Terms & { ingredients: readonly BoughtUsage[] };
 
 /** Throws when the input cannot be settled, as when nobody shares a dish. */
-export function settle({ ingredients, ...terms }: SettleInput): Settlement {
+export function settle({ ingredients, ...terms }: SettleInput): Pick<Calculation, SettledField> {
   const settled = settleSpending(tallySpending(ingredients), terms);
   if (settled.ok) return settled.value;
   throw new Error(`Cannot settle: ${settled.reason}`, { cause: settled });

@@ -1,6 +1,5 @@
-import { type Amount, amountOf, measure, type Part, roundToUnit } from "../exact/amount";
-import { sumCosts } from "../exact/cost-sum";
-import { RATIO_STEP, type Usage } from "../model";
+import { type Amount, measure, type Part } from "../exact/amount";
+import { RATIO_STEP } from "../model";
 import { accept, type Parsed, refuse } from "../parsing/parsed";
 import type { Spending } from "./spending";
 
@@ -61,15 +60,4 @@ export function exactShares(
       return { estimate, error, parts };
     }),
   );
-}
-
-/** What one dish costs someone with this ratio, in whole yen. */
-export function dishShareYen(
-  rows: readonly Usage[],
-  ratio: number,
-  whoHadIt: readonly Portion[],
-): number {
-  if (ratio === 0) return 0;
-  const divisor = sumOfRatios(whoHadIt) / RATIO_STEP;
-  return roundToUnit(amountOf([{ sum: sumCosts(rows), weight: ratio / RATIO_STEP, divisor }]), 1);
 }

@@ -44,7 +44,8 @@ export type TextFieldProps = FieldProps &
     note?: ReactNode;
     prefix?: string;
     suffix?: string;
-    /** A control inside the frame, after the text. */
+    /** Controls inside the frame, before and after the text. */
+    leading?: ReactNode;
     trailing?: ReactNode;
     /** A button that stands to the right of the input. */
     beside?: ReactNode;
@@ -59,6 +60,7 @@ export function TextField({
   numeric = false,
   takesLetters,
   selectsText,
+  leading,
   trailing,
   digitsWide,
   note,
@@ -88,6 +90,7 @@ export function TextField({
     >
       {(validity) => (
         <View className={controlFrame(validity, isFocused && "border-primary bg-tint")}>
+          {leading}
           {prefix !== undefined && (
             <Text aria-hidden color="subtle" className="-mr-2 pl-3">
               {prefix}
@@ -120,7 +123,7 @@ export function TextField({
             }}
             className={mergeClasses(
               "min-h-11 w-0 grow self-stretch px-3 py-1 font-sans text-[1rem]",
-              digitsWide && "w-[3rem] px-0 text-center font-semibold",
+              digitsWide && "w-[2.75rem] px-0 text-center font-semibold",
             )}
             style={{ color: colors.foreground, ...languageFont() }}
           />

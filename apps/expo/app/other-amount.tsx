@@ -1,0 +1,1 @@
+export { OtherAmountScreen as default } from "@splitter/app/features/payments/other-amount-screen";
