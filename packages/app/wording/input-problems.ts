@@ -50,9 +50,9 @@ export function describeInputProblem(problem: InputProblem): string {
     case "unclear-separator":
       return t`Use whole yen, with commas only between thousands: 1,280`;
     case "price-not-whole":
-      return t`Price must be a whole number of yen`;
-    case "product-not-whole":
-      return t`Price must be a whole number of yen. For a discount, tap “% off” or type 298-30%`;
+      return t`A price must come to whole yen`;
+    case "discount-not-whole":
+      return t`A price must come to whole yen. For a discount, tap “% off” or type 298-30%`;
     case "price-too-high":
       return t`Price can't exceed ${maxPrice}`;
     case "taxed-price-too-high":

@@ -246,7 +246,7 @@ test.each([
   [{ "Amount bought": "0" }, "Amount bought must be more than 0"],
   [{ "Price paid": "298*0.7" }, /tap “% off” or type 298-30%/],
   [{ "Amount bought": "500g", "Amount used": "2個" }, /^Can't convert “個” to “g”/],
-  [{ "Price paid": "100.5" }, "Price must be a whole number of yen"],
+  [{ "Price paid": "100.5" }, "A price must come to whole yen"],
   [{ "Amount bought": "5", "Amount used": "4", Unit: "x".repeat(11) }, /10 characters or fewer/],
 ])("%j is rejected", async (texts, message) => {
   await openNewRow();

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import receipts from "../../../../test/cases/receipts.json";
 import typed from "../../../../test/cases/typed-input.json";
 import {
+  applyPercentOff,
   formatQuantity,
   formatYen,
   parseAmounts,
@@ -81,7 +82,8 @@ test.each([
 
 test.each([
   [parsePrice, "100.5", "price-not-whole"],
-  [parsePrice, "298*0.7", "product-not-whole"],
+  [parsePrice, "298*0.7", "discount-not-whole"],
+  [parsePrice, "59×3.42", "price-not-whole"],
   [parsePrice, "12,80", "unclear-separator"],
   [parsePrice, "100-140", "below-zero"],
   [parsePrice, "-140", "negative"],
@@ -117,6 +119,33 @@ test.each([
   ["3 cans", "1 and a half cans", 0.5],
   ["3", "1個と半分", 0.5],
   ["4人分", "1人分", 0.25],
+  ["1000ml", "カップ1/2", 0.1],
+  ["100ml", "小１／２", 0.025],
+  ["4個", "大1個", 0.25],
+  ["4個", "2個（中）", 0.5],
+  ["400g", "about 100 g", 0.25],
+  ["約400g", "200gくらい", 0.5],
+  ["300ml", "大さじ2弱", 0.1],
+  ["6本入り", "3本", 0.5],
+  ["１袋（約２００ｇ）", "1/4袋", 0.25],
+  ["200g(1袋)", "0.5", 0.5],
+  ["2袋(400g)", "100g", 0.25],
+  ["2袋(各200g)", "100g", 0.25],
+  ["2パック(10個入)", "5個", 0.25],
+  ["800g", "1/2個(100g)", 0.125],
+  ["350ml×6缶", "700ml", 1 / 3],
+  ["6 cans x 350 ml", "3", 0.5],
+  ["350ml缶×6", "2缶", 1 / 3],
+  ["4個×3パック", "6個", 0.5],
+  ["200g×2", "100g", 0.25],
+  ["3", "2 onions", 2 / 3],
+  ["", "1/2個", 0.5],
+  ["500", "100cc", 0.2],
+  ["", "1g", null],
+  ["1000", "0.5L", null],
+  ["40", "10cm", null],
+  ["1L", "1 cup", null],
+  ["800", "1/2個(100g)", null],
   ["3", "2 thirds", null],
   ["4", "3 quarters", null],
   ["6", "3分の一", null],
@@ -130,12 +159,25 @@ test.each([
   [["6", "2-3個", ""], { reason: "range" }],
   [["500g", "100g〜150g", ""], { reason: "range" }],
   [["500g", "2個", ""], { reason: "units-differ", unit: "個", otherUnit: "g" }],
-  [["500", "大さじ1", "g"], { reason: "units-differ", unit: "大さじ", otherUnit: "g" }],
+  [["500", "大さじ1", "g"], { reason: "units-differ", unit: "大さじ", asWater: "15g" }],
+  [["1kg", "1/2カップ", ""], { asWater: "100g" }],
+  [["1L", "30g", ""], { asWater: "30ml" }],
+  [["1袋", "小さじ1", ""], { asWater: undefined }],
   [["1000", "大さじ2", ""], { reason: "bought-unit-missing", unit: "大さじ" }],
   [["2kg", "1kg200g", ""], { reason: "not-an-amount" }],
   [["5000", "1e3", ""], { reason: "not-an-amount" }],
 ])("the amounts %j are refused: %j", ([bought, used, unit], problem) => {
   expect(parseAmounts({ bought, used, unit }).used).toMatchObject(problem);
+});
+
+test.each(["30", "30%", "３割", "3割引き", "30% OFF", "-30％引"])("%j off ¥298 is ¥208", (text) => {
+  expect([applyPercentOff(298, text).value, applyPercentOff(299, "半額").value]).toEqual([
+    208, 149,
+  ]);
+});
+
+test("a pack that gives its size in two ways converts between them", () => {
+  expect(parseAmounts({ bought: "1袋(200g)", used: "50g", unit: "袋" }).used.value).toBe(0.25);
 });
 
 test("the Unit field outranks the amounts' own units", () => {

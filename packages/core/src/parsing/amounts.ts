@@ -1,43 +1,28 @@
-import { portionOf } from "../used-cost";
-import { MAX_LENGTH, toNarrow } from "./arithmetic";
+import { formatQuantity } from "../format";
+import { portionOf, rescale } from "../used-cost";
+import { toNarrow } from "./arithmetic";
+import { type Measure, measuresIn } from "./measures";
 import { accept, type Parsed, refuse } from "./parsed";
-import { checkQuantity, parseQuantity, toPlainFractions } from "./quantity";
-import { convert, isKitchenMeasure } from "./units";
-
-const UNIT_BEFORE = /^([大小](?:さじ|サジ|匙)|おおさじ|こさじ|カップ) ?(.+?)杯?(半)?$/;
-/** A word after a digit, which ends the text or stands before a sign: "400g", "350ml×2". */
-const UNIT_AFTER =
-  /(\d) ?([a-wyzÀ-ÖØ-öø-\u1fffℓぁ-ヺ\u3300-\ud7ff][^-+*/×÷~\d]*?)(?=$| ?[-+*/×÷~−]| ?x ?\d)/gi;
-
-/** Taken for a unit, the word in "2 thirds" or "1万" would silently change the amount. */
-const NUMBER_WORD =
-  /[半割一二三四五六七八九十百千万]|\b(?:half|halves|(?:third|quarter|fourth|fifth|eighth)s?)\b/i;
-
-type Measure = { number: string; unit: string };
-
-function splitUnit(text: string): Measure {
-  if (text.length > MAX_LENGTH) return { number: text, unit: "" };
-  const [, leading, rest = "", half = ""] = toNarrow(text).match(UNIT_BEFORE) ?? [];
-  if (leading) return { number: rest + half, unit: leading };
-
-  let unit = "";
-  const number = toPlainFractions(text).replace(
-    UNIT_AFTER,
-    (found, digit: string, word: string) => {
-      if (!NUMBER_WORD.test(word)) unit ||= word;
-      // Any other word is left in, which gets the text refused.
-      return word === unit ? digit : found;
-    },
-  );
-  return { number, unit };
-}
+import { checkQuantity, parseQuantity } from "./quantity";
+import { convert, isCountingWord, sizeOf } from "./units";
 
 export type TypedAmounts = Record<"bought" | "used" | "unit", string>;
 
 /** The unit that the amounts themselves name, or "". */
 export function unitIn({ bought, used }: Omit<TypedAmounts, "unit">): string {
-  const usedUnit = splitUnit(used).unit;
-  return splitUnit(bought).unit || (isKitchenMeasure(usedUnit) ? "" : usedUnit);
+  const [boughtUnits = [], usedUnits = []] = [bought, used].map((text) =>
+    measuresIn(text).map(({ unit }) => unit),
+  );
+  const named =
+    boughtUnits.find((unit) => usedUnits.some((other) => convert(1, other, unit))) ??
+    boughtUnits[0];
+  if (named) return named;
+
+  // Beside "1kg", a bare 1000 is surely not in kg. A blank is one of something, and so not 1 g.
+  const [unit = "", ...others] = usedUnits;
+  const { grams, millilitres } = sizeOf(unit) ?? {};
+  if (toNarrow(bought) === "") return isCountingWord(unit) ? unit : "";
+  return others.length === 0 && (isCountingWord(unit) || (grams ?? millilitres) === 1) ? unit : "";
 }
 
 /** "All", "half", "30%" and "3割" speak of the purchase, whatever its unit. */
@@ -59,21 +44,55 @@ export type Amounts = Record<"bought" | "used", Parsed<number>> & {
   conversions: Conversion[];
 };
 
+/** The first of these measures that converts to the unit. Undefined if none does. */
+function amountIn(measures: readonly Measure[], unit: string, asWater = false): number | undefined {
+  for (const measure of measures) {
+    const number = parseQuantity(measure.number);
+    const quantity = number.ok
+      ? convert(number.value, measure.unit || unit, unit, asWater)
+      : undefined;
+    if (quantity !== undefined) return quantity;
+  }
+  return undefined;
+}
+
 /** Reads a row's two amounts, each of which may have a unit. Blank means all of one. */
 export function parseAmounts(typed: TypedAmounts): Amounts {
   const unit = typed.unit.trim() || unitIn(typed);
+  const pack = measuresIn(typed.bought);
   const conversions: Conversion[] = [];
 
+  /** A pack that gives its size in two ways converts between them. */
+  function throughPack(measures: readonly Measure[]): number | undefined {
+    const whole = amountIn(pack, unit);
+    for (const way of pack) {
+      const [part, size] = [measures, [way]].map((each) => amountIn(each, way.unit));
+      if (whole && size && part !== undefined) return rescale(part, size, whole);
+    }
+    return undefined;
+  }
+
   function read(text: string): Parsed<number> {
-    const measure = splitUnit(text);
-    const number = parseQuantity(measure.number);
-    if (!number.ok || measure.unit === "") return number;
-    if (unit === "") return refuse("bought-unit-missing", { unit: measure.unit });
-    const quantity = convert(number.value, measure.unit, unit);
-    if (quantity === undefined)
-      return refuse("units-differ", { unit: measure.unit, otherUnit: unit });
-    if (quantity !== number.value) conversions.push({ typed: text.trim(), quantity });
-    return checkQuantity(quantity);
+    const measures = measuresIn(text);
+    const numbers = measures.map(({ number }) => parseQuantity(number));
+    const bad = numbers.find(({ ok }) => !ok);
+    if (bad) return bad;
+
+    const quantity = amountIn(measures, unit) ?? throughPack(measures);
+    if (quantity !== undefined) {
+      if (!numbers.some((number) => number.ok && number.value === quantity))
+        conversions.push({ typed: text.trim(), quantity });
+      return checkQuantity(quantity);
+    }
+    const typedUnit = measures.at(-1)?.unit ?? "";
+    if (unit === "") return refuse("bought-unit-missing", { unit: typedUnit });
+    const base = sizeOf(unit)?.grams ? "g" : "ml";
+    const asWater = convert(1, unit, base) && amountIn(measures, base, true);
+    return refuse("units-differ", {
+      unit: typedUnit,
+      otherUnit: unit,
+      asWater: asWater ? `${formatQuantity(asWater)}${base}` : undefined,
+    });
   }
 
   function readUsed(bought: Parsed<number>): Parsed<number> {

@@ -12,7 +12,7 @@ type PlainReason =
   | "not-a-price"
   | "unclear-separator"
   | "price-not-whole"
-  | "product-not-whole"
+  | "discount-not-whole"
   | "price-too-high"
   | "taxed-price-too-high"
   | "misplaced-percent"
@@ -37,7 +37,8 @@ export type InputProblem =
   | { reason: "text-too-long"; length: number; maxLength: number }
   | { reason: "unclear-number"; text: string }
   | { reason: "bought-unit-missing"; unit: string }
-  | { reason: "units-differ"; unit: string; otherUnit: string };
+  /** `asWater` is the text to use instead, if 1 ml may count as 1 g. */
+  | { reason: "units-differ"; unit: string; otherUnit: string; asWater?: string };
 
 export type Parsed<Value, Problem = InputProblem> =
   { ok: true; value: Value } | ({ ok: false } & Problem);

@@ -9,14 +9,15 @@ const CURRENCY_AFTER = / ?(?:円|えん|yen|jpy|¥)(?=$|[-+*/])/gi;
 /** A sticker's 30%引, 3割引, 30% off or 半額 becomes "-30%" or "-50%". */
 function toPlainDiscounts(plain: string): string {
   return plain
-    .replace(/[- ]?半額/g, "-50%")
+    .replace(/[- ]?(?:半額|half(?: price| off)?)/gi, "-50%")
     .replace(/[- ](\d)割(?:引き?)?/g, (_, tenths: string) => `-${tenths}0%`)
     .replace(/[- ]([\d.]+)%(?:引き?|off|オフ)/gi, "-$1%");
 }
 
 /** Takes a percentage off a price, and rounds down. */
 export function applyPercentOff(yen: number, percentText: string): Parsed<number> {
-  const percent = evaluate(toPlainArithmetic(percentText).replace(/^-|%$/g, ""), "not-a-percent");
+  const sticker = toPlainDiscounts(toPlainArithmetic(percentText).replace(/^-?/, "-"));
+  const percent = evaluate(sticker.replace(/^-|%$/g, ""), "not-a-percent");
   if (!percent.ok) return refuse("not-a-percent");
   const whole = 100n * percent.value.bottom;
   const kept = whole - percent.value.top;
@@ -31,7 +32,7 @@ function readYen(plain: string): Parsed<number> {
     /[1-9]\d*\.\d{3}/.test(number) || (number.includes(",") && !GROUPED_NUMBER.test(number));
   if (plain.split(/[-+*/]/).some(isUnclear)) return refuse("unclear-separator");
   if (sum.value.bottom !== 1n) {
-    return refuse(plain.includes("*") ? "product-not-whole" : "price-not-whole");
+    return refuse(/\*0?\.\d\d?$/.test(plain) ? "discount-not-whole" : "price-not-whole");
   }
   const yen = Number(sum.value.top);
   return yen > MAX_PRICE_YEN ? refuse("price-too-high") : accept(yen);
@@ -61,5 +62,5 @@ export function parsePayment(text: string): Parsed<number> {
   const yen = parsePrice(text);
   if (yen.ok) return yen.value > 0 ? yen : refuse("not-a-payment");
   // These reasons are worded for prices.
-  return /price|product|percent/.test(yen.reason) ? refuse("not-a-payment") : yen;
+  return /price|discount|percent/.test(yen.reason) ? refuse("not-a-payment") : yen;
 }
