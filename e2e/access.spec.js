@@ -98,7 +98,7 @@ test("when Save is disabled the reason is in view, on a small screen with large 
   await app.fill({ "Amount bought": "2" });
   await app.field("Buyer").focus();
   await expect(app.button("Save")).toBeDisabled();
-  await expect(app.text("Amount used: Used amount can't exceed amount bought")).toBeInViewport({
+  await expect(app.text("Correct “Amount used” to save.")).toBeInViewport({
     ratio: 0.99,
   });
 });
@@ -141,10 +141,9 @@ test("a party is recorded, settled and deleted by keyboard alone", async ({ page
   await expect(app.field("Dish name")).toBeFocused();
   await page.keyboard.type("Curry\n");
   await press(app.button("Add ingredient"));
-  await expect(app.field("Ingredient")).toBeFocused();
-  await page.keyboard.type("Rice\n2000");
+  await expect(app.field("Buyer")).toBeFocused();
+  await page.keyboard.type("A\nRice\n2000");
   await press(page.getByRole("radio", { name: "½" }), "Space");
-  await press(app.field("Buyer"), "A");
   await press(app.button("Save"), "Space");
   await expect(app.text("Dish total")).toBeVisible();
   await press(app.button("Back"));

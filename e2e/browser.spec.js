@@ -35,6 +35,12 @@ test("the browser's Back and reload ask before a changed form is lost", async ({
   await app.open("/", CURRY);
   for (const name of [/Curry/, "Add ingredient"]) await app.tap(name);
   await app.fill({ Ingredient: "Tofu" });
+  for (const goBack of [() => page.goBack(), () => app.tap("Back")]) {
+    await app.tap(/^Receipt/);
+    await expect(page).toHaveURL(/receipt/);
+    await goBack();
+    await expect(page).toHaveURL(/ingredient/);
+  }
 
   const asked = page.waitForEvent("dialog");
   await page.evaluate(() => void setTimeout(() => location.reload()));
@@ -114,8 +120,8 @@ for (const hearsOtherTab of [true, false]) {
       await expect.poll(() => app.stored("ingredients")).toHaveLength(count);
     }
     for (const tab of [app, other]) {
-      await expect(tab.button(/Tofu buyer/)).toBeVisible();
-      await expect(tab.button(/Leek buyer/)).toBeVisible();
+      await expect(tab.button(/^Tofu buyer/)).toBeVisible();
+      await expect(tab.button(/^Leek buyer/)).toBeVisible();
     }
   });
 }

@@ -56,8 +56,7 @@ test("typing straight after a dialog goes to the field that its answer leads to"
   ];
   await app.open("/ingredient?dishId=d1", storeOf(["Aki"], dishes));
   await app.fill({ "Price paid": "120", Ingredient: "Tofu" });
-  await app.tap(/^Tofu/);
-  await typeStraightAfter(page, () => app.tap("Use that purchase"), "0.5");
+  await typeStraightAfter(page, () => app.tap(/^Tofu/), "0.5");
   await expect(app.field("Amount used")).toHaveValue("0.5");
 
   await app.tap("Save and add another");

@@ -25,7 +25,7 @@ test("the whole job is done in Japanese, and meets no English", async ({ page, a
     買った量: "５ｋｇ",
     使った量: "５合",
   });
-  await app.tap("+8%", "radio");
+  await app.tap("税抜8%", "radio");
   await app.tap("保存して次へ");
   await expect(app.text("米（¥324）を追加しました")).toBeVisible();
   await app.fill({ 食材名: "牛肉", 金額: "1552" });

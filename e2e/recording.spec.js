@@ -157,3 +157,12 @@ test("the fullest ingredient form needs no scrolling at 390×844", async ({ page
     await expect(part).toBeInViewport({ ratio: 1 });
   }
 });
+
+test("typing into Unit does not add to the unit that an amount named", async ({ page, app }) => {
+  await app.open("/ingredient?dishId=d0", CURRY);
+  await page.keyboard.type("Flour\n1000\n1\n200g");
+  await expect(app.field("Unit")).toHaveValue("g");
+  await page.keyboard.type("\nkg");
+  await expect(app.field("Unit")).toHaveValue("kg");
+  await expect(app.text("¥200")).toBeVisible();
+});

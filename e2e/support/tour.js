@@ -31,14 +31,15 @@ export async function tour({ page, app, store, language }, inspect) {
   await fill("Ingredient", store.ingredients[0].name.slice(0, 1));
   await inspect("suggestions");
   await page.getByRole("group").getByRole("button").first().tap();
-  await tap("% off");
-  await inspect("shared purchase");
+  await inspect("leftover");
   await fill("Amount used", "");
   await tap("Save");
   await inspect("overuse");
   await tap("Cancel");
+  await tap("Not this");
+  await tap("% off");
   await fill("Price paid", "9,000,000");
-  await app.tap("+10%", "radio");
+  await app.tap(/10%/, "radio");
   await inspect("tax");
   await fill("Amount used", "2-3");
   await expect(app.button(say("Save"))).toBeDisabled();
@@ -46,6 +47,11 @@ export async function tour({ page, app, store, language }, inspect) {
   await tap("Back");
   await inspect("discard");
   await tap("Discard");
+
+  await app.open("/dish?id=d0");
+  await page.getByTestId("dish-totals").getByRole("button").first().tap();
+  await fill("Printed total", "2500");
+  await inspect("receipt");
 
   await app.open(
     "/result",

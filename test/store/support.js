@@ -1,5 +1,5 @@
 // The app's atoms on an in-memory store, without a screen.
-import { saveIngredientAtom } from "@splitter/app/atoms/ingredients";
+import { saveRowsAtom } from "@splitter/app/atoms/ingredients";
 import { current } from "@splitter/app/atoms/stored/current";
 import { storageAtom } from "@splitter/app/atoms/stored/slot";
 import { COLLECTION_KEYS } from "@splitter/app/atoms/stored/slots";
@@ -36,13 +36,7 @@ export const dataIn = (store) =>
 
 /** Adds a fully used row, or changes the one with this id. */
 export function saveRow(store, { buyer, ...row }) {
-  store.set(saveIngredientAtom, {
-    purchasedQty: 1,
-    usedQty: 1,
-    unit: "",
-    ...row,
-    buyerName: buyer,
-  });
+  store.set(saveRowsAtom, [{ ...row, purchasedQty: 1, usedQty: 1, unit: "", buyerId: "" }], buyer);
 }
 
 /** Fails the given write. With `stops` every later one fails too, as if the app had died there. */

@@ -24,9 +24,12 @@
         outline: 2px solid var(--ring);
         outline-offset: -2px;
       }
-      /* A field that is scrolled to brings its label and frame along. */
+      /* A field that is scrolled to brings its label, frame and error along. */
       #root input {
         scroll-margin: 28px 0 16px;
+      }
+      #root input[aria-invalid="true"] {
+        scroll-margin-bottom: 52px;
       }
       /* A text field's frame shows its focus. */
       #root input[dir]:focus-visible {

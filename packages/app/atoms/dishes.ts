@@ -1,6 +1,6 @@
-import { type Dish, groupBy, laterFirst } from "@splitter/core";
+import { type Dish, groupBy, type Ingredient, laterFirst } from "@splitter/core";
 import { type Atom, atom } from "jotai";
-import { upsert } from "./rows";
+import { removeRows, upsert } from "./rows";
 import { current } from "./stored/current";
 import { isDamagedAtom } from "./stored/damage";
 import { ifPossible } from "./stored/if-possible";
@@ -22,6 +22,11 @@ export const daysAtom: Atom<ReadonlyMap<string, readonly Dish[]>> = atom((get) =
 export const dishByIdAtom: Atom<ReadonlyMap<string, Dish>> = atom(
   (get) => new Map(get(current.dishes).map((dish) => [dish.id, dish])),
 );
+
+export const dishNameOfAtom: Atom<(id: string) => string> = atom((get) => {
+  const dishById = get(dishByIdAtom);
+  return (id) => dishById.get(id)?.name ?? "";
+});
 
 export const lastAddedDishAtom: Atom<Dish | undefined> = atom((get) => get(current.dishes).at(-1));
 
@@ -47,7 +52,9 @@ export const saveDishAtom: Action<[Pick<Dish, "id" | "name" | "date">]> = writeA
 );
 
 /** The dish goes first: rows without a dish are never shown, but an emptied dish would be. */
-export const deleteDishAtom: Action<[id: string]> = writeAction((stores, id) => {
-  stores.remove("dishes", (dish) => dish.id === id);
-  ifPossible(() => stores.remove("ingredients", (row) => row.dishId === id));
-});
+export const deleteDishAtom: Action<[id: string, unmatched?: readonly Ingredient[]]> = writeAction(
+  (stores, id, unmatched = []) => {
+    stores.remove("dishes", (dish) => dish.id === id);
+    ifPossible(() => removeRows(stores, (row) => row.dishId === id, unmatched));
+  },
+);

@@ -18,12 +18,18 @@ import type { DraftAtoms } from "./drafts";
 type Store = ReturnType<typeof createStore>;
 
 /** An answer acts, and gives what comes next. It throws if a write fails. */
-export type Answer = () => Step;
+export type DraftAnswer = () => Step;
 
 export type DraftQuestion =
-  | { kind: "other-bill"; bill: Bill; dishes: Dish[]; correctThat: Answer; chargeAgain: Answer }
-  | { kind: "further-day"; dishes: Dish[]; add: Answer; startNew: Answer }
-  | ({ kind: "doubts"; correctThis: Answer; startNew?: Answer } & CorrectionDoubts);
+  | {
+      kind: "other-bill";
+      bill: Bill;
+      dishes: Dish[];
+      correctThat: DraftAnswer;
+      chargeAgain: DraftAnswer;
+    }
+  | { kind: "further-day"; dishes: Dish[]; add: DraftAnswer; startNew: DraftAnswer }
+  | ({ kind: "doubts"; correctThis: DraftAnswer; startNew?: DraftAnswer } & CorrectionDoubts);
 
 export type Step =
   | DraftQuestion
@@ -35,11 +41,11 @@ function askAboutOtherBill(
   store: Store,
   which: DraftAtoms,
   dishes: Dish[],
-  chargeThem: Answer,
+  chargeThem: DraftAnswer,
 ): Step {
   const ids = idsOf(dishes);
   const bill = store.get(which.otherBillAtom)(ids[0] ?? "") as Bill;
-  const correctThat: Answer = () => {
+  const correctThat: DraftAnswer = () => {
     if (ids.some((id) => store.get(which.tickedIdsAtom).has(id))) {
       const theirIds = ids.filter((id) => bill.standing.dishIds.includes(id));
       store.set(editDraftAtom, which, (draft) => untickDishes(draft, theirIds));
@@ -55,14 +61,14 @@ export function tickStep(store: Store, which: DraftAtoms, wanted: readonly Dish[
   const held = wanted.filter(({ id }) => otherBillOf(id));
 
   function tick(dishes: Dish[], chargedAgainIds: string[], passedOver: Dish[]): Step {
-    const add: Answer = () => {
+    const add: DraftAnswer = () => {
       store.set(editDraftAtom, which, (draft) =>
         chargeAgain(tickDishes(draft, idsOf(dishes)), chargedAgainIds),
       );
       return { kind: "ticked", passedOver };
     };
     const further = dishesOfFurtherDays(dishes, store.get(which.dataAtom));
-    const startNew: Answer = () => {
+    const startNew: DraftAnswer = () => {
       store.set(startNewBillAtom, { dishIds: idsOf(further), chargedAgainIds });
       return which.billId ? { kind: "show-draft" } : { kind: "ticked", passedOver };
     };
@@ -90,7 +96,7 @@ export function calculateStep(store: Store, which: DraftAtoms): Step {
   if (!doubts) return { kind: "show-result" };
 
   const dishIds = withoutIds(idsOf(dishes), bill.standing.dishIds);
-  const startNew: Answer = () => {
+  const startNew: DraftAnswer = () => {
     const { chargedAgainIds } = store.get(which.draftAtom);
     store.set(startNewBillAtom, { dishIds, chargedAgainIds });
     store.set(startOverAtom, which);

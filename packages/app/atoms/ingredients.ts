@@ -1,16 +1,18 @@
 import {
   changeDrafts,
+  createPurchaseBook,
   groupBy,
   type Ingredient,
+  idsOf,
+  isConsistent,
   keepBuyers,
+  type PurchaseBook,
   purchaseIdOf,
-  quantityLeft,
-  rowsAfterSaving,
-  shareOut,
 } from "@splitter/core";
 import { type Atom, atom } from "jotai";
-import { findOrAddParticipant } from "./participants";
-import { upsert, without } from "./rows";
+import { dishByIdAtom } from "./dishes";
+import { findOrAddParticipant, rosterAtom } from "./participants";
+import { removeRows, upsertRows, without } from "./rows";
 import { current } from "./stored/current";
 import { ifPossible } from "./stored/if-possible";
 import { Refusal } from "./stored/refusal";
@@ -26,6 +28,10 @@ export const rowsOfDishAtom: Atom<(dishId: string) => readonly Ingredient[]> = a
   return (dishId) => byDish.get(dishId) ?? NO_ROWS;
 });
 
+export const purchaseBookAtom: Atom<PurchaseBook> = atom((get) =>
+  createPurchaseBook(get(rosterAtom), get(dishByIdAtom), get(ingredientsAtom)),
+);
+
 /** Editing a receipt takes nobody out of a draft, so these rows' buyers are noted there first. */
 function keepInDrafts(stores: Stores, rows: readonly Ingredient[]): void {
   if (rows.length === 0) return;
@@ -36,53 +42,56 @@ function keepInDrafts(stores: Stores, rows: readonly Ingredient[]): void {
   });
 }
 
-export type IngredientEntry = Omit<Ingredient, "buyerId" | "updatedAt"> & {
-  buyerName: string;
-  /** If the purchase's rows would use more than was bought, they give way to each other. */
-  sharesOut?: boolean;
-};
-
-/**
- * All rows of the purchase change in one write. A new buyer is stored before it, so that no row
- * ever lacks its buyer.
- */
-export const saveIngredientAtom: Action<[IngredientEntry]> = writeAction(
-  (stores, { id, buyerName, sharesOut, ...fields }) => {
-    const dishIds = new Set(stores.read("dishes").map((dish) => dish.id));
-    if (!dishIds.has(fields.dishId)) throw new Refusal({ reason: "dish-deleted" });
-
-    const buyer = findOrAddParticipant(stores, buyerName);
-    const row = { id, ...fields, buyerId: buyer.id, updatedAt: new Date().toISOString() };
-    const purchaseId = purchaseIdOf(row);
+/** All in one write. The rows were planned earlier, and another tab may have saved since. */
+function storeRows(stores: Stores, rows: readonly Ingredient[], dishIds: Set<string>): void {
+  const purchaseIds = new Set(rows.map(purchaseIdOf));
+  stores.update("ingredients", (before) => {
+    const after = upsertRows(before, rows);
+    const touched = after.filter(
+      (row) => purchaseIds.has(purchaseIdOf(row)) && dishIds.has(row.dishId),
+    );
+    if (![...groupBy(touched, purchaseIdOf).values()].every(isConsistent))
+      throw new Refusal({ reason: "purchase-changed" });
     keepInDrafts(
       stores,
-      stores.read("ingredients").filter((old) => old.id === id && old.buyerId !== buyer.id),
+      before.filter(
+        ({ buyerId, dishId }, place) =>
+          buyerId !== after[place]?.buyerId || dishId !== after[place].dishId,
+      ),
     );
+    return after;
+  });
+}
+
+/** A row without a buyer's id is `newBuyer`'s, who is stored first so that it never lacks them. */
+export const saveRowsAtom: Action<[rows: readonly Ingredient[], newBuyer?: string]> = writeAction(
+  (stores, rows, newBuyer = "") => {
+    if (rows.length === 0) return;
+    const dishIds = new Set(idsOf(stores.read("dishes")));
+    if (rows.some(({ dishId }) => !dishIds.has(dishId)))
+      throw new Refusal({ reason: "dish-deleted" });
+    if (rows.every(({ buyerId }) => buyerId !== "")) return storeRows(stores, rows, dishIds);
+
+    const buyer = findOrAddParticipant(stores, newBuyer.trim());
     try {
-      stores.update("ingredients", (rows) => {
-        const others = rows.filter(
-          (other) =>
-            purchaseIdOf(other) === purchaseId && other.id !== id && dishIds.has(other.dishId),
-        );
-        const purchase = rowsAfterSaving(row, others);
-        if (!sharesOut && quantityLeft(row.purchasedQty, purchase) < 0) {
-          throw new Refusal({ reason: "purchase-overused" });
-        }
-        return upsert(rows, ...shareOut(purchase));
-      });
+      storeRows(
+        stores,
+        rows.map((row) => ({ ...row, buyerId: row.buyerId || buyer.id })),
+        dishIds,
+      );
     } catch (error) {
-      if (buyer.isNew) {
+      if (buyer.isNew)
         ifPossible(() => stores.update("participants", (roster) => without(roster, buyer.id)));
-      }
       throw error;
     }
   },
 );
 
-export const deleteIngredientAtom: Action<[id: string]> = writeAction((stores, id) => {
-  keepInDrafts(
-    stores,
-    stores.read("ingredients").filter((row) => row.id === id),
-  );
-  stores.remove("ingredients", (row) => row.id === id);
-});
+export const deleteIngredientAtom: Action<[id: string, unmatched?: readonly Ingredient[]]> =
+  writeAction((stores, id, unmatched = []) => {
+    keepInDrafts(
+      stores,
+      stores.read("ingredients").filter((row) => row.id === id),
+    );
+    removeRows(stores, (row) => row.id === id, unmatched);
+  });

@@ -19,7 +19,12 @@ export const links = {
   editDish: (id: string): Href => ({ pathname: "/edit-dish", params: { id } }),
   newIngredient: (dishId: string): Href => ({ pathname: "/ingredient", params: { dishId } }),
   ingredient: (id: string): Href => ({ pathname: "/ingredient", params: { id } }),
+  receipt: (buyer: string, date: string, row?: string): Href => ({
+    pathname: "/receipt",
+    params: { buyer, date, ...(row && { row }) },
+  }),
+  receiptLine: (id: string): Href => ({ pathname: "/ingredient", params: { id, from: "receipt" } }),
   nextDish: (date: string): Href => ({ pathname: "/edit-dish", params: { date } }),
   settings: "/settings",
   saved: (id: string): Href => ({ pathname: "/saved", params: { id } }),
-} as const satisfies Record<string, Href | ((argument: never) => Href)>;
+} as const satisfies Record<string, Href | ((...ids: never[]) => Href)>;

@@ -16,7 +16,7 @@ export function discardQuestion(discard: () => void): Question {
 }
 
 /** Asks before a changed form is left. Returns the way out for after a save or delete. */
-export function useLeaveGuard(hasChanges: boolean): (destination: Href) => void {
+export function useLeaveGuard(hasChanges: boolean): (destination?: Href) => void {
   const ask = usePrompt();
   const navigation = useNavigation();
   const isFinished = useRef(false);
@@ -38,6 +38,7 @@ export function useLeaveGuard(hasChanges: boolean): (destination: Href) => void 
 
   return (destination) => {
     isFinished.current = true;
-    router.dismissTo(destination);
+    if (destination) router.dismissTo(destination);
+    else router.dismiss();
   };
 }

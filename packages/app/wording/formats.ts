@@ -1,11 +1,5 @@
 import { plural, t } from "@lingui/core/macro";
-import {
-  formatQuantity,
-  formatYen,
-  type Ingredient,
-  type Language,
-  type RoundingUnit,
-} from "@splitter/core";
+import { formatYen, type Language, type RoundingUnit } from "@splitter/core";
 import { i18n, isolate } from "@splitter/ui";
 import dayjs from "dayjs";
 
@@ -62,26 +56,6 @@ export function joinFacts(...facts: (string | false | undefined)[]): string {
 /** Whole sentences as one paragraph. */
 export function joinSentences(...sentences: (string | false | undefined)[]): string {
   return sentences.filter(Boolean).join(conventions().space);
-}
-
-export function withUnit(quantity: number, unit: string): string {
-  const number = formatQuantity(quantity);
-  return unit === "" ? number : t`${number} ${unit}`;
-}
-
-/** "2 of 3 pcs" */
-export function formatUsage(row: Pick<Ingredient, "usedQty" | "purchasedQty" | "unit">): string {
-  const used = formatQuantity(row.usedQty);
-  const bought = formatQuantity(row.purchasedQty);
-  const { unit } = row;
-  return unit === "" ? t`${used} of ${bought}` : t`${used} of ${bought} ${unit}`;
-}
-
-/** Reads 0% or 100% only when the part is exactly none or all. */
-export function formatPercent(part: number, whole: number): string {
-  const percent = (part * 100) / whole;
-  if (percent > 0 && percent < 1) return "<1%";
-  return `${part < whole ? Math.min(99, Math.round(percent)) : 100}%`;
 }
 
 export function roundingUnitLabel(unit: RoundingUnit): string {

@@ -87,6 +87,13 @@ export function describeInputProblem(problem: InputProblem): string {
       return t`Can't convert “${unit}” to “${otherUnit}”. Use one unit for both amounts`;
     }
 
+    case "purchase-gone":
+      return t`That purchase has been deleted`;
+    case "total-missing":
+      return t`Enter the amount on the receipt`;
+    case "nothing-to-match":
+      return t`Tick at least one line that has a price`;
+
     case "not-a-payment":
       return t`Enter whole yen, from ¥1 to ${maxPrice}`;
     case "person-missing":

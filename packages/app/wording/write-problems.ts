@@ -7,8 +7,8 @@ export function describeWriteProblem(problem: WriteProblem): string {
       return t`Update the app to make changes`;
     case "dish-deleted":
       return t`That dish has been deleted`;
-    case "purchase-overused":
-      return t`With the other dishes, that is more than was bought`;
+    case "purchase-changed":
+      return t`This purchase has just changed. Check it, then try again`;
     case "name-taken":
       return t`${{ name: problem.name }} is already a participant`;
     case "name-in-history":

@@ -47,6 +47,14 @@ export const ingredientSchema = z
     /** Both are kept where the app added tax, so that a receipt's later lines end on its total. */
     preTaxYen: z.optional(wholeYen),
     taxPercent: z.optional(z.literal(TAX_PERCENTS)),
+    /** The same for all lines that were matched to one printed total, with the price before that. */
+    matchId: z.optional(text),
+    unmatchedYen: z.optional(wholeYen),
+    /** The form's fields as they were typed, where the figures would not give them back. */
+    priceText: z.optional(text),
+    percentOffText: z.optional(text),
+    boughtText: z.optional(text),
+    usedText: z.optional(text),
   })
   .check(z.refine((row) => row.usedQty <= row.purchasedQty));
 

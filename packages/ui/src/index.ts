@@ -32,3 +32,4 @@ export { useTextScale } from "./theme/text-scale";
 export * from "./theme/theme-scope";
 export { TYPE_SCALE } from "./theme/tokens";
 export { KeyboardProvider } from "./utils/keyboard";
+export * from "./utils/use-short-choices";

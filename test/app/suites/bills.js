@@ -6,7 +6,6 @@ import {
   choose,
   copied,
   doubleTap,
-  expectNoText,
   expectText,
   openApp,
   restartApp,

@@ -107,7 +107,7 @@ test("every screen opens on all that a stop between two writes can leave behind"
     ["/", "¥9,900"],
     ["/participants", "Buyer without a row"],
     ["/dish?id=d0", "¥9,900"],
-    ["/ingredient?id=i0-0", "100% used"],
+    ["/ingredient?id=i0-0", "Used cost = ¥3,000 × 1 ÷ 1"],
     ["/ingredient?id=orphan", "This ingredient is gone"],
     ["/calculate", "¥9,900"],
     ["/result", "¥9,900"],

@@ -1,5 +1,5 @@
 export type WriteProblem =
-  | { reason: "newer-format" | "dish-deleted" | "purchase-overused" | "bill-changed" }
+  | { reason: "newer-format" | "dish-deleted" | "purchase-changed" | "bill-changed" }
   | { reason: "name-taken" | "name-in-history" | "already-listed"; name: string }
   | { reason: "still-buyer"; name: string; rowCount: number; dishName?: string };
 

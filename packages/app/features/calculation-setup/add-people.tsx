@@ -2,8 +2,8 @@ import { t } from "@lingui/core/macro";
 import { billsAtom } from "@splitter/app/atoms/bills";
 import { addByNameAtom } from "@splitter/app/atoms/draft-actions";
 import { rosterAtom } from "@splitter/app/atoms/participants";
+import { NameForm } from "@splitter/app/components/name-form";
 import { NameMatches } from "@splitter/app/components/name-matches";
-import { ParticipantNameForm } from "@splitter/app/components/participant-name-form";
 import {
   addParticipants,
   findByName,
@@ -79,7 +79,7 @@ function AddByName({
   const editDraft = useEditDraft();
   return (
     <>
-      <ParticipantNameForm
+      <NameForm
         label={t`Add someone new`}
         hideLabel
         placeholder={t`+ Name`}

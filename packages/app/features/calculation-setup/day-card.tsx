@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { useDerived } from "@splitter/app/hooks/use-derived";
 import { formatDate, joinFacts } from "@splitter/app/wording/formats";
 import { describeWhoHad } from "@splitter/app/wording/sharing";
 import type { Dish } from "@splitter/core";
@@ -10,7 +11,7 @@ import {
   ParticipantsIcon,
   ShowMore,
 } from "@splitter/ui";
-import { atom, useAtomValue } from "jotai";
+import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { DayChoiceRow, DishChoiceRow } from "./dish-choice-row";
@@ -58,10 +59,7 @@ function DishOfDay({ dish }: { dish: Dish }): ReactNode {
   const { draftAtom, listedAtom, tickedIdsAtom } = useDraft();
   const isTicked = useAtomValue(tickedIdsAtom).has(dish.id);
   const whoHad = describeWhoHad(useAtomValue(listedAtom), dish.id);
-  const [isEqualAtom] = useState(() =>
-    atom((get) => get(draftAtom).equalDishIds.includes(dish.id)),
-  );
-  const isEqual = useAtomValue(isEqualAtom);
+  const isEqual = useDerived((get) => get(draftAtom).equalDishIds.includes(dish.id));
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View className="border-border border-t">

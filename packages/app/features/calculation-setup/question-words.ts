@@ -1,11 +1,11 @@
 import { plural, t } from "@lingui/core/macro";
 import { dishStateAtom } from "@splitter/app/atoms/dishes";
-import type { Answer, DraftQuestion } from "@splitter/app/atoms/draft-steps";
+import type { DraftAnswer, DraftQuestion } from "@splitter/app/atoms/draft-steps";
 import { type DraftAtoms, NEW_BILL } from "@splitter/app/atoms/drafts";
 import { formatDateRange, formatNames } from "@splitter/app/wording/formats";
 import { markName } from "@splitter/app/wording/sharing";
 import { formatYen } from "@splitter/core";
-import type { Question } from "@splitter/ui";
+import type { Answer, Question } from "@splitter/ui";
 import type { Getter } from "jotai";
 
 const NAMED_DISHES = 5;
@@ -24,9 +24,9 @@ export function wordQuestion(
   question: DraftQuestion,
   get: Getter,
   which: DraftAtoms,
-  take: (answer: Answer) => void,
+  take: (answer: DraftAnswer) => void,
 ): Question {
-  const main = (label: string, answer: Answer): NonNullable<Question["answers"]>[number] => ({
+  const main = (label: string, answer: DraftAnswer): Answer => ({
     label,
     onPress: () => take(answer),
   });

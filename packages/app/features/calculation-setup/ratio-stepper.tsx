@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { useDerived } from "@splitter/app/hooks/use-derived";
 import { describeInputProblem } from "@splitter/app/wording/input-problems";
 import {
   MAX_RATIO,
@@ -9,16 +10,14 @@ import {
   stepRatio,
 } from "@splitter/core";
 import { Button, LiveText, MinusIcon, PlusIcon, TextField } from "@splitter/ui";
-import { atom, useAtomValue } from "jotai";
-import { type ReactNode, useId, useState } from "react";
+import { type ReactNode, useId } from "react";
 import { useDraft, useEditDraft } from "./draft-scope";
 
 /** For a wrapping row: the controls keep to its right, and an error takes a line of its own. */
 export function RatioStepper({ id, name }: NamedParticipant): ReactNode {
   const editDraft = useEditDraft();
   const { draftAtom } = useDraft();
-  const [textAtom] = useState(() => atom((get) => ratioTextOf(get(draftAtom), id)));
-  const text = useAtomValue(textAtom);
+  const text = useDerived((get) => ratioTextOf(get(draftAtom), id));
   const ratio = parseRatio(text);
   const errorId = useId();
   return (

@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import { chooseRoundingUnitAtom } from "@splitter/app/atoms/draft-actions";
 import type { DraftAtoms } from "@splitter/app/atoms/drafts";
 import { trySaving } from "@splitter/app/feedback/try-saving";
+import { useDerived } from "@splitter/app/hooks/use-derived";
 import { roundingUnitLabel } from "@splitter/app/wording/formats";
 import { describeShift } from "@splitter/app/wording/sharing";
 import {
@@ -15,8 +16,8 @@ import {
   type Shift,
 } from "@splitter/core";
 import { Button, Caption, LiveText, SelectControl, Text } from "@splitter/ui";
-import { atom, type Getter, useAtomValue, useSetAtom } from "jotai";
-import { type ReactNode, useState } from "react";
+import { type Getter, useSetAtom } from "jotai";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useDraft } from "./draft-scope";
 
@@ -44,8 +45,7 @@ function useChooseUnit(): (unit: RoundingUnit) => void {
 
 export function RoundingPicker(): ReactNode {
   const { draftAtom } = useDraft();
-  const [unitAtom] = useState(() => atom((get) => get(draftAtom).roundingUnit));
-  const unit = useAtomValue(unitAtom);
+  const unit = useDerived((get) => get(draftAtom).roundingUnit);
   const choose = useChooseUnit();
   return (
     <SelectControl
@@ -63,8 +63,7 @@ export function RoundingPicker(): ReactNode {
 /** The picker's label, with what the unit does. A warning takes its place when that is harsh. */
 export function RoundingEffect(): ReactNode {
   const which = useDraft();
-  const [effectAtom] = useState(() => atom((get) => findEffect(get, which)));
-  const { mostYen, harsh, gentlerUnit } = useAtomValue(effectAtom);
+  const { mostYen, harsh, gentlerUnit } = useDerived((get) => findEffect(get, which));
   const choose = useChooseUnit();
   const amount = formatYen(mostYen);
   if (!harsh || !gentlerUnit) {

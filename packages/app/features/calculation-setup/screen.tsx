@@ -2,9 +2,10 @@ import { t } from "@lingui/core/macro";
 import { startOverAtom } from "@splitter/app/atoms/draft-actions";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { trySaving } from "@splitter/app/feedback/try-saving";
+import { useDerived } from "@splitter/app/hooks/use-derived";
 import { Button, FormScroll, Page, usePrompt } from "@splitter/ui";
 import { router } from "expo-router";
-import { atom, useAtomValue, useSetAtom } from "jotai";
+import { atom, useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { CalculateFooter } from "./calculate-footer";
 import { DraftScope, useDraft, useSubtitle } from "./draft-scope";
@@ -42,8 +43,7 @@ function SetupPage(): ReactNode {
 
 function StartOverButton(): ReactNode {
   const which = useDraft();
-  const [isChangedAtom] = useState(() => atom((get) => get(which.changedDraftAtom) !== undefined));
-  const isChanged = useAtomValue(isChangedAtom);
+  const isChanged = useDerived((get) => get(which.changedDraftAtom) !== undefined);
   const startOver = useSetAtom(startOverAtom);
   const ask = usePrompt();
   const onPress = (): boolean => trySaving(() => startOver(which));

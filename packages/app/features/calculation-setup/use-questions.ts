@@ -1,5 +1,10 @@
 import { plural } from "@lingui/core/macro";
-import { type Answer, calculateStep, type Step, tickStep } from "@splitter/app/atoms/draft-steps";
+import {
+  calculateStep,
+  type DraftAnswer,
+  type Step,
+  tickStep,
+} from "@splitter/app/atoms/draft-steps";
 import { showNote } from "@splitter/app/feedback/toast";
 import { trySaving } from "@splitter/app/feedback/try-saving";
 import { links } from "@splitter/app/navigation/links";
@@ -18,7 +23,7 @@ export function useQuestions(): Asking {
   const which = useDraft();
   const ask = usePrompt();
 
-  function take(answer: Answer): void {
+  function take(answer: DraftAnswer): void {
     const steps: Step[] = [];
     trySaving(() => steps.push(answer()));
     const [step] = steps;

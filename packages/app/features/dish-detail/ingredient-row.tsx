@@ -1,7 +1,8 @@
 import { t } from "@lingui/core/macro";
 import { nameOfAtom } from "@splitter/app/atoms/participants";
 import { links } from "@splitter/app/navigation/links";
-import { formatUsage, joinFacts, withUnit } from "@splitter/app/wording/formats";
+import { describeMatchPart, formatAmount, formatUsage } from "@splitter/app/wording/amounts";
+import { joinFacts } from "@splitter/app/wording/formats";
 import { formatYen, type Ingredient, usedCostYen } from "@splitter/core";
 import { Caption, FigureRow, Tappable, Text } from "@splitter/ui";
 import { router } from "expo-router";
@@ -12,7 +13,9 @@ import type { ReactNode } from "react";
 function describeAmounts(row: Ingredient): string[] {
   const price = formatYen(row.priceYen);
   if (row.usedQty < row.purchasedQty) return [formatUsage(row), t`bought for ${price}`];
-  return row.purchasedQty === 1 && row.unit === "" ? [] : [withUnit(row.purchasedQty, row.unit)];
+  return row.purchasedQty === 1 && row.unit === ""
+    ? []
+    : [formatAmount(row.purchasedQty, row.unit)];
 }
 
 export function IngredientRow({ row }: { row: Ingredient }): ReactNode {
@@ -26,7 +29,7 @@ export function IngredientRow({ row }: { row: Ingredient }): ReactNode {
       <FigureRow figure={formatYen(usedCostYen([row]))}>
         <Text>{row.name}</Text>
       </FigureRow>
-      <Caption>{joinFacts(buyer, ...describeAmounts(row))}</Caption>
+      <Caption>{joinFacts(buyer, ...describeAmounts(row), describeMatchPart(row))}</Caption>
     </Tappable>
   );
 }

@@ -76,7 +76,7 @@ function DishDetail({ id }: { id: string }): ReactNode {
             <StorageNotice />
             {rows.length > 0 && (
               <>
-                <TotalsCard rows={rows} />
+                <TotalsCard rows={rows} date={dish.date} />
                 <Heading>{t`Ingredients`}</Heading>
               </>
             )}

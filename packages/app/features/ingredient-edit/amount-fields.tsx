@@ -1,11 +1,9 @@
 import { t } from "@lingui/core/macro";
-import { FormTextField } from "@splitter/app/forms/form-text-field";
-import { portionOf, unitIn } from "@splitter/core";
+import { portionOf, textOf } from "@splitter/core";
 import { Chips, type Choice, WrapRow } from "@splitter/ui";
-import { type ReactNode, useRef } from "react";
-import { useWatch } from "react-hook-form";
-import type { FormValues } from "./form-values";
-import { useIngredientForm, useReading } from "./use-ingredient-form";
+import type { ReactNode } from "react";
+import { useEditor, useFormPart } from "./editor";
+import { RowTextField } from "./row-text-field";
 
 const PORTIONS: Choice<number>[] = [
   { label: "¾", value: 3 / 4 },
@@ -14,74 +12,57 @@ const PORTIONS: Choice<number>[] = [
   { label: "¼", value: 1 / 4 },
 ];
 
-type AmountFieldsProps = { onFocus: () => void; onDone: () => void };
-
-export function AmountFields({ onFocus, onDone }: AmountFieldsProps): ReactNode {
-  const form = useIngredientForm();
-  // Unit follows the amounts, letter by letter, for as long as it holds only what they put there.
-  const copiedUnit = useRef("");
-
-  function followAmounts(changes: Partial<FormValues>): void {
-    const values = form.getValues();
-    const follows =
-      values.unit === "" || (values.unit === copiedUnit.current && !form.isTouched("unit"));
-    copiedUnit.current = follows ? unitIn(values) : "";
-    form.fill(follows ? { ...changes, unit: copiedUnit.current } : changes);
-  }
-
+export function BoughtFields({ onDone }: { onDone: () => void }): ReactNode {
+  const unit = useFormPart((_, { amounts }) => amounts.unit);
   return (
-    <>
-      <WrapRow>
-        <FormTextField
-          {...form.wire("bought", "used")}
-          numeric
-          takesLetters
-          placeholder="1"
-          className="shrink grow basis-[8rem]"
-          onFocus={onFocus}
-          onTyped={() => followAmounts({})}
-        />
-        <FormTextField
-          {...form.wire("unit")}
-          placeholder={t`pcs, g, ml`}
-          autoCapitalize="none"
-          enterKeyHint="done"
-          className="shrink grow basis-[6rem]"
-          onFocus={onFocus}
-          onTyped={() => form.fill({})}
-          onSubmitEditing={onDone}
-        />
-      </WrapRow>
-      <UsedField onFocus={onFocus} onTyped={() => followAmounts({ portion: null })} />
-    </>
+    <WrapRow>
+      <RowTextField
+        field="bought"
+        next="used"
+        numeric
+        takesLetters
+        placeholder="1"
+        className="shrink grow basis-[8rem]"
+      />
+      <RowTextField
+        field="unit"
+        impliedValue={unit}
+        placeholder={unit || t`pcs, g, ml`}
+        selectsText
+        autoCapitalize="none"
+        enterKeyHint="done"
+        className="shrink grow basis-[6rem]"
+        onSubmitEditing={onDone}
+      />
+    </WrapRow>
   );
 }
 
-function UsedField(handlers: { onFocus: () => void; onTyped: () => void }): ReactNode {
-  const form = useIngredientForm();
+type UsedFieldProps = { hasLeftover: boolean; onDone: () => void };
+
+export function UsedField({ hasLeftover, onDone }: UsedFieldProps): ReactNode {
   // Only a bare number needs its unit said.
-  const suffix = useWatch({
-    control: form.control,
-    compute: ({ used, unit }) => (/^[\d\s.,/]+$/.test(used) ? unit.trim() : ""),
-  });
+  const suffix = useFormPart((form, { amounts }) =>
+    /^[\d\s.,/]+$/.test(textOf(form, "used")) ? amounts.unit : "",
+  );
   return (
-    <FormTextField
-      {...form.wire("used", "unit")}
-      {...handlers}
+    <RowTextField
+      field="used"
       numeric
       takesLetters
       placeholder={t`All`}
       suffix={suffix}
-      beside={<PortionChips />}
+      beside={!hasLeftover && <PortionChips />}
+      {...(hasLeftover ? { enterKeyHint: "done", onSubmitEditing: onDone } : { next: "unit" })}
     />
   );
 }
 
 /** A second tap on the chosen part goes back to all. */
 function PortionChips(): ReactNode {
-  const form = useIngredientForm();
-  const selected = useReading(
-    ({ bought, used }) =>
+  const { send } = useEditor();
+  const selected = useFormPart(
+    (_, { amounts: { bought, used } }) =>
       PORTIONS.find(
         ({ value }) => bought.ok && used.ok && portionOf(bought.value, value) === used.value,
       )?.value,
@@ -91,10 +72,9 @@ function PortionChips(): ReactNode {
       label={t`Part used`}
       choices={PORTIONS}
       selected={selected}
-      onSelect={(portion) => {
-        form.setValue("used", "", { shouldTouch: true });
-        form.fill({ used: "", portion: portion === selected ? null : portion });
-      }}
+      onSelect={(portion) =>
+        send({ kind: "choose-portion", portion: portion === selected ? undefined : portion })
+      }
     />
   );
 }

@@ -1,77 +1,130 @@
 import { t } from "@lingui/core/macro";
+import { ingredientsAtom, purchaseBookAtom } from "@splitter/app/atoms/ingredients";
 import { rosterAtom } from "@splitter/app/atoms/participants";
-import { FormTextField } from "@splitter/app/forms/form-text-field";
-import { findByName, formatYen } from "@splitter/core";
-import { Caption, SelectControl } from "@splitter/ui";
-import { useAtomValue, useStore } from "jotai";
+import { NameMatches } from "@splitter/app/components/name-matches";
+import { useDerived } from "@splitter/app/hooks/use-derived";
+import { links } from "@splitter/app/navigation/links";
+import { formatYen, receiptTotalWith } from "@splitter/core";
+import {
+  Caption,
+  ChevronRightIcon,
+  Icon,
+  SelectControl,
+  Tappable,
+  useShortChoices,
+} from "@splitter/ui";
+import { router } from "expo-router";
+import { atom, useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { useWatch } from "react-hook-form";
-import { Platform } from "react-native";
-import { useIngredientForm, useReading } from "./use-ingredient-form";
-import { usualTaxAtom } from "./usual-tax";
+import { Platform, View } from "react-native";
+import { useEditor, useFormPart } from "./editor";
+import { RowTextField } from "./row-text-field";
+
+const FIRST_BUYERS = 20;
+
+const recentBuyersFirstAtom = atom((get) => {
+  const lastPlaces = new Map<string, number>();
+  get(ingredientsAtom).forEach((row, place) => void lastPlaces.set(row.buyerId, place));
+  const placeOf = (id: string): number => lastPlaces.get(id) ?? -1;
+  return [...get(rosterAtom)].sort((a, b) => placeOf(b.id) - placeOf(a.id));
+});
 
 /** One box: its arrow picks from the roster, and its text takes any name. */
-export function BuyerField(): ReactNode {
-  const store = useStore();
-  const form = useIngredientForm();
-  const roster = useAtomValue(rosterAtom);
-  const known = findByName(roster, useWatch({ control: form.control, name: "buyer" }));
-
-  function followBuyer(): void {
-    const values = form.getValues();
-    const isTaxOpen = values.price.trim() === "" && !form.isTouched("tax");
-    form.fill(isTaxOpen ? { tax: store.get(usualTaxAtom)(values) } : {});
-  }
-
-  function choose(id: string): void {
-    const name = roster.find((participant) => participant.id === id)?.name ?? "";
-    form.setValue("buyer", name, { shouldDirty: true, shouldTouch: true });
-    followBuyer();
-    // On iOS the wheel is still turning, and its sheet covers the fields.
-    if (Platform.OS === "ios") return;
-    if (name === "") form.focus("buyer");
-    else if (form.getValues("name") === "") form.focus("name");
-  }
+export function BuyerField({ opensReceipt }: { opensReceipt: boolean }): ReactNode {
+  const editor = useEditor();
+  const people = useAtomValue(recentBuyersFirstAtom);
+  const text = useFormPart(({ buyer }) => buyer);
+  const known = useAtomValue(purchaseBookAtom).findBuyer(text);
+  const setBuyer = (name: string): void =>
+    editor.send({ kind: "type", field: "buyer", text: name });
+  const { choices, onChange } = useShortChoices(
+    people,
+    ({ id, name }) => ({ value: id, label: name }),
+    known?.id ?? "",
+    (id) => {
+      setBuyer(people.find((person) => person.id === id)?.name ?? "");
+      // On iOS the wheel is still turning, and its sheet covers the fields.
+      if (Platform.OS !== "ios") editor.focusStart();
+    },
+    FIRST_BUYERS,
+  );
 
   return (
-    <FormTextField
-      {...form.wire("buyer", "name")}
-      placeholder={t`Type a name`}
-      autoCapitalize="words"
-      selectsText
-      onTyped={followBuyer}
-      note={<BuyerNote isKnown={known !== undefined} />}
-      trailing={
-        roster.length > 0 && (
-          <SelectControl
-            arrowOnly
-            label={t`Choose the buyer`}
-            choices={[
-              { value: "", label: t`Someone new…` },
-              ...roster.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
-            value={known?.id ?? ""}
-            onChange={choose}
-          />
-        )
-      }
-    />
+    <View className="gap-2">
+      <RowTextField
+        field="buyer"
+        next="name"
+        placeholder={t`Type a name`}
+        autoCapitalize="words"
+        autoFocus={text === ""}
+        selectsText
+        note={
+          known ? (
+            <ReceiptLink isDisabled={!opensReceipt} />
+          ) : (
+            text.trim() !== "" && <Caption>{t`New person`}</Caption>
+          )
+        }
+        trailing={
+          people.length > 0 && (
+            <SelectControl
+              arrowOnly
+              label={t`Choose the buyer`}
+              choices={[{ value: "", label: t`Someone new…` }, ...choices]}
+              value={known?.id ?? ""}
+              onChange={onChange}
+            />
+          )
+        }
+      />
+      {!known && (
+        <NameMatches
+          people={people}
+          text={text}
+          onPick={({ name }) => {
+            setBuyer(name);
+            editor.focus("name");
+          }}
+        />
+      )}
+    </View>
   );
 }
 
 /** The buyer's purchases of the day, this one included, to check against the paper. */
-function BuyerNote({ isKnown }: { isKnown: boolean }): ReactNode {
-  const totalYen = useReading(({ buyer, price, receipt, isFromOtherDay }) =>
-    buyer.ok
-      ? receipt.reduce(
-          (sum, row) => sum + row.priceYen,
-          price.ok && !isFromOtherDay ? price.value.priceYen : 0,
-        )
-      : undefined,
-  );
-  if (totalYen === undefined) return null;
-  const total = formatYen(totalYen);
+function ReceiptLink({ isDisabled }: { isDisabled: boolean }): ReactNode {
+  const { formAtom } = useEditor();
+  const { buyerId, date, rowId } = useDerived((get) => {
+    const { buyer, dishId, rowId } = get(formAtom);
+    const book = get(purchaseBookAtom);
+    return { buyerId: book.findBuyer(buyer)?.id ?? "", date: book.dateOf(dishId), rowId };
+  });
+  if (isDisabled)
+    return (
+      <Caption tabular>
+        <ReceiptTotal />
+      </Caption>
+    );
   return (
-    <Caption tabular>{isKnown ? t`Their total for the day: ${total}` : t`New person`}</Caption>
+    // A thumb high, though it takes only a label's room. It reaches upwards, away from the arrow.
+    <Tappable
+      role="button"
+      className="-mt-[20px] -mb-1 min-h-11 max-w-full flex-row items-center pt-[20px] pb-1 active:opacity-70"
+      onPress={() => router.push(links.receipt(buyerId, date, rowId))}
+    >
+      <Caption strong tabular color="primary" className="shrink">
+        <ReceiptTotal />
+      </Caption>
+      <Icon glyph={ChevronRightIcon} color="primary" size={16} />
+    </Tappable>
   );
+}
+
+/** Bare text, so that a keystroke in the price renders nothing around it. */
+function ReceiptTotal(): ReactNode {
+  const { formAtom, planAtom } = useEditor();
+  const total = useDerived((get) =>
+    formatYen(receiptTotalWith(get(formAtom), get(planAtom), get(purchaseBookAtom))),
+  );
+  return t`Receipt ${total}`;
 }

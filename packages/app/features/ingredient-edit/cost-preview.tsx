@@ -1,66 +1,94 @@
 import { t } from "@lingui/core/macro";
-import { formatPercent, joinFacts, withUnit } from "@splitter/app/wording/formats";
-import { formatQuantity, formatYen, quantityLeft, usedCostYen } from "@splitter/core";
-import { Caption, FigureRow, LiveText, Text } from "@splitter/ui";
+import { dishNameOfAtom } from "@splitter/app/atoms/dishes";
+import { purchaseBookAtom } from "@splitter/app/atoms/ingredients";
+import { useDerived } from "@splitter/app/hooks/use-derived";
+import { describeChanges, formatAmount } from "@splitter/app/wording/amounts";
+import { joinFacts } from "@splitter/app/wording/formats";
+import {
+  formatQuantity,
+  formatYen,
+  hasChanges,
+  purchaseIdOf,
+  quantityLeft,
+  type RowSave,
+  usedCostYen,
+} from "@splitter/core";
+import { Button, Caption, FigureRow, LiveText, Text, WrapRow } from "@splitter/ui";
+import type { Getter } from "jotai";
 import type { ReactNode } from "react";
-import { useFormState } from "react-hook-form";
-import { type FormValues, TEXT_FIELDS } from "./form-values";
-import { labelOf } from "./labels";
-import type { Reading } from "./read-form";
-import { useReading } from "./use-ingredient-form";
+import { type Editor, useEditor, useFormPart } from "./editor";
+import { labelOf } from "./row-text-field";
 
-type Preview = { formula: string; cost: string; details: string; doubt?: string };
+type Preview = { formula: string; cost: string; details: string; warning: string };
 
 function operand(quantity: number): string {
   const text = formatQuantity(quantity);
   return text.includes("/") ? `(${text})` : text;
 }
 
-function previewOf(reading: Reading): Preview | undefined {
-  const { buyer, others, unit, conversions } = reading;
-  if (!reading.price.ok || !reading.bought.ok || !reading.used.ok) return undefined;
-  const row = {
-    priceYen: reading.price.value.priceYen,
-    purchasedQty: reading.bought.value,
-    usedQty: reading.used.value,
-  };
-  const left = quantityLeft(row.purchasedQty, [row, ...others]);
+function describeComing({ question }: RowSave): string | undefined {
+  if (question?.kind === "overused") return t`With the other dishes, that is more than was bought.`;
+  return question?.kind === "resized" ? t`Save will ask what the other dishes used.` : undefined;
+}
+
+function previewOf(get: Getter, { planAtom }: Editor): Preview | undefined {
+  const { save, amounts } = get(planAtom);
+  if (!save) return undefined;
+  const { row, changes, question } = save;
+  const others = get(purchaseBookAtom)
+    .rowsOfPurchase(purchaseIdOf(row))
+    .filter(({ id }) => id !== row.id)
+    .map((other) => (question ? other : (save.writes.find(({ id }) => id === other.id) ?? other)));
+  const left = question ? 0 : quantityLeft(row.purchasedQty, [row, ...others]);
 
   const price = formatYen(row.priceYen);
   const used = operand(row.usedQty);
   const bought = operand(row.purchasedQty);
-  const percent = formatPercent(row.usedQty, row.purchasedQty);
   const rest = formatYen(usedCostYen([{ ...row, usedQty: Math.max(0, left) }]));
+  const { conversions, unit } = amounts;
   const isTiny =
     conversions.length === 0 && row.usedQty > 0 && row.usedQty * 100 < row.purchasedQty;
   return {
     formula: t`Used cost = ${price} × ${used} ÷ ${bought}`,
     cost: formatYen(usedCostYen([row])),
     details: joinFacts(
-      ...conversions.map(({ typed, quantity }) => `${typed} = ${withUnit(quantity, unit)}`),
-      t`${percent} used`,
-      left > 0 &&
-        (buyer.ok
-          ? t`${rest} stays with ${{ name: buyer.value }}`
-          : t`${rest} stays with the buyer`),
+      ...conversions.map(
+        ({ typed, quantity }) => `${typed} = ${formatAmount(quantity, unit, "as-is")}`,
+      ),
+      left > 0 && t`${rest} stays with the buyer`,
     ),
-    ...(isTiny && { doubt: t`Are both amounts in the same unit?` }),
-    ...(left < 0 && { doubt: t`With the other dishes, that is more than was bought` }),
+    warning: [
+      ...describeChanges(changes, get(dishNameOfAtom)),
+      describeComing(save),
+      isTiny && t`Are both amounts in the same unit?`,
+    ]
+      .filter(Boolean)
+      .join("\n"),
   };
 }
 
 /** What Save would charge, or why it is disabled. `justAdded` shows until the next row is begun. */
 export function CostPreview({ justAdded }: { justAdded?: string }): ReactNode {
-  const { errors, isDirty } = useFormState<FormValues>();
-  const preview = useReading(previewOf);
+  const editor = useEditor();
+  const faulty = useDerived((get) => get(editor.faultyAtom)[0]);
+  const isBegun = useDerived((get) => hasChanges(get(editor.formAtom), get(editor.openedAtom)));
+  const preview = useDerived((get) => previewOf(get, editor));
 
-  const faulty = TEXT_FIELDS.find((name) => errors[name]);
   if (faulty) {
     const field = labelOf(faulty);
-    const problem = errors[faulty]?.message ?? "";
-    return <Text size="sm" strong color="error">{t`${field}: ${problem}`}</Text>;
+    return (
+      <WrapRow className="items-center gap-y-0">
+        <Text
+          size="sm"
+          strong
+          color="error"
+          className="shrink grow basis-32"
+        >{t`Correct “${field}” to save.`}</Text>
+        <WaterOffer />
+      </WrapRow>
+    );
   }
-  if (justAdded && !isDirty) {
+  if (justAdded && !isBegun) {
     return (
       <LiveText role="status" strong color="primary">
         {justAdded}
@@ -73,12 +101,35 @@ export function CostPreview({ justAdded }: { justAdded?: string }): ReactNode {
       <FigureRow figure={preview.cost} color="primary" className="flex-wrap-reverse">
         <Text size="sm">{preview.formula}</Text>
       </FigureRow>
-      <Caption>{preview.details}</Caption>
-      {preview.doubt && (
+      {preview.warning !== "" && (
         <LiveText strong color="destructive">
-          {preview.doubt}
+          {preview.warning}
         </LiveText>
       )}
+      {preview.details !== "" && <Caption>{preview.details}</Caption>}
     </>
+  );
+}
+
+/** Recipes give spoons of what is sold by weight. That is near enough only if the organiser says so. */
+function WaterOffer(): ReactNode {
+  const { send } = useEditor();
+  const [offer] = useFormPart((_, { problems }) =>
+    (["bought", "used"] as const).flatMap((field) => {
+      const problem = problems[field];
+      return problem?.reason === "units-differ" && problem.asWater
+        ? { field, text: problem.asWater }
+        : [];
+    }),
+  );
+  if (!offer) return null;
+  return (
+    <Button
+      label={t`Count 1 ml as 1 g`}
+      variant="ghost"
+      compact
+      className="ml-auto pr-0"
+      onPress={() => send({ kind: "type", ...offer })}
+    />
   );
 }

@@ -1,70 +1,51 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { t } from "@lingui/core/macro";
-import { ERROR_DELAY_MS } from "@splitter/app/forms/form-text-field";
+import { useDerived } from "@splitter/app/hooks/use-derived";
 import { links } from "@splitter/app/navigation/links";
-import type { Dish, Ingredient } from "@splitter/core";
+import { useLeaveGuard } from "@splitter/app/navigation/use-leave-guard";
+import { hasChanges } from "@splitter/core";
 import { FooterNote, FormScroll, Page, WrapRow } from "@splitter/ui";
-import { router } from "expo-router";
-import { atom, useStore } from "jotai";
-import { type ReactNode, useRef, useState } from "react";
-import { FormProvider, useForm } from "react-hook-form";
-import { AmountFields } from "./amount-fields";
+import { type Href, router } from "expo-router";
+import { useStore } from "jotai";
+import { type ReactNode, type Ref, useImperativeHandle, useRef } from "react";
+import { BoughtFields, UsedField } from "./amount-fields";
 import { BuyerField } from "./buyer-field";
 import { CostPreview } from "./cost-preview";
-import { DishPicker } from "./dish-picker";
+import { DishChips, DishPicker } from "./dish-choice";
+import { useEditor, useFormPart } from "./editor";
 import { DeleteButton, SaveButton } from "./form-buttons";
-import { FormGuard, type FormGuardHandle } from "./form-guard";
-import { ingredientFormSchema } from "./form-schema";
-import type { FormValues } from "./form-values";
 import { NameField } from "./name-field";
 import { PriceField } from "./price-field";
-import { purchaseBookAtom } from "./purchase-book";
-import { readForm } from "./read-form";
-import { SharedPurchase } from "./shared-purchase";
-import { InputsContext } from "./use-ingredient-form";
+import { LeftoverCard, SharedPurchase } from "./shared-purchase";
 import { useSaveRow } from "./use-save-row";
 
-type Subject = { dish: Dish; row?: Ingredient };
+type Finish = (destination?: Href) => void;
 
-export function IngredientEditor({
-  initialValues,
-  ...subject
-}: Subject & { initialValues: FormValues }): ReactNode {
-  const store = useStore();
-  const [inputs] = useState(() => new Map());
-  const form = useForm({
-    resolver: zodResolver(
-      ingredientFormSchema((values) => readForm(values, store.get(purchaseBookAtom))),
-    ),
-    defaultValues: initialValues,
-    mode: "onChange",
-    delayError: ERROR_DELAY_MS,
-    shouldFocusError: false,
-  });
-  return (
-    <FormProvider {...form}>
-      <InputsContext value={inputs}>
-        <IngredientPage {...subject} />
-      </InputsContext>
-    </FormProvider>
-  );
+/** A component of its own, so that a first keystroke does not render the whole form again. */
+function LeaveGuard({ ref }: { ref: Ref<Finish> }): ReactNode {
+  const { formAtom, openedAtom } = useEditor();
+  const finish = useLeaveGuard(useDerived((get) => hasChanges(get(formAtom), get(openedAtom))));
+  useImperativeHandle(ref, () => finish);
+  return null;
 }
 
-function IngredientPage({ dish, row }: Subject): ReactNode {
+type IngredientPageProps = { isStored: boolean; isFromReceipt: boolean };
+
+export function IngredientPage({ isStored, isFromReceipt }: IngredientPageProps): ReactNode {
   const store = useStore();
-  const guard = useRef<FormGuardHandle>(null);
-  const close = (): void => guard.current?.finish(links.dish(dish.id));
-  const { save, saveAndAddAnother, justAdded } = useSaveRow(row, close);
-  const [suggestingAtom] = useState(() => atom(false));
-  const stopSuggesting = (): void => store.set(suggestingAtom, false);
+  const { formAtom, openedAtom } = useEditor();
+  const hasLeftover = useFormPart(({ leftover }) => leftover !== undefined);
+  const finish = useRef<Finish>(null);
+  const dishOf = (form: typeof formAtom): Href => links.dish(store.get(form).dishId);
+  const closeTo = (form: typeof formAtom): void =>
+    finish.current?.(isFromReceipt ? undefined : dishOf(form));
+  const { save, saveAndAddAnother, justAdded } = useSaveRow(() => closeTo(formAtom));
 
   return (
     <Page
-      title={row ? t`Edit ingredient` : t`New ingredient`}
-      subtitle={dish.name}
-      onBack={() => router.dismissTo(links.dish(dish.id))}
+      title={isStored ? t`Edit ingredient` : t`New ingredient`}
+      onBack={() => (isFromReceipt ? router.dismiss() : router.dismissTo(dishOf(openedAtom)))}
     >
-      <FormGuard ref={guard} />
+      <LeaveGuard ref={finish} />
       <FormScroll
         footer={
           <>
@@ -72,19 +53,29 @@ function IngredientPage({ dish, row }: Subject): ReactNode {
               <CostPreview justAdded={justAdded} />
             </FooterNote>
             <WrapRow>
-              {row && <DeleteButton row={row} onDeleted={close} />}
-              <SaveButton label={t`Save`} variant={row ? "solid" : "outline"} onPress={save} />
-              {!row && <SaveButton label={t`Save and add another`} onPress={saveAndAddAnother} />}
+              {isStored && <DeleteButton onDeleted={() => closeTo(openedAtom)} />}
+              <SaveButton label={t`Save`} variant={isStored ? "solid" : "outline"} onPress={save} />
+              {!isStored && (
+                <SaveButton label={t`Save and add another`} onPress={saveAndAddAnother} />
+              )}
             </WrapRow>
           </>
         }
       >
-        <BuyerField />
-        <NameField isStoredRow={row !== undefined} suggestingAtom={suggestingAtom} />
-        <PriceField onFocus={stopSuggesting} />
-        <AmountFields onFocus={stopSuggesting} onDone={save} />
-        <SharedPurchase isStoredRow={row !== undefined} />
-        {row && <DishPicker />}
+        {!isStored && <DishChips />}
+        {hasLeftover ? (
+          <LeftoverCard />
+        ) : (
+          <>
+            <BuyerField opensReceipt={!isFromReceipt} />
+            <NameField />
+            <PriceField />
+            <BoughtFields onDone={save} />
+          </>
+        )}
+        <UsedField hasLeftover={hasLeftover} onDone={save} />
+        {isStored && <SharedPurchase />}
+        {isStored && <DishPicker />}
       </FormScroll>
     </Page>
   );

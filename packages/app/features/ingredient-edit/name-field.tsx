@@ -1,39 +1,80 @@
-import { FormTextField } from "@splitter/app/forms/form-text-field";
-import { type PrimitiveAtom, useAtom } from "jotai";
+import { t } from "@lingui/core/macro";
+import { dishNameOfAtom } from "@splitter/app/atoms/dishes";
+import { ingredientsAtom, purchaseBookAtom } from "@splitter/app/atoms/ingredients";
+import { nameOfAtom } from "@splitter/app/atoms/participants";
+import {
+  describePrice,
+  formatAmount,
+  formatUsage,
+  listDishesOf,
+} from "@splitter/app/wording/amounts";
+import { joinFacts } from "@splitter/app/wording/formats";
+import { createSuggester, formatYen, type Ingredient, type Suggestion } from "@splitter/core";
+import { OptionCard } from "@splitter/ui";
+import { atom, useAtomValue, useStore } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Suggestions } from "./suggestions";
-import { useIngredientForm } from "./use-ingredient-form";
-import { usePickSuggestion } from "./use-pick-suggestion";
+import { useEditor, useFormPart } from "./editor";
+import { RowTextField } from "./row-text-field";
 
-type NameFieldProps = {
-  isStoredRow: boolean;
-  /** On from a keystroke here until a later field takes over. */
-  suggestingAtom: PrimitiveAtom<boolean>;
-};
+const suggesterAtom = atom((get) => createSuggester(get(ingredientsAtom), get(purchaseBookAtom)));
 
-export function NameField({ isStoredRow, suggestingAtom }: NameFieldProps): ReactNode {
-  const form = useIngredientForm();
-  const [isSuggesting, setIsSuggesting] = useAtom(suggestingAtom);
-  const { pick, followName } = usePickSuggestion(isStoredRow);
+export function NameField(): ReactNode {
+  const isSuggesting = useAtomValue(useEditor().isSuggestingAtom);
+  const hasBuyer = useFormPart(({ buyer }) => buyer !== "");
   return (
     <View className="gap-2">
-      <FormTextField
-        {...form.wire("name", "price")}
-        autoFocus
-        onTyped={(name) => {
-          setIsSuggesting(true);
-          followName(name);
-        }}
-      />
-      {isSuggesting && (
-        <Suggestions
-          onPick={(suggestion) => {
-            setIsSuggesting(false);
-            pick(suggestion);
-          }}
-        />
-      )}
+      <RowTextField field="name" next="price" autoFocus={hasBuyer} />
+      {isSuggesting && <Suggestions />}
     </View>
+  );
+}
+
+function Suggestions(): ReactNode {
+  const typed = useFormPart(({ name, dishId, rowId }) => ({ name, dishId, rowId }));
+  const suggestions = useAtomValue(suggesterAtom)(typed);
+  if (suggestions.length === 0) return null;
+  return (
+    <View role="group" aria-label={t`Suggestions`} className="gap-1">
+      {suggestions.map((suggestion, place) => (
+        // By place, so that a keystroke rewrites the cards instead of replacing them.
+        <SuggestionCard key={place} {...suggestion} />
+      ))}
+    </View>
+  );
+}
+
+function describeLastUse(row: Ingredient): string {
+  const isAllUsed = row.usedQty === row.purchasedQty;
+  if (isAllUsed && row.unit === "") return t`All used last time`;
+  const usage = isAllUsed ? formatAmount(row.usedQty, row.unit) : formatUsage(row);
+  return t`Last time: ${usage}`;
+}
+
+function SuggestionCard({ row, leftover }: Suggestion): ReactNode {
+  const store = useStore();
+  const editor = useEditor();
+  const buyer = useAtomValue(nameOfAtom)(row.buyerId);
+  const dishNames = listDishesOf(leftover?.purchase ?? [], useAtomValue(dishNameOfAtom));
+
+  function pick(): void {
+    store.set(editor.isSuggestingAtom, false);
+    editor.send({ kind: leftover ? "pick-leftover" : "pick-suggestion", row });
+    editor.focus(leftover || store.get(editor.formAtom).price !== "" ? "used" : "price");
+  }
+
+  const amount = formatAmount(leftover?.quantity ?? 0, row.unit);
+  const hasSome = leftover !== undefined && leftover.quantity > 0;
+  const source = hasSome ? t`${amount} left from ${dishNames}` : t`None left from ${dishNames}`;
+  return (
+    <OptionCard
+      title={row.name}
+      figure={formatYen(row.priceYen)}
+      detail={
+        leftover ? joinFacts(source, buyer) : joinFacts(describeLastUse(row), describePrice(row))
+      }
+      isStressed={hasSome}
+      onPress={pick}
+    />
   );
 }

@@ -1,76 +1,74 @@
 import { t } from "@lingui/core/macro";
-import { FormTextField } from "@splitter/app/forms/form-text-field";
-import { formatYen, TAX_PERCENTS } from "@splitter/core";
-import { Button, Chips, Text, WrapRow } from "@splitter/ui";
+import { describeMatchPart } from "@splitter/app/wording/amounts";
+import { formatYen, TAX_PERCENTS, type TaxChoice } from "@splitter/core";
+import { Button, Caption, Chips, Text, WrapRow } from "@splitter/ui";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { useWatch } from "react-hook-form";
 import { View } from "react-native";
-import type { TaxChoice } from "./form-values";
-import { useIngredientForm, useReading } from "./use-ingredient-form";
+import { useEditor, useFormPart } from "./editor";
+import { RowTextField } from "./row-text-field";
 
-export function PriceField({ onFocus }: { onFocus: () => void }): ReactNode {
-  const form = useIngredientForm();
-  const { control } = form;
-  const tax = useWatch({ control, name: "tax" });
-  const hasDiscount = useWatch({ control, name: "percentOff", compute: (text) => text !== null });
+export function PriceField(): ReactNode {
+  const { send, openedAtom } = useEditor();
+  const tax = useFormPart((form) => form.tax);
+  const showsPercentOff = useFormPart((form) => form.showsPercentOff);
+  const openedWithIt = useAtomValue(openedAtom).showsPercentOff;
   return (
     <View className="gap-2">
       <WrapRow>
-        <FormTextField
-          {...form.wire("price", "bought")}
+        <RowTextField
+          field="price"
+          next="bought"
           numeric
           prefix="¥"
           note={<FinalPrice />}
           className="shrink grow basis-[10rem]"
-          onFocus={onFocus}
         />
-        {hasDiscount && (
-          <FormTextField
-            {...form.wire("percentOff", "bought")}
+        {showsPercentOff && (
+          <RowTextField
+            field="percentOff"
+            next="bought"
             numeric
-            autoFocus
-            suffix="%"
-            className="max-w-full basis-[6rem]"
-            onFocus={onFocus}
-            onTyped={() => form.fill({})}
+            autoFocus={!openedWithIt}
+            className="max-w-full basis-[7rem]"
           />
         )}
       </WrapRow>
-      <WrapRow>
-        <Chips<TaxChoice>
-          label={t`Tax`}
-          choices={[
-            { value: 0, label: t`Tax included` },
-            ...TAX_PERCENTS.map((value) => ({ value, label: `+${value}%` })),
-          ]}
-          selected={tax}
-          onSelect={(choice) => {
-            form.setValue("tax", choice, { shouldTouch: true });
-            form.fill({ tax: choice });
-          }}
-        />
+      <Chips<TaxChoice>
+        label={t`Tax`}
+        choices={[
+          { value: 0, label: t`Tax included` },
+          ...TAX_PERCENTS.map((percent) => ({ value: percent, label: t`+${percent}%` })),
+        ]}
+        selected={tax}
+        onSelect={(choice) => send({ kind: "choose-tax", tax: choice })}
+      >
         <Button
           label={t`% off`}
-          variant="ghost"
+          variant={showsPercentOff ? "secondary" : "ghost"}
           compact
-          aria-expanded={hasDiscount}
-          onPress={() => form.fill({ percentOff: hasDiscount ? null : "" })}
+          aria-expanded={showsPercentOff}
+          onPress={() => send({ kind: "toggle-percent-off" })}
         />
-      </WrapRow>
+      </Chips>
+      <MatchPart />
     </View>
   );
 }
 
 /** Shown unless the field already says it in plain digits. */
 function FinalPrice(): ReactNode {
-  const yen = useReading(({ price }, values) =>
-    price.ok && String(price.value.priceYen) !== values.price.trim()
-      ? price.value.priceYen
-      : undefined,
+  const yen = useFormPart(({ price }, { priceYen }) =>
+    String(priceYen) === price.trim() ? undefined : priceYen,
   );
   return (
     yen !== undefined && (
       <Text size="sm" strong tabular className="mr-auto">{`= ${formatYen(yen)}`}</Text>
     )
   );
+}
+
+function MatchPart(): ReactNode {
+  const part = useFormPart((_, { save }) => save && describeMatchPart(save.row));
+  return part && <Caption>{part}</Caption>;
 }

@@ -1,46 +1,52 @@
 import { t } from "@lingui/core/macro";
 import { dishByIdAtom } from "@splitter/app/atoms/dishes";
-import { ingredientsAtom } from "@splitter/app/atoms/ingredients";
+import { ingredientsAtom, purchaseBookAtom } from "@splitter/app/atoms/ingredients";
 import { newId } from "@splitter/app/atoms/new-id";
-import { rosterAtom } from "@splitter/app/atoms/participants";
+import { nameOfAtom } from "@splitter/app/atoms/participants";
 import { MissingRecord } from "@splitter/app/components/missing-record";
+import { openNewRow, openStoredRow, type RowForm } from "@splitter/core";
 import { useLocalSearchParams } from "expo-router";
 import { type Getter, useStore } from "jotai";
-import { type ComponentProps, type ReactNode, useState } from "react";
-import { IngredientEditor } from "./form";
-import { blankValues, valuesOf } from "./form-values";
-import { usualTaxAtom } from "./usual-tax";
+import { type ReactNode, useState } from "react";
+import { createEditor, EditorContext } from "./editor";
+import { IngredientPage } from "./form";
 
-type Params = { id?: string; dishId?: string };
+type Params = { id?: string; dishId?: string; from?: "receipt" };
 
-function lookUp(
-  get: Getter,
-  { id, dishId }: Params,
-): ComponentProps<typeof IngredientEditor> | undefined {
-  const rows = get(ingredientsAtom);
-  const row = id ? rows.find((stored) => stored.id === id) : undefined;
-  const dish = get(dishByIdAtom).get(row?.dishId ?? dishId ?? "");
-  if (!dish) return undefined;
-
-  const buyerId = (row ?? rows.at(-1))?.buyerId;
-  const buyer = get(rosterAtom).find((participant) => participant.id === buyerId)?.name ?? "";
-  if (row) return { dish, row, initialValues: valuesOf(row, buyer) };
-  const line = { dishId: dish.id, buyer };
-  return {
-    dish,
-    initialValues: blankValues({ ...line, rowId: newId(), tax: get(usualTaxAtom)(line) }),
-  };
+function openForm(get: Getter, { id, dishId = "" }: Params): RowForm | undefined {
+  const book = get(purchaseBookAtom);
+  const nameOf = get(nameOfAtom);
+  if (id !== undefined) {
+    const row = book.findRow(id);
+    return row && openStoredRow(row, nameOf(row.buyerId), newId());
+  }
+  if (!get(dishByIdAtom).has(dishId)) return undefined;
+  // A leftover's buyer says nothing about whose receipt is being typed.
+  const lastTyped = get(ingredientsAtom).findLast(({ purchaseId }) => !purchaseId);
+  const buyer = lastTyped ? nameOf(lastTyped.buyerId) : "";
+  return openNewRow({ rowId: newId(), spareId: newId() }, dishId, buyer, book);
 }
 
 export function IngredientEditScreen(): ReactNode {
-  const { id, dishId } = useLocalSearchParams<Params>();
-  return <IngredientLookUp key={id ?? dishId} id={id} dishId={dishId} />;
+  const { id, dishId, from } = useLocalSearchParams<Params>();
+  return <OpenedForm key={id ?? dishId} id={id} dishId={dishId} from={from} />;
 }
 
-/** Looks once, so that nothing that happens to the store takes a half-typed form away. */
-function IngredientLookUp(params: Params): ReactNode {
+/** Opens once, so that nothing that happens to the store takes a half-typed form away. */
+function OpenedForm(params: Params): ReactNode {
   const store = useStore();
-  const [found] = useState(() => lookUp(store.get, params));
-  if (found) return <IngredientEditor {...found} />;
-  return <MissingRecord title={params.id ? t`This ingredient is gone` : t`This dish is gone`} />;
+  const [editor] = useState(() => {
+    const form = openForm(store.get, params);
+    return form && createEditor(store, form);
+  });
+  if (!editor)
+    return <MissingRecord title={params.id ? t`This ingredient is gone` : t`This dish is gone`} />;
+  return (
+    <EditorContext value={editor}>
+      <IngredientPage
+        isStored={params.id !== undefined}
+        isFromReceipt={params.from === "receipt"}
+      />
+    </EditorContext>
+  );
 }

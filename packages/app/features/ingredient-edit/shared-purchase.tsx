@@ -1,43 +1,79 @@
 import { t } from "@lingui/core/macro";
-import { newId } from "@splitter/app/atoms/new-id";
-import { Button, Icon, LinkIcon, Text } from "@splitter/ui";
-import { useStore } from "jotai";
+import { dishNameOfAtom } from "@splitter/app/atoms/dishes";
+import { purchaseBookAtom } from "@splitter/app/atoms/ingredients";
+import { nameOfAtom } from "@splitter/app/atoms/participants";
+import { formatAmount, listDishesOf } from "@splitter/app/wording/amounts";
+import { formatYen, type Purchase, purchaseIdOf, quantityLeft } from "@splitter/core";
+import { Button, Caption, Icon, LinkIcon, Text } from "@splitter/ui";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { purchaseBookAtom } from "./purchase-book";
-import { readForm } from "./read-form";
-import { useDishNames } from "./use-dish-names";
-import { useIngredientForm, useReading } from "./use-ingredient-form";
+import { useEditor, useFormPart } from "./editor";
 
-/** Names the other dishes that draw on this row's purchase. */
-export function SharedPurchase({ isStoredRow }: { isStoredRow: boolean }): ReactNode {
-  const store = useStore();
-  const form = useIngredientForm();
-  const namesOf = useDishNames();
-  const dishNames = useReading(({ others }) => namesOf(others));
+const PANEL = "flex-row flex-wrap items-center gap-x-2 rounded-lg bg-tint py-2 pr-1 pl-3";
 
-  /** The till taxed it as a line of its own, so a copied price goes back to how it was printed. */
-  function separate(): void {
-    const values = form.getValues();
-    const { price } = readForm(values, store.get(purchaseBookAtom));
-    const isCopied = values.tax === 0 && !form.isTouched("price");
-    if (isCopied && price.ok && price.value.taxPercent) {
-      // Touched, or a later suggestion would put the stored, taxed price back under this tax.
-      form.setValue("price", String(price.value.preTaxYen), { shouldTouch: isStoredRow });
-      form.setValue("tax", price.value.taxPercent);
-    }
-    form.setValue("purchaseId", newId(), { shouldDirty: true, shouldTouch: true });
-    form.fill({});
-  }
-
-  if (dishNames === "") return null;
+/** A picked leftover. Nothing in it can be typed over, so the other dishes' rows are safe. */
+export function LeftoverCard(): ReactNode {
+  const { send } = useEditor();
+  const purchaseId = useFormPart(({ leftover }) => leftover?.purchaseId ?? "");
+  const rows = useAtomValue(purchaseBookAtom).rowsOfPurchase(purchaseId);
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 rounded-lg bg-tint py-2 pr-1 pl-3">
+    <View testID="leftover" className={PANEL}>
+      <View className="shrink grow basis-[9rem]">
+        {rows.length > 0 && <LeftoverText rows={rows as Purchase} />}
+      </View>
+      <Button
+        label={t`Not this`}
+        variant="ghost"
+        compact
+        className="ml-auto"
+        onPress={() => send({ kind: "drop-leftover" })}
+      />
+    </View>
+  );
+}
+
+function LeftoverText({ rows }: { rows: Purchase }): ReactNode {
+  const [{ name, buyerId, priceYen, purchasedQty, unit }] = rows;
+  const buyer = useAtomValue(nameOfAtom)(buyerId);
+  const dishNames = listDishesOf(rows, useAtomValue(dishNameOfAtom));
+  const price = formatYen(priceYen);
+  const bought = formatAmount(purchasedQty, unit);
+  const left = quantityLeft(purchasedQty, rows);
+  const amount = formatAmount(left, unit);
+  return (
+    <>
+      <Text strong>{name}</Text>
+      <Caption>{t`${buyer} bought ${bought} for ${price}`}</Caption>
+      <Caption>
+        {left > 0 ? t`${amount} left from ${dishNames}` : t`None left from ${dishNames}`}
+      </Caption>
+    </>
+  );
+}
+
+/** Names the other dishes that draw on a stored row's purchase. */
+export function SharedPurchase(): ReactNode {
+  const { send } = useEditor();
+  const book = useAtomValue(purchaseBookAtom);
+  const dishNameOf = useAtomValue(dishNameOfAtom);
+  const row = book.findRow(useFormPart(({ rowId, isSeparate }) => (isSeparate ? "" : rowId)));
+  const others = row ? book.rowsOfPurchase(purchaseIdOf(row)).filter((each) => each !== row) : [];
+  if (others.length === 0) return null;
+  const dishNames = listDishesOf(others, dishNameOf);
+  return (
+    <View className={PANEL}>
       <Icon glyph={LinkIcon} color="primary" size={16} />
       <Text size="sm" className="shrink grow basis-[9rem]">
         {t`Same purchase as in ${dishNames}. Changes apply there too.`}
       </Text>
-      <Button label={t`Separate`} variant="ghost" compact className="ml-auto" onPress={separate} />
+      <Button
+        label={t`Separate`}
+        variant="ghost"
+        compact
+        className="ml-auto"
+        onPress={() => send({ kind: "separate" })}
+      />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import {
   rosterAtom,
 } from "@splitter/app/atoms/participants";
 import { EmptyList } from "@splitter/app/components/empty-list";
-import { ParticipantNameForm } from "@splitter/app/components/participant-name-form";
+import { NameForm } from "@splitter/app/components/name-form";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { links } from "@splitter/app/navigation/links";
 import { discardQuestion, useLeaveGuard } from "@splitter/app/navigation/use-leave-guard";
@@ -47,7 +47,7 @@ export function ParticipantsScreen(): ReactNode {
       <View className="gap-1 px-4 py-2">
         {renaming && oldName !== undefined ? (
           <>
-            <ParticipantNameForm
+            <NameForm
               key={renaming.id}
               label={t`New name for ${oldName}`}
               buttonLabel={t`Save`}
@@ -68,7 +68,7 @@ export function ParticipantsScreen(): ReactNode {
             />
           </>
         ) : (
-          <ParticipantNameForm
+          <NameForm
             label={t`Name`}
             buttonLabel={t`Add`}
             value={newName}

@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { rowsOfDishAtom } from "@splitter/app/atoms/ingredients";
-import { formatUsage } from "@splitter/app/wording/formats";
+import { formatUsage } from "@splitter/app/wording/amounts";
 import { describeShift } from "@splitter/app/wording/sharing";
 import {
   type CalcLine,

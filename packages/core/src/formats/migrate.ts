@@ -1,6 +1,6 @@
 import type { Collections } from "../model";
-import { linkAlikeRows } from "../purchases/matching";
 import type { OlderCollections } from "./older-schemas";
+import { linkAlikeRows } from "./to-format-2";
 import { toFormat3 } from "./to-format-3";
 
 export const FORMAT_VERSION = 3;

@@ -9,6 +9,11 @@ import {
 } from "../exact/fraction";
 import { type Ingredient, MIN_QUANTITY, type Usage } from "../model";
 
+/** The rows that draw on one line of a receipt, in the order they were entered. */
+export type Purchase = readonly [Ingredient, ...Ingredient[]];
+
+/** A row's other fields describe its purchase, and are the same in all of that one's rows. */
+type OwnField = "id" | "dishId" | "usedQty" | "usedText" | "purchaseId";
 type Use = Pick<Ingredient, "usedQty">;
 
 /** The same for every row that draws on one purchase. */
@@ -37,33 +42,33 @@ function scaleTo<Row extends Use>(uses: readonly Row[], total: Fraction): Row[] 
   });
 }
 
-type Size = Pick<Ingredient, "purchasedQty" | "unit">;
-
-/** When 1 kg is corrected to 1000 g, the other dishes keep their part and not their number. */
-export function usesAfterResize(
-  others: readonly Ingredient[],
-  { purchasedQty, unit }: Size,
-): Ingredient[] {
-  return others.map((row) => {
-    const isRemeasured = row.unit && unit && row.unit !== unit && row.purchasedQty !== purchasedQty;
-    if (!isRemeasured) return row;
-    const part = divide(fromQuantity(row.usedQty), fromQuantity(row.purchasedQty));
-    return { ...row, usedQty: toNumber(multiply(part, fromQuantity(purchasedQty))) };
-  });
+/** The row as a use of the purchase that `source` describes. */
+export function inPurchase(
+  { id, dishId, usedQty, usedText, purchaseId }: Pick<Ingredient, OwnField>,
+  source: Ingredient,
+): Ingredient {
+  return { ...source, id, dishId, usedQty, usedText, purchaseId };
 }
 
-/** All rows of a purchase once `row` is saved, that row first. They may use more than was bought. */
-export function rowsAfterSaving(row: Ingredient, others: readonly Ingredient[]): Ingredient[] {
-  const { id, dishId, usedQty, purchaseId, preTaxYen, taxPercent, ...shared } = row;
-  return [
-    row,
-    ...usesAfterResize(others, row).map((other) => ({
-      ...other,
-      ...shared,
-      preTaxYen,
-      taxPercent,
-    })),
-  ];
+export function isSameRow(a: Ingredient, b: Ingredient): boolean {
+  const fields = Object.keys({ ...a, ...b }) as (keyof Ingredient)[];
+  return fields.every((field) => field === "updatedAt" || a[field] === b[field]);
+}
+
+/** Whether one purchase's rows agree on what was bought, and use no more than that. */
+export function isConsistent(rows: readonly Ingredient[]): boolean {
+  const figures = new Set(rows.map((row) => `${row.buyerId} ${row.priceYen} ${row.purchasedQty}`));
+  return figures.size === 1 && quantityLeft(rows[0]?.purchasedQty ?? 0, rows) >= 0;
+}
+
+/** The price after its discount, and before tax and any match. */
+export function netYenOf({ priceYen, unmatchedYen, preTaxYen, taxPercent }: Ingredient): number {
+  return (taxPercent && preTaxYen) ?? unmatchedYen ?? priceYen;
+}
+
+/** The price as the receipt prints it. */
+export function priceTextOf(row: Ingredient): string {
+  return row.priceText ?? String(netYenOf(row));
 }
 
 /**

@@ -7,7 +7,7 @@ import type { Ingredient, TaxPercent } from "../model";
 export function priceWithTax(
   preTaxYen: number,
   percent: TaxPercent,
-  otherLines: readonly Pick<Ingredient, "priceYen" | "preTaxYen" | "taxPercent">[],
+  otherLines: readonly Pick<Ingredient, "priceYen" | "unmatchedYen" | "preTaxYen" | "taxPercent">[],
 ): number {
   const taxed = (yen: number): number => (yen * (100 + percent)) / 100;
   let subtotal = preTaxYen;
@@ -15,7 +15,7 @@ export function priceWithTax(
   for (const line of otherLines) {
     if (line.taxPercent !== percent || line.preTaxYen === undefined) continue;
     subtotal += line.preTaxYen;
-    charged += line.priceYen;
+    charged += line.unmatchedYen ?? line.priceYen;
   }
   const exact = taxed(preTaxYen);
   return Math.floor(taxed(subtotal)) - charged > exact ? Math.ceil(exact) : Math.floor(exact);

@@ -9,15 +9,24 @@ import { Tappable } from "./tappable";
 type CheckRowProps = {
   checked: boolean | "mixed";
   onToggle: () => void;
-  children: ReactNode;
+  /** Names a box that has no content. */
+  label?: string;
+  children?: ReactNode;
   className?: string;
 };
 
 /** A whole row that acts as a checkbox, named by its content. */
-export function CheckRow({ checked, onToggle, children, className }: CheckRowProps): ReactNode {
+export function CheckRow({
+  checked,
+  onToggle,
+  label,
+  children,
+  className,
+}: CheckRowProps): ReactNode {
   return (
     <Tappable
       role="checkbox"
+      aria-label={label}
       aria-checked={checked}
       onPress={onToggle}
       {...pressOnSpace(onToggle)}
@@ -33,7 +42,7 @@ export function CheckRow({ checked, onToggle, children, className }: CheckRowPro
           <Icon glyph={checked === true ? CheckIcon : MinusIcon} color="on-primary" size={16} />
         )}
       </View>
-      <View className="flex-1">{children}</View>
+      {children && <View className="flex-1">{children}</View>}
     </Tappable>
   );
 }

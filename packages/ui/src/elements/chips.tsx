@@ -33,7 +33,7 @@ function Chip({ role, label, spokenLabel, icon, checked, onPress }: ChipProps): 
       )}
     >
       {icon && <Icon glyph={icon} color={color} size={14} />}
-      <Text size="sm" strong color={color} className="shrink">
+      <Text size={label.length === 1 ? "base" : "sm"} strong color={color} className="shrink">
         {label}
       </Text>
     </Tappable>

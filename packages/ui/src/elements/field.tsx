@@ -55,8 +55,9 @@ export function Field({
           {note}
         </View>
       )}
-      {beside ? (
-        <View className="flex-row flex-wrap gap-2">
+      {/* With `false` the row stays, so that the control is not mounted again. */}
+      {beside !== undefined ? (
+        <View className="flex-row flex-wrap items-center gap-2">
           <View className="shrink grow basis-[5.5rem]">{control}</View>
           {beside}
         </View>

@@ -17,7 +17,7 @@ export function FooterNote({
       testID={testID}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      className="-mt-2 -mb-1 max-h-32 grow-0"
+      className="-my-1 max-h-32 grow-0"
       contentContainerClassName="min-h-11 justify-center"
     >
       {children}

@@ -8,6 +8,8 @@ import { Button, type ButtonProps } from "./button";
 import { WrapRow } from "./page";
 import { Heading, Text, TextBlock } from "./text";
 
+export type Answer = Pick<ButtonProps, "label" | "variant" | "onPress">;
+
 export type Question = {
   title: string;
   message: string;
@@ -15,7 +17,7 @@ export type Question = {
   warning?: string;
   dismissLabel?: string;
   /** Without any, the dialog only explains. */
-  answers?: Pick<ButtonProps, "label" | "variant" | "onPress">[];
+  answers?: Answer[];
 };
 
 type OpenQuestion = Question & { onClose: () => void };

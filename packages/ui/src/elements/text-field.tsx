@@ -27,6 +27,8 @@ export type TextFieldProps = FieldProps &
     "placeholder" | "autoCapitalize" | "autoFocus" | "enterKeyHint" | "onSubmitEditing"
   > & {
     value: string;
+    /** What a blank means. It shows as the value, but never gets in the way of typing. */
+    impliedValue?: string;
     onChangeText: (text: string) => void;
     onFocus?: () => void;
     ref?: Ref<TextInput>;
@@ -68,6 +70,7 @@ export function TextField({
   suffix,
   beside,
   value,
+  impliedValue = "",
   onChangeText,
   onFocus,
   ...inputProps
@@ -77,7 +80,10 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [showsLetters, setShowsLetters] = useState(false);
   const selects = selectsText ?? numeric;
-  const { textProps, noteTyped, endTyping } = useInputText(value, selects && isFocused);
+  const { textProps, noteTyped, endTyping } = useInputText(
+    isFocused ? value : value || impliedValue,
+    selects && isFocused,
+  );
   return (
     <Field
       label={label}

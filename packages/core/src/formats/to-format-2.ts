@@ -1,17 +1,10 @@
 import { groupBy } from "../group-by";
 import type { Dish, Ingredient } from "../model";
 import { foldFoodName } from "../parsing/names";
-import { quantityLeft } from "./purchase";
+import { quantityLeft } from "../purchases/purchase";
 
-type Description = Pick<Ingredient, "name" | "buyerId" | "priceYen" | "purchasedQty">;
-
-function figuresOf({ buyerId, priceYen, purchasedQty }: Description): string {
+function figuresOf({ buyerId, priceYen, purchasedQty }: Ingredient): string {
   return `${buyerId} ${priceYen} ${purchasedQty}`;
-}
-
-/** Within a day, rows that agree in all of these describe one purchase, or two that are alike. */
-export function looksAlike(a: Description, b: Description): boolean {
-  return figuresOf(a) === figuresOf(b) && foldFoodName(a.name) === foldFoodName(b.name);
 }
 
 /** Links one day's rows that look alike, where together they use no more than was bought. */

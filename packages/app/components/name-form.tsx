@@ -1,29 +1,29 @@
 import { trySaving } from "@splitter/app/feedback/try-saving";
 import { describeInputProblem } from "@splitter/app/wording/input-problems";
-import { parseParticipantName } from "@splitter/core";
+import { type Parsed, parseParticipantName } from "@splitter/core";
 import { Button, TextField, type TextFieldProps } from "@splitter/ui";
 import { type ReactNode, useState } from "react";
 
-type ParticipantNameFormProps = Pick<
-  TextFieldProps,
-  "label" | "hideLabel" | "placeholder" | "autoFocus"
-> & {
+type NameFormProps = Pick<TextFieldProps, "label" | "hideLabel" | "placeholder" | "autoFocus"> & {
   buttonLabel: string;
   value: string;
   onChangeText: (text: string) => void;
+  /** Without it, the name is a person's. */
+  parse?: (text: string) => Parsed<string>;
   /** Throws if the name was not stored. */
   save: (name: string) => void;
 };
 
-export function ParticipantNameForm({
+export function NameForm({
   buttonLabel,
+  parse = parseParticipantName,
   save,
   onChangeText,
   ...field
-}: ParticipantNameFormProps): ReactNode {
+}: NameFormProps): ReactNode {
   const [error, setError] = useState<string>();
   const submit = (): void => {
-    const name = parseParticipantName(field.value);
+    const name = parse(field.value);
     if (name.ok) trySaving(() => save(name.value), setError);
     else setError(describeInputProblem(name));
   };

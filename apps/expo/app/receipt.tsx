@@ -1,0 +1,1 @@
+export { ReceiptScreen as default } from "@splitter/app/features/receipt/screen";
