@@ -202,3 +202,27 @@ describe("in a browser's store that is nearly full", () => {
     expect(damagedKeys(storage)).toEqual([]);
   });
 });
+
+test.each([
+  [
+    "a row",
+    (store) =>
+      saveRow(store, {
+        ...WHOLE.ingredients[3],
+        buyer: WHOLE.participants[0].name,
+        priceYen: Number.NaN,
+      }),
+  ],
+  ["a dish", (store) => store.set(saveDishAtom, { ...SOUP, date: "soon" })],
+  ["a payment", (store) => store.set(addPaymentAtom, "a", { ...saved.transfers[0], amountYen: 0 })],
+  [
+    "a second record with one id",
+    (store) => store.set(addCalculationAtom, "a", { ...saved, id: "a" }),
+  ],
+  ["a setting", (store) => store.set(saveSettingsAtom, { lastRoundingUnit: 7 })],
+])("%s that could not be read again is never written", (_, save) => {
+  const storage = damaged({});
+  const before = new Map(storage.values);
+  expect(() => save(start(storage))).toThrow("Would not be able to read");
+  expect(storage.values).toEqual(before);
+});

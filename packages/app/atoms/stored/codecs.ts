@@ -10,11 +10,14 @@ export type Decoded<Value> = {
 export type Codec<Value> = {
   empty: Value;
   decode(raw: string): Decoded<Value>;
+  /** Whether `next` would be read back whole. What it shares with `before` is not checked again. */
+  accepts(next: Value, before: Value): boolean;
 };
 
 export function singleCodec<Value>(schema: z.ZodMiniType<Value>, empty: Value): Codec<Value> {
   return {
     empty,
+    accepts: (next) => z.validate(schema, next),
     decode: (raw) => {
       const parsed = schema.safeParse(parseJson(raw));
       return parsed.success ? { value: parsed.data } : { value: empty, unread: raw };
@@ -29,6 +32,7 @@ export function objectCodec<Value extends object>(
 ): Codec<Value> {
   return {
     empty,
+    accepts: (next) => z.validate(schema, next),
     decode: (raw) => {
       const stored = parseJson(raw);
       if (z.validate(schema, stored)) return { value: stored as Value };
@@ -62,6 +66,11 @@ export function listCodec<Row extends { id: string }>(
 
   return {
     empty: [],
+    accepts: (next, before) => {
+      const changed = next.filter((row, place) => row !== before[place]);
+      const ids = new Set(changed.map(({ id }) => id));
+      return changed.every(isRow) && next.filter(({ id }) => ids.has(id)).length === ids.size;
+    },
     decode: (raw) => {
       const whole = parseJson(raw);
       if (Array.isArray(whole)) return sortOut(whole, []);

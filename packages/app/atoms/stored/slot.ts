@@ -66,6 +66,8 @@ export function createSlot<Value>(key: string, codecAtom: Atom<Codec<Value>>): S
     },
 
     write(get, set, next) {
+      if (!get(codecAtom).accepts(next, get(snapshotAtom).value))
+        throw new Error(`Would not be able to read ${key} again`);
       const storage = get(committedAtom);
       const aside = [...get(unreadAtom)];
       const index = get(snapshotAtom).aside.length;
