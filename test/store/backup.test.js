@@ -1,4 +1,4 @@
-import { makeBackupAtom, restoreBackupAtom } from "@splitter/app/atoms/backup";
+import { makeBackup, restoreBackupAtom } from "@splitter/app/atoms/backup";
 import { formatBackup, parseBackup } from "@splitter/core";
 import fc from "fast-check";
 import version1 from "../fixtures/store-v1.json";
@@ -6,7 +6,7 @@ import { setUp } from "../party";
 import { sampleStore } from "../sample-store";
 import { BROWSER_QUOTA, dataIn, start, storageWith } from "./support";
 
-const backUp = (storage) => formatBackup(start(storage).set(makeBackupAtom));
+const backUp = (storage) => formatBackup(makeBackup(start(storage).get));
 const restore = (storage, text) => start(storage).set(restoreBackupAtom, parseBackup(text).value);
 const asideIn = ({ values }) => [...values].filter(([key]) => key.startsWith("unread.")).sort();
 

@@ -1,4 +1,4 @@
-import { makeBackupAtom, restoreBackupAtom } from "@splitter/app/atoms/backup";
+import { makeBackup, restoreBackupAtom } from "@splitter/app/atoms/backup";
 import { addCalculationAtom, addPaymentAtom } from "@splitter/app/atoms/bills";
 import { deleteDishAtom, saveDishAtom } from "@splitter/app/atoms/dishes";
 import { addParticipantAtom, deleteParticipantAtom } from "@splitter/app/atoms/participants";
@@ -77,7 +77,7 @@ describe.each(KEYS)("%s", (key) => {
     storage.unreadableKeys.add(key);
     expect(damagedKeys(storage)).toEqual([key]);
     expect(() => savesNamed("New")[key](start(storage))).toThrow("Read failed");
-    expect(() => start(storage).set(makeBackupAtom)).toThrow("Read failed");
+    expect(() => makeBackup(start(storage).get)).toThrow(`Could not read ${key}`);
     expect(storage.values.get(key)).toBe(before);
   });
 });
@@ -147,11 +147,11 @@ test("a dismissal lasts, but a second damage is reported, and both texts are kep
   for (const raw of ["{one", "{three"]) {
     storage.set("dishes", raw);
     expect(damagedKeys(storage)).toEqual(["dishes"]);
-    start(storage).set(dismissDamageAtom);
+    start(storage).set(dismissDamageAtom, start(storage).get(damagesAtom));
     saveEverywhere(storage, [raw]);
     expect(damagedKeys(storage)).toEqual([]);
   }
-  expect(start(storage).set(makeBackupAtom).unread).toEqual({ dishes: ["{one", "{three"] });
+  expect(makeBackup(start(storage).get).unread).toEqual({ dishes: ["{one", "{three"] });
 });
 
 test("unreadable dishes never get good ingredients, or their buyers, swept away", () => {
@@ -164,10 +164,30 @@ test("unreadable dishes never get good ingredients, or their buyers, swept away"
   expect(dataIn(store).ingredients).toEqual(expect.arrayContaining(WHOLE.ingredients));
 });
 
+test("dishes that were cut off are listed from their rows, also once the cut text is deleted", () => {
+  const raw = JSON.stringify(WHOLE.dishes);
+  const storage = damaged({ dishes: raw.slice(0, raw.indexOf("ポンチ")) });
+  const lastTwo = () => dataIn(start(storage)).dishes.slice(3);
+  expect(lastTwo()).toMatchObject([
+    { id: WHOLE.dishes[3].id, name: "フルーツ" },
+    { id: WHOLE.dishes[4].id, name: expect.stringMatching(/^\? \(/) },
+  ]);
+  const before = lastTwo();
+  start(storage).set(discardUnreadAtom);
+  expect([lastTwo(), damagedKeys(storage)]).toEqual([before, []]);
+});
+
+test("rows that a deleted dish left behind do not bring it back when another is damaged", () => {
+  const [deleted, bad, ...others] = WHOLE.dishes;
+  const { dishes } = dataIn(start(damaged({ dishes: [{ ...bad, date: 7 }, ...others] })));
+  expect(dishes.map(({ name }) => name)).toEqual([...others, bad].map(({ name }) => name));
+  expect(WHOLE.ingredients[0].dishId).toBe(deleted.id);
+});
+
 test("data of a newer format is never overwritten", () => {
   const storage = damaged({ formatVersion: 4, dishes: "{newer" });
   const before = new Map(storage.values);
-  const backup = start(damaged({})).set(makeBackupAtom);
+  const backup = makeBackup(start(damaged({})).get);
   for (const save of [
     ...Object.values(savesNamed("New")),
     (store) => store.set(restoreBackupAtom, backup),
@@ -196,7 +216,7 @@ describe("in a browser's store that is nearly full", () => {
     const storage = storageWith({ ...full, ingredients: garbled }, BROWSER_QUOTA);
     expect(() => saveEverywhere(storage, ["First"])).toThrow("Store full");
     const store = start(storage);
-    expect(store.set(makeBackupAtom).unread.ingredients[0] === garbled).toBe(true);
+    expect(makeBackup(store.get).unread.ingredients[0] === garbled).toBe(true);
     store.set(discardUnreadAtom);
     saveEverywhere(storage, ["Second"]);
     expect(damagedKeys(storage)).toEqual([]);

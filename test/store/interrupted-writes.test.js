@@ -1,4 +1,4 @@
-import { makeBackupAtom, restoreBackupAtom } from "@splitter/app/atoms/backup";
+import { makeBackup, restoreBackupAtom } from "@splitter/app/atoms/backup";
 import { addCalculationAtom, calculationsAtom, deleteBillAtom } from "@splitter/app/atoms/bills";
 import { deleteDishAtom, dishesAtom, saveDishAtom } from "@splitter/app/atoms/dishes";
 import { deleteIngredientAtom, rowsOfDishAtom } from "@splitter/app/atoms/ingredients";
@@ -174,7 +174,7 @@ describe.each([
       },
     ],
   ])("a restore over %s is all or nothing, even if undoing it is cut off too", (_, data) => {
-    const everything = (storage) => ({ ...start(storage).set(makeBackupAtom), savedAt: NOW });
+    const everything = (storage) => ({ ...makeBackup(start(storage).get), savedAt: NOW });
     const backup = everything(storageWith({ ...version1, "unread.settings.1": "{new" }));
     const before = everything(storageWith(data));
     const attempt = (storage, ...action) => {

@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from "node:fs";
-import { makeBackupAtom, restoreBackupAtom } from "@splitter/app/atoms/backup";
+import { makeBackup, restoreBackupAtom } from "@splitter/app/atoms/backup";
 import { deleteBillAtom } from "@splitter/app/atoms/bills";
 import { deleteDishAtom, saveDishAtom } from "@splitter/app/atoms/dishes";
 import { damagesAtom } from "@splitter/app/atoms/stored/damage";
@@ -122,7 +122,7 @@ describe.each(fixturesOf("store").filter((file) => /v[12]/.test(file)))("migrati
       const store = start(breakingAt(storage, broken, stops));
       expect(storage.get("formatVersion")).not.toBe("3");
       expect(dataIn(store)).toEqual(migrated);
-      expect(parseBackup(formatBackup(store.set(makeBackupAtom))).value).toMatchObject(migrated);
+      expect(parseBackup(formatBackup(makeBackup(store.get))).value).toMatchObject(migrated);
       start(storage);
       expect(storage.values).toEqual(whole.values);
     }

@@ -1,25 +1,37 @@
 import { type Backup, FORMAT_VERSION } from "@splitter/core";
-import { atom } from "jotai";
+import { atom, type Getter } from "jotai";
+import { dishByIdAtom } from "./dishes";
 import { unstoredDraftsAtom } from "./drafts";
+import { current } from "./stored/current";
 import { isNewerFormatAtom } from "./stored/damage";
 import { Refusal } from "./stored/refusal";
 import { committed, replaceAll } from "./stored/replace-all";
 import { asideKey, readAside } from "./stored/set-aside";
 import { storageAtom } from "./stored/slot";
 import { STORED_KEYS, slots } from "./stored/slots";
-import { type Action, readAll, reloadStoredAtom } from "./stored/write-action";
+import { type Action, reloadStoredAtom } from "./stored/write-action";
 
-/** Writes nothing, so it works in a full store. Throws rather than leave a key out. */
-export const makeBackupAtom: Action<[], Backup> = atom(null, (get, set) => ({
-  savedAt: new Date().toISOString(),
-  ...readAll(get, set),
-  formatVersion: Math.max(FORMAT_VERSION, get(slots.formatVersion.valueAtom)),
-  unread: Object.fromEntries(
-    STORED_KEYS.map((key) => [key, get(slots[key].unreadAtom)] as const).filter(
-      ([, texts]) => texts.length > 0,
+/** Throws rather than leave a key out. Rows that a deleted dish left behind are not kept. */
+export function makeBackup(get: Getter): Backup {
+  const failedKey = STORED_KEYS.find((key) => get(slots[key].readThrewAtom));
+  if (failedKey) throw new Error(`Could not read ${failedKey}`);
+  const dishById = get(dishByIdAtom);
+  return {
+    savedAt: new Date().toISOString(),
+    formatVersion: Math.max(FORMAT_VERSION, get(slots.formatVersion.valueAtom)),
+    participants: get(current.participants),
+    dishes: get(current.dishes),
+    ingredients: get(current.ingredients).filter(({ dishId }) => dishById.has(dishId)),
+    calculations: get(current.calculations),
+    payments: get(current.payments),
+    settings: get(current.settings),
+    unread: Object.fromEntries(
+      STORED_KEYS.map((key) => [key, get(slots[key].unreadAtom)] as const).filter(
+        ([, texts]) => texts.length > 0,
+      ),
     ),
-  ),
-}));
+  };
+}
 
 export const restoreBackupAtom: Action<[Backup]> = atom(null, (get, set, backup) => {
   if (get(isNewerFormatAtom)) throw new Refusal({ reason: "newer-format" });

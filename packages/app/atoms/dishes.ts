@@ -34,11 +34,13 @@ export type DishState = "present" | "deleted" | "unreadable";
 
 export const dishStateAtom: Atom<(id: string) => DishState> = atom((get) => {
   const dishById = get(dishByIdAtom);
-  const isDamaged = get(isDamagedAtom)("dishes");
-  const unread = get(slots.dishes.unreadAtom);
+  const lost = get(slots.dishes.lostAtom);
+  const mayBeAny = get(slots.dishes.readThrewAtom) || lost.some(({ isWhole }) => !isWhole);
+  // A lost dish that has rows is still listed, so this is about those that have none.
+  const isUnknown = mayBeAny && get(isDamagedAtom)("dishes");
   return (id) => {
     if (dishById.has(id)) return "present";
-    return isDamaged || unread.some((text) => text.includes(`"${id}"`)) ? "unreadable" : "deleted";
+    return isUnknown ? "unreadable" : "deleted";
   };
 });
 

@@ -1,6 +1,8 @@
 import {
+  type Dish,
   findByName,
   foldName,
+  type Ingredient,
   idsOf,
   type NamedParticipant,
   type Participant,
@@ -15,7 +17,6 @@ import { type Action, type Stores, writeAction } from "./stored/write-action";
 
 export const rosterAtom: Atom<readonly Participant[]> = current.participants;
 
-/** A buyer lacks a name only if their record could not be read. Their money still counts. */
 export const nameOfAtom: Atom<(id: string) => string> = atom((get) => {
   const names = new Map(get(rosterAtom).map(({ id, name }) => [id, name]));
   return (id) => names.get(id) ?? placeholderName(id);
@@ -68,27 +69,24 @@ export const renameParticipantAtom: Action<[NamedParticipant]> = writeAction(
     }),
 );
 
-/**
- * A stop while deleting a dish leaves its rows behind, and those must not hold their buyer. But if
- * some dishes are unreadable, a row without a dish may be a good one.
- */
-function whyNotDeletable(stores: Stores, { id, name }: NamedParticipant): WriteProblem | undefined {
-  const dishNames = new Map(stores.read("dishes").map((dish) => [dish.id, dish.name]));
-  const keepsAll = stores.hasUnread("dishes");
-  const places = stores
-    .read("ingredients")
-    .filter((row) => row.buyerId === id && (keepsAll || dishNames.has(row.dishId)))
-    .map((row) => dishNames.get(row.dishId));
-  if (places.length === 0) return undefined;
-  return { reason: "still-buyer", name, rowCount: places.length, dishName: places.find(Boolean) };
+/** A stop while deleting a dish leaves its rows behind, and those must not hold their buyer. */
+export function whyNotDeletable(
+  { id, name }: NamedParticipant,
+  dishes: readonly Dish[],
+  rows: readonly Ingredient[],
+): WriteProblem | undefined {
+  const dishNames = new Map(dishes.map((dish) => [dish.id, dish.name]));
+  const places = rows.flatMap((row) =>
+    row.buyerId === id ? (dishNames.get(row.dishId) ?? []) : [],
+  );
+  const [dishName] = places;
+  if (dishName === undefined) return undefined;
+  return { reason: "still-buyer", name, rowCount: places.length, dishName };
 }
-
-export const whyNotDeletableAtom: Action<[NamedParticipant], WriteProblem | undefined> =
-  writeAction(whyNotDeletable);
 
 export const deleteParticipantAtom: Action<[NamedParticipant]> = writeAction(
   (stores, participant) => {
-    const problem = whyNotDeletable(stores, participant);
+    const problem = whyNotDeletable(participant, stores.read("dishes"), stores.read("ingredients"));
     if (problem) throw new Refusal(problem);
     stores.remove("ingredients", (row) => row.buyerId === participant.id);
     stores.remove("participants", ({ id }) => id === participant.id);

@@ -19,9 +19,7 @@ export function describeWriteProblem(problem: WriteProblem): string {
       return t`${{ name: problem.name }} is already listed`;
     case "still-buyer": {
       const { name, rowCount, dishName } = problem;
-      return dishName === undefined
-        ? t`${name} is the buyer of ${plural(rowCount, { one: "# ingredient", other: "# ingredients" })} in a dish that could not be read.`
-        : t`${name} is the buyer of ${plural(rowCount, { one: "# ingredient", other: "# ingredients" })}. Change the buyer or delete those first. Start with “${dishName}”.`;
+      return t`${name} is the buyer of ${plural(rowCount, { one: "# ingredient", other: "# ingredients" })}. Change the buyer or delete those first. Start with “${dishName}”.`;
     }
   }
 }

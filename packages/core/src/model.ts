@@ -137,8 +137,8 @@ export const settingsSchema = z.object({
   newBill: z.optional(z.object({ billId: text, draft: draftSchema })),
   /** By the id of the calculation that each corrects. It has ended once that no longer stands. */
   corrections: z.optional(z.record(text, draftSchema)),
-  /** By storage key: how many of its unreadable texts the user has been told of. */
-  dismissedUnread: z.optional(z.record(text, z.int())),
+  /** Fingerprints of the unreadable records that the user has been told of. */
+  dismissedDamage: z.optional(z.array(text)),
 });
 
 export type Participant = z.infer<typeof participantSchema>;

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import version1 from "../../fixtures/store-v1.json";
-import { partyAt100, sentenceOf, setUp, storeOfSpending } from "../../party";
+import { partyAt100, sentenceOf, setUp, storeOf, storeOfSpending } from "../../party";
 import {
   expectNoText,
   expectText,
@@ -12,7 +12,7 @@ import {
   transfers,
   type,
 } from "../support/app";
-import { devices, stored } from "../support/devices";
+import { devices, seed, stored } from "../support/devices";
 
 const BILL = setUp(storeOfSpending({ A: 3000, B: 6000, C: 900 }));
 const WRONG_PRICE = {
@@ -61,7 +61,6 @@ test("every way of passing the bill on asks first", async () => {
 
 test.each([
   ["dishes", "/"],
-  ["dishes", "/history"],
   ["dishes", `/dish?id=${version1.dishes[0].id}`],
   ["ingredients", `/dish?id=${version1.dishes[0].id}`],
   ["participants", "/participants"],
@@ -73,10 +72,90 @@ test.each([
   expectNoText(/^No .* yet$|deleted|is gone/);
 });
 
-test("a buyer whose record is unreadable still counts in a settlement", async () => {
-  const store = setUp(storeOfSpending({ Aki: 1000, Ben: 0 }));
-  await openApp("/result", { ...store, participants: [{ id: "p0" }, store.participants[1]] });
-  expect(transfers()).toEqual(["Ben pays ? (p0) ¥500"]);
+describe("with A's beef and B's rice in a curry, and B's beer", () => {
+  const PARTY = setUp(
+    storeOf(
+      [..."ABC"],
+      [
+        {
+          name: "Curry",
+          ingredients: [
+            { name: "Beef", buyer: "A", priceYen: 3000 },
+            { buyer: "B", priceYen: 600 },
+          ],
+        },
+        { name: "Drinks", ingredients: [{ name: "Beer", buyer: "B", priceYen: 1200 }] },
+      ],
+    ),
+  );
+  const spoil = (records, ...places) =>
+    records.map((record, place) =>
+      places.includes(place) ? { ...record, createdAt: 0, updatedAt: 0 } : record,
+    );
+
+  test("a dismissal covers only what was shown", async () => {
+    await openApp("/", { ...PARTY, ingredients: spoil(PARTY.ingredients, 2) });
+    await tap("Dismiss");
+    seed({ ingredients: spoil(PARTY.ingredients, 0, 2) });
+    await restartApp("/result");
+    expectText("Beef · Curry · A · ¥3,000");
+    expectNoText(/^Beer ·/);
+    await restartApp("/dish?id=d1");
+    expectNoText(/Couldn't read/);
+  });
+
+  test("an unreadable buyer is listed, cannot be entered twice, and can be renamed", async () => {
+    await openApp("/participants", { ...PARTY, participants: spoil(PARTY.participants, 0) });
+    await type({ Name: "A" });
+    await tap("Add");
+    expectText("A is already a participant");
+    await tap("Rename A");
+    await type({ "New name for A": "Aki" });
+    await tap("Save");
+    await restartApp("/result");
+    expect(transfers()).toEqual(["C pays Aki ¥1,400", "C pays B ¥200"]);
+  });
+
+  test("an unreadable dish shows its rows, and can be renamed", async () => {
+    await openApp("/", { ...PARTY, dishes: spoil(PARTY.dishes, 0) });
+    await tap(/^Curry/);
+    expectText("Beef", "¥3,600");
+    await tap("Edit dish");
+    await type({ "Dish name": "Stew" });
+    await tap("Save");
+    expect(stored("dishes")[1]).toMatchObject({ id: "d0", name: "Stew", date: "2026-03-14" });
+  });
+
+  test("an unreadable calculation is named in History, and doubts only its own bill", async () => {
+    await openApp("/result", PARTY);
+    await taps(
+      "Save calculation",
+      "Calculate again",
+      "Raise ratio for C",
+      "Calculate",
+      "Save calculation",
+    );
+    const [first, second] = stored("calculations");
+    for (const [billId, isDoubtful] of [
+      ["other", false],
+      [first.billId, true],
+    ]) {
+      seed({ calculations: [first, { ...second, billId, lines: 0 }] });
+      await restartApp();
+      expectNoText(/Couldn't read/);
+      await tap("History");
+      expectText("The bill for Mar 14, 2026");
+      await taps(/Curry/, "Copy as text");
+      expectText(isDoubtful ? "This bill may be incomplete" : "Copied");
+    }
+  });
+
+  test("a read that throws has nothing to dismiss", async () => {
+    devices.storage.unreadableKeys.add("ingredients");
+    await openApp("/", PARTY);
+    expectText(/Restart the app to try again/);
+    expectNoText("Dismiss");
+  });
 });
 
 test("data of a newer format says so, and refuses changes", async () => {

@@ -11,7 +11,7 @@ test.each([
   ["/edit-dish?id=gone", "This dish is gone"],
   ["/ingredient?id=gone", "This ingredient is gone"],
   ["/ingredient?dishId=gone", "This dish is gone"],
-  ["/saved?id=gone", "This calculation is gone"],
+  ["/saved?id=gone", "This bill is gone"],
   ["/calculate?bill=gone", "This bill is gone"],
   ["/payments?bill=gone", "This bill is gone"],
   ["/other-amount?bill=gone", "This bill is gone"],

@@ -1,45 +1,66 @@
-import { FORMAT_VERSION } from "@splitter/core";
+import { type Calculation, FORMAT_VERSION } from "@splitter/core";
 import { type Atom, atom } from "jotai";
+import { current } from "./current";
+import type { LostRecord } from "./lost-records";
 import { Refusal } from "./refusal";
-import { readField, splitAtRecords } from "./salvage";
-import { STORED_KEYS, type StoredKey, slots } from "./slots";
+import { STORED_KEYS, type StoredKey, slotOf, slots } from "./slots";
 import { type Action, readAll, reloadStoredAtom, writeAction } from "./write-action";
 
-const TELLING_FIELDS = ["id", "name", "dishId", "buyerId", "priceYen", "date"] as const;
-
-/** As much of an unreadable record as can be made out. */
-export type LostRecord = Partial<Record<(typeof TELLING_FIELDS)[number], string>>;
+/** Without any lost record, the key could not be read at all. */
 export type Damage = { key: StoredKey; lost: LostRecord[] };
 
-/** Leaves out what is intact in the store, as the twin of a doubled record is. */
-function lostRecordsIn(texts: readonly string[], stored: unknown): LostRecord[] {
-  if (!Array.isArray(stored)) return [];
-  const intact = new Map<unknown, Record<string, unknown>>(stored.map((row) => [row.id, row]));
-  return texts.flatMap(splitAtRecords).flatMap((text) => {
-    const found = TELLING_FIELDS.map((field) => [field, readField(text, field)] as const).filter(
-      ([, value]) => value !== undefined,
-    );
-    const record: LostRecord = Object.fromEntries(found);
-    const twin = intact.get(record.id);
-    return found.every(([field, value]) => String(twin?.[field]) === value) ? [] : record;
-  });
+/** For each key that matters to a screen: all of it, or which of its lost records. */
+export type Concerns = Partial<Record<StoredKey, true | ((record: LostRecord) => boolean)>>;
+
+/** A record that belongs to one of these ids, or for all anyone can tell might. */
+export function mayBelongTo(
+  field: string,
+  ids: readonly string[],
+): (record: LostRecord) => boolean {
+  return (record) =>
+    !record.isWhole || !/\D/.test(record.field(field) ?? "") || ids.some(record.mentions);
+}
+
+/** A saved bill needs no dish or row, only its payments and any later version. */
+export function concernsOfBill({ billId, createdAt }: Calculation): Concerns {
+  return {
+    payments: mayBelongTo("billId", [billId]),
+    calculations: ({ mentions, field }) =>
+      mentions(billId) && !(Date.parse(field("createdAt") ?? "") < Date.parse(createdAt)),
+  };
+}
+
+/** A calculation is short without its dishes' rows, and one that was lost may have charged them. */
+export function concernsOfDraft(dishIds: readonly string[], corrected?: Calculation): Concerns {
+  return {
+    ingredients: mayBelongTo("dishId", dishIds),
+    calculations: ({ mentions }) => dishIds.some(mentions),
+    ...(corrected && concernsOfBill(corrected)),
+  };
 }
 
 export const isNewerFormatAtom: Atom<boolean> = atom(
   (get) => get(slots.formatVersion.valueAtom) > FORMAT_VERSION,
 );
 
-const dismissedAtom = atom((get) => get(slots.settings.valueAtom).dismissedUnread);
+const dismissedAtom = atom((get) => get(current.settings).dismissedDamage);
 
 /** What could not be read, until the user dismisses it. */
-export const damagesAtom: Atom<readonly Damage[]> = atom((get) =>
-  STORED_KEYS.flatMap((key) => {
-    const slot = slots[key];
-    const texts = get(slot.unreadAtom).slice(get(dismissedAtom)?.[key]);
-    if (texts.length === 0 && !get(slot.readThrewAtom)) return [];
-    return { key, lost: lostRecordsIn(texts, get<unknown>(slot.valueAtom)) };
-  }),
-);
+export const damagesAtom: Atom<readonly Damage[]> = atom((get) => {
+  const dismissed = new Set(get(dismissedAtom));
+  return STORED_KEYS.flatMap((key) => {
+    const lost = get(slots[key].lostAtom).filter(({ fingerprint }) => !dismissed.has(fingerprint));
+    return lost.length > 0 || get(slots[key].readThrewAtom) ? { key, lost } : [];
+  });
+});
+
+export function damagesAmong(damages: readonly Damage[], concerns: Concerns): Damage[] {
+  return damages.flatMap(({ key, lost }) => {
+    const concern = concerns[key];
+    const own = lost.filter((record) => concern === true || concern?.(record));
+    return concern && (own.length > 0 || lost.length === 0) ? { key, lost: own } : [];
+  });
+}
 
 export const isDamagedAtom: Atom<(key: StoredKey) => boolean> = atom((get) => {
   const damages = get(damagesAtom);
@@ -50,23 +71,32 @@ export const hasUnreadAtom: Atom<boolean> = atom((get) =>
   STORED_KEYS.some((key) => get(slots[key].unreadAtom).length > 0),
 );
 
-const setDismissedAtom = writeAction(
-  (stores, dismissedUnread: Record<string, number> | undefined) =>
-    stores.update("settings", (settings) => ({ ...settings, dismissedUnread })),
+/** It covers only the text that was shown, so any further damage is reported. */
+export const dismissDamageAtom: Action<[shown: readonly Damage[]]> = writeAction((stores, shown) =>
+  stores.update("settings", ({ dismissedDamage = [], ...settings }) => ({
+    ...settings,
+    dismissedDamage: [
+      ...dismissedDamage,
+      ...shown.flatMap(({ lost }) => lost.map((record) => record.fingerprint)),
+    ],
+  })),
 );
 
-export const dismissDamageAtom: Action<[]> = atom(null, (get, set) => {
-  const counts = STORED_KEYS.map((key) => [key, get(slots[key].unreadAtom).length]);
-  set(setDismissedAtom, Object.fromEntries(counts));
-});
+const forgetDismissalsAtom = writeAction((stores) =>
+  stores.update("settings", ({ dismissedDamage, ...settings }) => settings),
+);
 
 export const discardUnreadAtom: Action<[]> = atom(null, (get, set) => {
   readAll(get, set);
   if (get(isNewerFormatAtom)) throw new Refusal({ reason: "newer-format" });
-  // First, or a stop would leave counts that hide the next damage.
-  if (get(dismissedAtom)) set(setDismissedAtom, undefined);
+  if (get(dismissedAtom)) set(forgetDismissalsAtom);
   try {
-    for (const key of STORED_KEYS) slots[key].discardUnread(get);
+    for (const key of STORED_KEYS) {
+      // Stand-ins become records, since they are made from the text that goes.
+      const keptAtom =
+        key === "dishes" || key === "participants" ? current[key] : slots[key].valueAtom;
+      slotOf(key).discardUnread(get, get<unknown>(keptAtom));
+    }
   } finally {
     set(reloadStoredAtom);
   }

@@ -37,9 +37,9 @@ export function salvageRecords(raw: string): { records: unknown[]; scraps: strin
   return { records, scraps };
 }
 
-/** A field's value in a record's text, however broken the rest of it is. */
+/** A field's value in a record's text, however broken the rest is. Of cut text, what is left. */
 export function readField(text: string, field: string): string | undefined {
-  const pattern = new RegExp(`"${field}"\\s*:\\s*("(?:[^"\\\\]|\\\\.)*"|[\\d.]+(?=\\s*[,}]))`);
-  const value = parseJson(text.match(pattern)?.[1] ?? "");
-  return value === undefined ? undefined : String(value);
+  const pattern = new RegExp(`"${field}"\\s*:\\s*(?:"((?:[^"\\\\]|\\\\.)*)|([\\d.]+)\\s*[,}])`);
+  const [, string, number] = text.match(pattern) ?? [];
+  return string === undefined ? number : (parseJson(`"${string}"`) as string | undefined);
 }

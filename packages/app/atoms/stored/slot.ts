@@ -3,6 +3,7 @@ import type { DeviceStorage } from "@splitter/app/device/storage/types";
 import { type Atom, atom, type Getter, type PrimitiveAtom, type Setter } from "jotai";
 import { atomWithDefault } from "jotai/utils";
 import type { Codec, Decoded } from "./codecs";
+import { type LostRecord, lostRecordsIn } from "./lost-records";
 import { committed } from "./replace-all";
 import { asideKey, readAside } from "./set-aside";
 
@@ -18,13 +19,14 @@ export type Slot<Value> = {
   valueAtom: Atom<Value>;
   /** Every text of this key that could not be read, set aside or not, oldest first. */
   unreadAtom: Atom<readonly string[]>;
+  lostAtom: Atom<readonly LostRecord[]>;
   readThrewAtom: Atom<boolean>;
   /** Reads the key again, since another tab may have saved. Throws if it cannot be read. */
   readLatest(get: Getter, set: Setter): Value;
   /** Follows `readLatest`. Stores first, so the screen never shows what was not saved. */
   write(get: Getter, set: Setter, next: Value): void;
-  /** Follows `readLatest`. It needs no room, so it also works in a full store. */
-  discardUnread(get: Getter): void;
+  /** Follows `readLatest`. It sets nothing aside, so it also works in a full store. */
+  discardUnread(get: Getter, kept: Value): void;
 };
 
 export function createSlot<Value>(key: string, codecAtom: Atom<Codec<Value>>): Slot<Value> {
@@ -58,6 +60,7 @@ export function createSlot<Value>(key: string, codecAtom: Atom<Codec<Value>>): S
   return {
     valueAtom: atom((get) => get(snapshotAtom).value),
     unreadAtom,
+    lostAtom: atom((get) => lostRecordsIn(key, get(unreadAtom))),
     readThrewAtom: atom((get) => get(snapshotAtom).readThrew ?? false),
 
     readLatest(get, set) {
@@ -78,12 +81,12 @@ export function createSlot<Value>(key: string, codecAtom: Atom<Codec<Value>>): S
       set(snapshotAtom, { value: next, raw, aside });
     },
 
-    discardUnread(get) {
+    discardUnread(get, kept) {
       const storage = get(committedAtom);
-      const { value, unread, aside } = get(snapshotAtom);
+      const { aside } = get(snapshotAtom);
+      if (get(unreadAtom).length > 0) storage.set(key, JSON.stringify(kept));
       for (let index = aside.length - 1; index >= 0; index -= 1)
         storage.remove(asideKey(key, index));
-      if (unread !== undefined) storage.set(key, JSON.stringify(value));
     },
   };
 }

@@ -49,3 +49,8 @@ export const slots: { [Key in StoredKey]: Slot<Stored[Key]> } = {
 
 export const STORED_KEYS = Object.keys(slots) as StoredKey[];
 export const COLLECTION_KEYS = STORED_KEYS.filter((key) => key !== "formatVersion");
+
+/** For code that treats every key alike. */
+export function slotOf<Value>(key: StoredKey): Slot<Value> {
+  return slots[key] as Slot<unknown> as Slot<Value>;
+}

@@ -1,10 +1,9 @@
 import { type Collections, FORMAT_VERSION } from "@splitter/core";
 import { atom, type Getter, type Setter, type WritableAtom } from "jotai";
-import { current } from "./current";
+import { current, migrated } from "./current";
 import { ifPossible } from "./if-possible";
 import { Refusal } from "./refusal";
-import type { Slot } from "./slot";
-import { COLLECTION_KEYS, type StoredKey, slots } from "./slots";
+import { COLLECTION_KEYS, slotOf, slots } from "./slots";
 
 export type Action<Args extends unknown[], Result = void> = WritableAtom<null, Args, Result>;
 
@@ -22,28 +21,20 @@ export type Stores = {
     key: Key,
     isGone: (record: Collections[Key][number]) => boolean,
   ): void;
-  hasUnread(key: StoredKey): boolean;
 };
 
-function slotOf<Value>(key: StoredKey): Slot<Value> {
-  return slots[key] as Slot<unknown> as Slot<Value>;
-}
-
-/** Throws if a key cannot be read. */
-export function readAll(get: Getter, set: Setter): Collections {
+/** Reads every key again, and throws if one cannot be read. */
+export function readAll(get: Getter, set: Setter): void {
   for (const slot of Object.values(slots)) slot.readLatest(get, set);
-  const collections = COLLECTION_KEYS.map((key) => [key, get<unknown>(current[key])]);
-  return Object.fromEntries(collections) as Collections;
 }
 
 /** The version is written last, so after a stop or a failure the migration simply runs again. */
 function storeMigration(get: Getter, set: Setter): void {
   if (slots.formatVersion.readLatest(get, set) >= FORMAT_VERSION) return;
-  const migrated = readAll(get, set);
-  for (const key of COLLECTION_KEYS) {
-    const slot = slotOf(key);
-    if (migrated[key] !== get(slot.valueAtom)) slot.write(get, set, migrated[key]);
-  }
+  readAll(get, set);
+  const values = COLLECTION_KEYS.map((key) => [slotOf(key), get<unknown>(migrated[key])] as const);
+  for (const [slot, value] of values)
+    if (value !== get(slot.valueAtom)) slot.write(get, set, value);
   slots.formatVersion.write(get, set, FORMAT_VERSION);
 }
 
@@ -56,7 +47,9 @@ export function writeAction<Args extends unknown[], Result>(
       throw new Refusal({ reason: "newer-format" });
     const stores: Stores = {
       read: (key) => {
-        slots[key].readLatest(get, set);
+        const known = get<unknown>(slots[key].valueAtom);
+        // Another tab has saved, and what screens see of one key can depend on the others.
+        if (slots[key].readLatest(get, set) !== known) set(reloadStoredAtom);
         return get(current[key]);
       },
       update: (key, change) => {
@@ -71,7 +64,6 @@ export function writeAction<Args extends unknown[], Result>(
         const kept = get(slot.valueAtom).filter(({ id }) => !ids.has(id));
         slot.write(get, set, kept);
       },
-      hasUnread: (key) => get(slots[key].unreadAtom).length > 0,
     };
     return run(stores, ...args);
   });

@@ -15,7 +15,7 @@ const DraftContext = createContext(NEW_BILL);
 export function DraftScope({ children }: { children: ReactNode }): ReactNode {
   const which = draftAtomsFor(useLocalSearchParams<{ bill?: string }>().bill);
   const bill = useAtomValue(which.billAtom);
-  if (which.billId && !bill) return <MissingRecord title={t`This bill is gone`} />;
+  if (which.billId && !bill) return <MissingRecord of="calculations" />;
   return (
     <DraftContext key={which.billId} value={which}>
       {children}

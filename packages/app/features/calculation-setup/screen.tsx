@@ -1,11 +1,13 @@
 import { t } from "@lingui/core/macro";
 import { startOverAtom } from "@splitter/app/atoms/draft-actions";
+import { concernsOfDraft } from "@splitter/app/atoms/stored/damage";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { trySaving } from "@splitter/app/feedback/try-saving";
 import { useDerived } from "@splitter/app/hooks/use-derived";
+import { idsOf } from "@splitter/core";
 import { Button, FormScroll, Page, usePrompt } from "@splitter/ui";
 import { router } from "expo-router";
-import { atom, useSetAtom } from "jotai";
+import { atom, useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { CalculateFooter } from "./calculate-footer";
 import { DraftScope, useDraft, useSubtitle } from "./draft-scope";
@@ -32,13 +34,19 @@ function SetupPage(): ReactNode {
       headerActions={<StartOverButton />}
     >
       <FormScroll footer={<CalculateFooter newNameAtom={newNameAtom} />}>
-        <StorageNotice />
+        <DraftNotice />
         <PaymentsSection />
         <RecentDishes />
         <ParticipantsSection newNameAtom={newNameAtom} />
       </FormScroll>
     </Page>
   );
+}
+
+function DraftNotice(): ReactNode {
+  const { dishes, bill } = useAtomValue(useDraft().dataAtom);
+  const concerns = concernsOfDraft(idsOf(dishes), bill?.standing);
+  return <StorageNotice concerns={{ ...concerns, participants: true, settings: true }} />;
 }
 
 function StartOverButton(): ReactNode {

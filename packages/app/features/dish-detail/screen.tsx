@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { dishByIdAtom } from "@splitter/app/atoms/dishes";
 import { rowsOfDishAtom } from "@splitter/app/atoms/ingredients";
+import { mayBelongTo } from "@splitter/app/atoms/stored/damage";
 import { EmptyList } from "@splitter/app/components/empty-list";
 import { MissingRecord } from "@splitter/app/components/missing-record";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
@@ -39,7 +40,7 @@ function DishDetail({ id }: { id: string }): ReactNode {
   const dish = useAtomValue(dishByIdAtom).get(id);
   const rows = useAtomValue(rowsOfDishAtom)(id);
   const deleteDish = useDeleteDish();
-  if (!dish) return <MissingRecord title={t`This dish is gone`} />;
+  if (!dish) return <MissingRecord of="dishes" />;
 
   return (
     <Page
@@ -73,7 +74,12 @@ function DishDetail({ id }: { id: string }): ReactNode {
         renderItem={({ item }) => <IngredientRow row={item} />}
         ListHeaderComponent={
           <View className="gap-4 pb-2">
-            <StorageNotice />
+            <StorageNotice
+              concerns={{
+                ingredients: mayBelongTo("dishId", [id]),
+                dishes: mayBelongTo("id", [id]),
+              }}
+            />
             {rows.length > 0 && (
               <>
                 <TotalsCard rows={rows} date={dish.date} />

@@ -19,7 +19,7 @@ import { dishFormSchema } from "./form-schema";
 export function DishEditScreen(): ReactNode {
   const { id, date } = useLocalSearchParams<{ id?: string; date?: string }>();
   const dish = useAtomValue(dishByIdAtom).get(id ?? "");
-  if (id !== undefined && !dish) return <MissingRecord title={t`This dish is gone`} />;
+  if (id !== undefined && !dish) return <MissingRecord of="dishes" />;
   return <DishForm key={id} dish={dish} firstDate={dish?.date ?? date ?? today()} />;
 }
 

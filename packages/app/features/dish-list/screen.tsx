@@ -21,7 +21,7 @@ import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { DeleteOffer } from "./held-dish";
-import { SearchableDishes } from "./searchable-dishes";
+import { CONCERNS, SearchableDishes } from "./searchable-dishes";
 
 function addDish(): void {
   router.navigate(links.newDish);
@@ -63,7 +63,7 @@ export function DishListScreen(): ReactNode {
     >
       {isEmpty ? (
         <ScrollView contentContainerClassName="grow justify-center px-4">
-          <StorageNotice />
+          <StorageNotice concerns={CONCERNS} className="mb-2" />
           <EmptyState
             icon={PotIcon}
             title={t`No dishes yet`}

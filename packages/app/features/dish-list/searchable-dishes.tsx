@@ -1,4 +1,5 @@
 import { dishesAtom } from "@splitter/app/atoms/dishes";
+import type { Concerns } from "@splitter/app/atoms/stored/damage";
 import { DayList, type DayRow, underDays } from "@splitter/app/components/day-list";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { searchDishes } from "@splitter/core";
@@ -8,6 +9,14 @@ import { type ReactNode, useRef, useState } from "react";
 import { DayHeading } from "./day-heading";
 import { DishRow } from "./dish-row";
 import { RevealNewDish } from "./reveal-new-dish";
+
+export const CONCERNS: Concerns = {
+  participants: true,
+  dishes: true,
+  ingredients: true,
+  payments: true,
+  formatVersion: true,
+};
 
 export function SearchableDishes(): ReactNode {
   const [query, setQuery] = useState("");
@@ -24,7 +33,7 @@ export function SearchableDishes(): ReactNode {
         renderRow={({ date, dish }) =>
           dish ? <DishRow dish={dish} /> : <DayHeading date={date} />
         }
-        ListHeaderComponent={<StorageNotice className="mb-4" />}
+        ListHeaderComponent={<StorageNotice concerns={CONCERNS} className="mb-4" />}
       />
     </>
   );

@@ -27,7 +27,9 @@ export function HistoryScreen(): ReactNode {
         data={searchBills(bills, query)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <HistoryRow bill={item} />}
-        ListHeaderComponent={<StorageNotice className="mb-4" />}
+        ListHeaderComponent={
+          <StorageNotice concerns={{ calculations: true, payments: true }} className="mb-4" />
+        }
         ListEmptyComponent={
           <EmptyList
             of="calculations"

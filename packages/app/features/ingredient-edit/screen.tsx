@@ -1,4 +1,3 @@
-import { t } from "@lingui/core/macro";
 import { dishByIdAtom } from "@splitter/app/atoms/dishes";
 import { ingredientsAtom, purchaseBookAtom } from "@splitter/app/atoms/ingredients";
 import { newId } from "@splitter/app/atoms/new-id";
@@ -39,8 +38,7 @@ function OpenedForm(params: Params): ReactNode {
     const form = openForm(store.get, params);
     return form && createEditor(store, form);
   });
-  if (!editor)
-    return <MissingRecord title={params.id ? t`This ingredient is gone` : t`This dish is gone`} />;
+  if (!editor) return <MissingRecord of={params.id ? "ingredients" : "dishes"} />;
   return (
     <EditorContext value={editor}>
       <IngredientPage

@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
-import { deleteParticipantAtom, whyNotDeletableAtom } from "@splitter/app/atoms/participants";
-import { trySaving } from "@splitter/app/feedback/try-saving";
+import { dishesAtom } from "@splitter/app/atoms/dishes";
+import { ingredientsAtom } from "@splitter/app/atoms/ingredients";
+import { deleteParticipantAtom, whyNotDeletable } from "@splitter/app/atoms/participants";
 import { useConfirmDelete } from "@splitter/app/feedback/use-confirm-delete";
 import { describeWriteProblem } from "@splitter/app/wording/write-problems";
 import type { NamedParticipant } from "@splitter/core";
@@ -20,7 +21,7 @@ export function ParticipantRow({ participant, onRename }: ParticipantRowProps): 
   const { name } = participant;
 
   function askToDelete(): void {
-    const problem = store.set(whyNotDeletableAtom, participant);
+    const problem = whyNotDeletable(participant, store.get(dishesAtom), store.get(ingredientsAtom));
     if (problem)
       explain({ title: t`Can't delete ${name}`, message: describeWriteProblem(problem) });
     else {
@@ -48,7 +49,7 @@ export function ParticipantRow({ participant, onRename }: ParticipantRowProps): 
         iconOnly
         variant="ghost"
         color="subtle"
-        onPress={() => trySaving(askToDelete)}
+        onPress={askToDelete}
       />
     </Card>
   );

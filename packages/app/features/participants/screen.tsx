@@ -86,7 +86,7 @@ export function ParticipantsScreen(): ReactNode {
         data={roster}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ParticipantRow participant={item} onRename={rename} />}
-        ListHeaderComponent={<StorageNotice className="mb-4" />}
+        ListHeaderComponent={<StorageNotice concerns={{ participants: true }} className="mb-4" />}
         ListEmptyComponent={
           <EmptyList
             of="participants"

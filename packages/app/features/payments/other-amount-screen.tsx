@@ -33,7 +33,7 @@ const paymentFormSchema = z.pipe(
 export function OtherAmountScreen(): ReactNode {
   const { bill: id = "" } = useLocalSearchParams<{ bill?: string }>();
   const bill = useAtomValue(billByIdAtom).get(id);
-  return bill ? <PaymentForm bill={bill} /> : <MissingRecord title={t`This bill is gone`} />;
+  return bill ? <PaymentForm bill={bill} /> : <MissingRecord of="calculations" />;
 }
 
 function PaymentForm({ bill }: { bill: Bill }): ReactNode {

@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { addPaymentAtom, billByIdAtom, undoPaymentAtom } from "@splitter/app/atoms/bills";
+import { concernsOfBill } from "@splitter/app/atoms/stored/damage";
 import { MissingRecord } from "@splitter/app/components/missing-record";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { trySaving } from "@splitter/app/feedback/try-saving";
@@ -27,7 +28,7 @@ import { View } from "react-native";
 export function PaymentsScreen(): ReactNode {
   const { bill: id = "" } = useLocalSearchParams<{ bill?: string }>();
   const bill = useAtomValue(billByIdAtom).get(id);
-  if (!bill) return <MissingRecord title={t`This bill is gone`} />;
+  if (!bill) return <MissingRecord of="calculations" />;
   return (
     <Page
       title={t`Payments`}
@@ -45,7 +46,7 @@ export function PaymentsScreen(): ReactNode {
           />
         }
       >
-        <StorageNotice />
+        <StorageNotice concerns={concernsOfBill(bill.standing)} />
         <StillOwed bill={bill} />
         <AlreadyPaid bill={bill} />
       </FormScroll>

@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { dishStateAtom } from "@splitter/app/atoms/dishes";
+import { concernsOfBill, concernsOfDraft } from "@splitter/app/atoms/stored/damage";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { photos } from "@splitter/app/device/photos";
 import { showSuccess } from "@splitter/app/feedback/toast";
@@ -33,7 +34,10 @@ export function ResultPage({ result: unmarked, bill, save }: ResultPageProps): R
   const stateOf = useAtomValue(dishStateAtom);
   const result = withMarkedDishes(unmarked, stateOf);
   const standingBill = save || result.replacedBy ? undefined : bill;
-  const whenComplete = useWhenComplete();
+  const concerns = save
+    ? concernsOfDraft(result.calculation.dishIds, bill?.standing)
+    : { ...(standingBill && concernsOfBill(standingBill.standing)) };
+  const whenComplete = useWhenComplete(concerns);
   const [wasSent, setWasSent] = useState(false);
   const { send, busyWith, sheet, problem } = useSending(whenComplete, () => {
     setWasSent(true);
@@ -69,7 +73,7 @@ export function ResultPage({ result: unmarked, bill, save }: ResultPageProps): R
               heightAboveTransfers.current = nativeEvent.layout.height;
             }}
           >
-            <StorageNotice />
+            <StorageNotice concerns={concerns} />
             {result.replacedBy && <Notice message={t`A later correction replaces this result.`} />}
             {standingBill && <OutOfDateNotice bill={standingBill} />}
             <Summary

@@ -25,7 +25,7 @@ export function ResultScreen(): ReactNode {
   const otherBillOf = useAtomValue(which.otherBillAtom);
 
   if (saved && bill) return <ResultPage result={savedResult(bill, saved)} bill={bill} />;
-  if (id !== undefined) return <MissingRecord title={t`This calculation is gone`} />;
+  if (id !== undefined) return <MissingRecord of="calculations" />;
   if (unsaved.ok && !unsaved.value.dishIds.some(otherBillOf))
     return <ResultPage result={unsavedResult(unsaved.value, bill)} bill={bill} save={save} />;
   return (

@@ -1,14 +1,20 @@
 import { t } from "@lingui/core/macro";
-import { damagesAtom, isNewerFormatAtom } from "@splitter/app/atoms/stored/damage";
+import {
+  type Concerns,
+  damagesAmong,
+  damagesAtom,
+  isNewerFormatAtom,
+} from "@splitter/app/atoms/stored/damage";
 import { usePrompt } from "@splitter/ui";
 import { useStore } from "jotai";
 
 /** Runs something that passes a bill on, after asking if data may be missing from it. */
-export function useWhenComplete(): (passOn: () => void) => void {
+export function useWhenComplete(concerns: Concerns): (passOn: () => void) => void {
   const store = useStore();
   const ask = usePrompt();
   return (passOn) => {
-    if (store.get(damagesAtom).length === 0 && !store.get(isNewerFormatAtom)) return passOn();
+    const damages = damagesAmong(store.get(damagesAtom), concerns);
+    if (damages.length === 0 && !store.get(isNewerFormatAtom)) return passOn();
     ask({
       title: t`This bill may be incomplete`,
       message: t`Some data could not be read and is left out, so these amounts may be wrong.`,

@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
-import { makeBackupAtom } from "@splitter/app/atoms/backup";
+import { makeBackup } from "@splitter/app/atoms/backup";
 import { discardUnreadAtom, hasUnreadAtom } from "@splitter/app/atoms/stored/damage";
+import { reloadStoredAtom } from "@splitter/app/atoms/stored/write-action";
 import { RestoreButton } from "@splitter/app/components/restore-button";
 import { files } from "@splitter/app/device/files";
 import { showFailure } from "@splitter/app/feedback/toast";
@@ -21,10 +22,8 @@ export function BackupCard(): ReactNode {
 
   async function backUp(): Promise<void> {
     await nextPaint();
-    await files.give(
-      `cost-splitter-backup-${today()}.json`,
-      formatBackup(store.set(makeBackupAtom)),
-    );
+    store.set(reloadStoredAtom);
+    await files.give(`cost-splitter-backup-${today()}.json`, formatBackup(makeBackup(store.get)));
     setIsBackedUp(true);
   }
 

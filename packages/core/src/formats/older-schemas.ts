@@ -31,7 +31,11 @@ const setupSchema = z.object({
   party: z.optional(z.object({ savedId: z.optional(text), isFinished: z.boolean() })),
 });
 
-export const olderSettingsSchema = z.extend(settingsSchema, { setup: z.optional(setupSchema) });
+export const olderSettingsSchema = z.extend(settingsSchema, {
+  setup: z.optional(setupSchema),
+  /** Counts of dismissed texts. They could hide later damage, so they are not carried over. */
+  dismissedUnread: z.optional(z.record(text, z.int())),
+});
 
 export type OlderCalculation = z.infer<typeof olderCalculationSchema>;
 export type OlderSetup = z.infer<typeof setupSchema>;

@@ -84,8 +84,8 @@ function findCorrected(
 }
 
 function settingsFrom(data: OlderCollections, calculations: readonly Calculation[]): Settings {
-  const { setup, ...settings } = data.settings;
-  if (!setup) return data.settings;
+  const { setup, dismissedUnread, ...settings } = data.settings;
+  if (!setup) return dismissedUnread ? settings : data.settings;
   if (setup.party?.isFinished) return settings;
   const draft = draftFrom(setup, data);
   const corrected = findCorrected(setup, data, calculations);
