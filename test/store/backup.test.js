@@ -78,6 +78,12 @@ test.each([
   ["not-a-backup", "null"],
   ["not-utf-8", Buffer.from(`\ufeff${FILE}`, "utf16le").toString()],
   ["cut-short", FILE.slice(0, -1)],
+  [
+    "cut-short",
+    Buffer.from(FILE.slice(0, FILE.indexOf("餃") + 1))
+      .subarray(0, -1)
+      .toString(),
+  ],
   ["newer-format", changed({ formatVersion: 4, dishes: {} })],
   ["bad-records", changed({ ingredients: undefined })],
   ["bad-records", changed({ dishes: [version1.dishes[0], version1.dishes[0]] })],
@@ -85,6 +91,18 @@ test.each([
 ])("a file is refused as %s", (reason, text) => {
   expect(parseBackup(text)).toEqual({ ok: false, reason });
 });
+
+test.each(["participants", "dishes"])(
+  "rows whose %s are missing are refused by name, unless the app did that",
+  (key) => {
+    const lacking = { [key]: version1[key].slice(1) };
+    expect(parseBackup(changed(lacking)).rows[0].name).toBe("豚ひき肉");
+    expect(parseBackup(changed({ ...lacking, unread: { [key]: ["{oops"] } })).ok).toBe(true);
+    // Release 1.1.0 backed such a store up as it was.
+    expect(parseBackup(changed({ ...version1, ...lacking, formatVersion: 2 })).ok).toBe(true);
+    expect(parseBackup(backUp(storageWith({ ...version1, ...lacking }))).ok).toBe(true);
+  },
+);
 
 describe("500 dishes of 50 rows", () => {
   const full = (seed) =>

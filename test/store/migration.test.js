@@ -24,9 +24,10 @@ function named(file) {
 }
 
 test.each(fixturesOf("backup"))("%s restores the store that it was made from", (file) => {
-  const store = start(storageWith({}));
-  store.set(restoreBackupAtom, parseBackup(read(file)).value);
   const origin = JSON.parse(read(file.replace("backup", "store")));
+  const { language } = origin.settings;
+  const store = start(storageWith({ settings: { lastRoundingUnit: 1, language } }));
+  store.set(restoreBackupAtom, parseBackup(read(file)).value);
   expect(dataIn(store)).toEqual(dataIn(start(storageWith(origin))));
 });
 

@@ -1,6 +1,6 @@
 import "../global.css";
 import { AppProviders } from "@splitter/app/provider";
-import { InLanguage } from "@splitter/app/provider/language";
+import { FreshScreen } from "@splitter/app/provider/fresh-screen";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -14,7 +14,7 @@ export default function AppLayout(): ReactNode {
     <AppProviders>
       <Stack
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <InLanguage>{children}</InLanguage>}
+        screenLayout={({ children }) => <FreshScreen>{children}</FreshScreen>}
       />
     </AppProviders>
   );

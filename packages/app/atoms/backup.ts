@@ -1,5 +1,5 @@
 import { type Backup, FORMAT_VERSION } from "@splitter/core";
-import { atom, type Getter } from "jotai";
+import { atom, type Getter, type PrimitiveAtom } from "jotai";
 import { dishByIdAtom } from "./dishes";
 import { unstoredDraftsAtom } from "./drafts";
 import { current } from "./stored/current";
@@ -33,12 +33,18 @@ export function makeBackup(get: Getter): Backup {
   };
 }
 
+/** Screens start afresh when this changes, since what they held was about the old data. */
+export const restoreCountAtom: PrimitiveAtom<number> = atom(0);
+
+/** The language is this phone's own choice, and stays. */
 export const restoreBackupAtom: Action<[Backup]> = atom(null, (get, set, backup) => {
   if (get(isNewerFormatAtom)) throw new Refusal({ reason: "newer-format" });
   const storage = get(storageAtom);
+  const { language } = get(current.settings);
+  const restored = { ...backup, settings: { ...backup.settings, language } };
   const texts = new Map<string, string | undefined>();
   for (const key of STORED_KEYS) {
-    texts.set(key, JSON.stringify(backup[key]));
+    texts.set(key, JSON.stringify(restored[key]));
     const unread = backup.unread[key] ?? [];
     const count = Math.max(unread.length, readAside(committed(storage), key).length);
     for (let index = 0; index < count; index += 1) texts.set(asideKey(key, index), unread[index]);
@@ -46,4 +52,5 @@ export const restoreBackupAtom: Action<[Backup]> = atom(null, (get, set, backup)
   replaceAll(storage, texts);
   set(unstoredDraftsAtom, undefined);
   set(reloadStoredAtom);
+  set(restoreCountAtom, (count) => count + 1);
 });

@@ -6,8 +6,9 @@ import { ingredientsAtom } from "@splitter/app/atoms/ingredients";
 import { rosterAtom } from "@splitter/app/atoms/participants";
 import { hasUnreadAtom } from "@splitter/app/atoms/stored/damage";
 import { files } from "@splitter/app/device/files";
+import { isStoreFull } from "@splitter/app/device/storage/types";
 import { showFailure, showSuccess } from "@splitter/app/feedback/toast";
-import { trySaving } from "@splitter/app/feedback/try-saving";
+import { showWriteFailure } from "@splitter/app/feedback/try-saving";
 import { nextPaint } from "@splitter/app/hooks/next-paint";
 import { useSingleFlight } from "@splitter/app/hooks/use-single-flight";
 import { describeBackupProblem, describeRestore } from "@splitter/app/wording/backup";
@@ -24,10 +25,16 @@ export function RestoreButton(look: Omit<ButtonProps, "onPress">): ReactNode {
 
   async function restore(backup: Backup): Promise<void> {
     await nextPaint();
-    if (!trySaving(() => store.set(restoreBackupAtom, backup))) return;
-    // The backup may have brought another language.
-    await nextPaint();
-    showSuccess(t`Backup restored`);
+    try {
+      store.set(restoreBackupAtom, backup);
+      showSuccess(t`Backup restored`);
+    } catch (error) {
+      if (!isStoreFull(error)) return showWriteFailure(error);
+      ask({
+        title: t`Can't restore this file`,
+        message: t`It is too large for this browser. Nothing was changed.`,
+      });
+    }
   }
 
   async function chooseFile(): Promise<void> {
@@ -46,7 +53,7 @@ export function RestoreButton(look: Omit<ButtonProps, "onPress">): ReactNode {
     };
     ask({
       title: t`Restore this backup?`,
-      message: describeRestore(backup.value, current, store.get(hasUnreadAtom)),
+      ...describeRestore(backup.value, current, store.get(hasUnreadAtom)),
       answers: [
         {
           label: t`Restore`,

@@ -4,6 +4,14 @@ import { isStoreFull } from "@splitter/app/device/storage/types";
 import { describeWriteProblem } from "@splitter/app/wording/write-problems";
 import { hideToast, showFailure } from "./toast";
 
+export function showWriteFailure(error: unknown, showRefusal?: (message: string) => void): void {
+  if (!(error instanceof Refusal)) {
+    const advice = t`Storage is full. Back up, then delete old data.`;
+    showFailure(t`Couldn't save, try again`, error, isStoreFull(error) ? advice : undefined);
+  } else if (showRefusal) showRefusal(describeWriteProblem(error.problem));
+  else showFailure(describeWriteProblem(error.problem), error);
+}
+
 /** Runs a write, tells the user if it failed, and returns whether it went through. */
 export function trySaving(write: () => void, showRefusal?: (message: string) => void): boolean {
   try {
@@ -11,11 +19,7 @@ export function trySaving(write: () => void, showRefusal?: (message: string) => 
     hideToast();
     return true;
   } catch (error) {
-    if (!(error instanceof Refusal)) {
-      const advice = t`Storage is full. Back up in Settings, then delete old dishes or unreadable data.`;
-      showFailure(t`Couldn't save, try again`, error, isStoreFull(error) ? advice : undefined);
-    } else if (showRefusal) showRefusal(describeWriteProblem(error.problem));
-    else showFailure(describeWriteProblem(error.problem), error);
+    showWriteFailure(error, showRefusal);
     return false;
   }
 }

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { I18nProvider, useLingui } from "@lingui/react";
+import { I18nProvider } from "@lingui/react";
 import { languageChoiceAtom } from "@splitter/app/atoms/settings";
 import { messages as en } from "@splitter/app/locales/en.po";
 import { messages as ja } from "@splitter/app/locales/ja.po";
@@ -7,7 +7,7 @@ import { LANGUAGES } from "@splitter/core";
 import { i18n } from "@splitter/ui";
 import { useLocales } from "expo-localization";
 import { useAtomValue } from "jotai";
-import { Fragment, type ReactNode, useLayoutEffect, useState } from "react";
+import { type ReactNode, useLayoutEffect, useState } from "react";
 import { labelPage } from "./page-label";
 
 type Children = { children: ReactNode };
@@ -30,9 +30,4 @@ export function LanguageProvider({ children }: Children): ReactNode {
   }, [language]);
 
   return <I18nProvider i18n={i18n}>{children}</I18nProvider>;
-}
-
-/** Draws a screen afresh when the language changes, since its translated text is memoised. */
-export function InLanguage({ children }: Children): ReactNode {
-  return <Fragment key={useLingui().i18n.locale}>{children}</Fragment>;
 }

@@ -4,12 +4,27 @@ import {
   type BackupProblem,
   type Collections,
   MAX_BACKUP_MEGABYTES,
+  strayRowsIn,
 } from "@splitter/core";
-import { countDishes, countIngredients, countParticipants, formatTime, joinFacts } from "./formats";
+import type { Question } from "@splitter/ui";
+import {
+  countDishes,
+  countIngredients,
+  countParticipants,
+  formatNames,
+  formatTime,
+  joinFacts,
+} from "./formats";
+
+const NAMED_ROWS = 3;
 
 type Lists = Omit<Collections, "settings" | "payments">;
 
-export function describeBackupProblem({ reason }: BackupProblem): string {
+export function describeBackupProblem(problem: BackupProblem): string {
+  if (problem.reason === "stray-rows") {
+    const names = formatNames(problem.rows, NAMED_ROWS);
+    return t`It lacks the buyer or the dish of ${names}. Nothing was changed.`;
+  }
   return {
     "too-large": t`It is over ${MAX_BACKUP_MEGABYTES} MB, which is too large for a backup. Nothing was changed.`,
     empty: t`The file is empty. Nothing was changed.`,
@@ -18,7 +33,7 @@ export function describeBackupProblem({ reason }: BackupProblem): string {
     "cut-short": t`The file is cut short or damaged. Nothing was changed.`,
     "newer-format": t`It was made by a newer version of the app. Update the app, then try again. Nothing was changed.`,
     "bad-records": t`Some records in it are missing or damaged. Nothing was changed.`,
-  }[reason];
+  }[problem.reason];
 }
 
 function describeContents({ dishes, ingredients, participants, calculations }: Lists): string {
@@ -30,12 +45,25 @@ function describeContents({ dishes, ingredients, participants, calculations }: L
   ].join("\n");
 }
 
-export function describeRestore(backup: Backup, current: Lists, hasUnread: boolean): string {
+export function describeRestore(
+  backup: Backup,
+  current: Lists,
+  hasUnread: boolean,
+): Pick<Question, "message" | "warning"> {
   const time = formatTime(backup.savedAt);
-  const replaced =
-    hasUnread || Object.values(current).some(({ length }) => length > 0)
-      ? [t`It replaces everything on this device:`, describeContents(current)]
-      : [t`There is nothing on this device to replace.`];
-  if (hasUnread) replaced.push(t`Data that could not be read is replaced too.`);
-  return [t`The backup of ${time} holds:`, describeContents(backup), "", ...replaced].join("\n");
+  const names = formatNames(strayRowsIn(backup), NAMED_ROWS);
+  const hasData = hasUnread || Object.values(current).some(({ length }) => length > 0);
+  const lines = [t`The backup of ${time} holds:`, describeContents(backup)];
+  if (names !== "") lines.push(t`It lacks the buyer or the dish of ${names}.`);
+  lines.push(
+    "",
+    ...(hasData
+      ? [t`This device holds:`, describeContents(current)]
+      : [t`There is nothing on this device to replace.`]),
+  );
+  if (hasUnread) lines.push(t`Data that could not be read is replaced too.`);
+  return {
+    message: lines.join("\n"),
+    warning: hasData ? t`It replaces everything on this device.` : undefined,
+  };
 }

@@ -1,10 +1,12 @@
 import * as z from "zod/mini";
 import { FORMAT_VERSION, migrate } from "./formats/migrate";
 import { olderCalculationSchema, olderSettingsSchema } from "./formats/older-schemas";
+import { idsOf } from "./ids";
 import {
   type Collections,
   calculationSchema,
   dishSchema,
+  type Ingredient,
   ingredientSchema,
   participantSchema,
   paymentSchema,
@@ -23,16 +25,29 @@ export type Backup = Collections & {
   unread: Record<string, readonly string[]>;
 };
 
-export type BackupProblem = {
-  reason:
-    | "too-large"
-    | "empty"
-    | "not-a-backup"
-    | "not-utf-8"
-    | "cut-short"
-    | "newer-format"
-    | "bad-records";
-};
+export type BackupProblem =
+  | {
+      reason:
+        | "too-large"
+        | "empty"
+        | "not-a-backup"
+        | "not-utf-8"
+        | "cut-short"
+        | "newer-format"
+        | "bad-records";
+    }
+  | { reason: "stray-rows"; rows: readonly Ingredient[] };
+
+/** Rows whose buyer or dish is missing, with no unreadable text to explain that. */
+export function strayRowsIn({ participants, dishes, ingredients, unread }: Backup): Ingredient[] {
+  const buyerIds = new Set(idsOf(participants));
+  const dishIds = new Set(idsOf(dishes));
+  return ingredients.filter(
+    ({ buyerId, dishId }) =>
+      !(buyerIds.has(buyerId) || unread.participants?.length) ||
+      !(dishIds.has(dishId) || unread.dishes?.length),
+  );
+}
 
 function listOf<Row extends { id: string }>(row: z.ZodMiniType<Row>): z.ZodMiniType<Row[]> {
   return z
@@ -71,7 +86,8 @@ export function parseBackup(text: string): Parsed<Backup, BackupProblem> {
   // Trimming also takes a byte-order mark off.
   const trimmed = text.trim();
   if (trimmed === "") return refuse("empty");
-  if (trimmed.includes("\ufffd")) {
+  // At the very end, it is a character that was cut in two.
+  if (/\ufffd[^\ufffd]/.test(trimmed)) {
     return refuse(trimmed.replace(/\0/g, "").includes(APP) ? "not-utf-8" : "not-a-backup");
   }
 
@@ -88,9 +104,13 @@ export function parseBackup(text: string): Parsed<Backup, BackupProblem> {
   const schema = header.formatVersion === FORMAT_VERSION ? backupSchema : olderBackupSchema;
   const backup = z.compile(schema).safeParse(file).data;
   if (!backup) return refuse("bad-records");
-  return accept({
+
+  const migrated = {
     ...backup,
     ...migrate(backup, backup.formatVersion),
     formatVersion: FORMAT_VERSION,
-  });
+  };
+  // Earlier versions of the app could write such rows themselves.
+  const rows = backup.formatVersion < 3 ? [] : strayRowsIn(migrated);
+  return rows.length > 0 ? refuse("stray-rows", { rows }) : accept(migrated);
 }

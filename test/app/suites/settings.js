@@ -1,8 +1,11 @@
+import { createMemoryStorage } from "@splitter/app/device/storage/memory";
 import { useLocales } from "expo-localization";
+import backup2 from "../../fixtures/backup-v2.json";
 import version1 from "../../fixtures/store-v1.json";
 import { storeOfSpending } from "../../party";
-import { button, choose, expectText, openApp, restartApp, tap, taps } from "../support/app";
-import { devices } from "../support/devices";
+import { sampleStore } from "../../sample-store";
+import { button, choose, expectText, openApp, restartApp, tap, taps, type } from "../support/app";
+import { devices, seed } from "../support/devices";
 
 const offer = (text, byteCount = text.length) =>
   devices.files.pick.mockResolvedValue({ byteCount, readText: async () => text });
@@ -25,7 +28,32 @@ test("a backup moves everything to a new phone, which asks first", async () => {
   expectText("Backup restored", "チキンカレー");
 
   await taps("Settings", "Restore");
-  expectText(/replaces everything on this device:\s+5 dishes/);
+  expectText(/This device holds:\s+5 dishes/, "It replaces everything on this device.");
+});
+
+test("a restore keeps this phone's language, and clears an old search", async () => {
+  await openApp("/settings", { ...version1, settings: { lastRoundingUnit: 1, language: "ja" } });
+  await tap("バックアップ");
+  const [name, text] = devices.files.give.mock.lastCall;
+  expect(name).toMatch(/^食材割り勘-バックアップ-/);
+  offer(text);
+
+  seed({
+    ...sampleStore({ dishCount: 20, rowsPerDish: 1, peopleCount: 1 }),
+    settings: { lastRoundingUnit: 1 },
+  });
+  await restartApp();
+  await type({ "Search dishes": "Dish 1" });
+  await taps("Settings", "Restore", "Restore", "Back");
+  expectText("Dishes", "チキンカレー");
+});
+
+test("a backup that does not fit says so", async () => {
+  devices.storage = createMemoryStorage(1000);
+  offer(JSON.stringify(backup2));
+  await openApp();
+  await taps("Restore a backup", "Restore");
+  expectText("It is too large for this browser. Nothing was changed.");
 });
 
 test("a file that is refused names the cause, and changes nothing", async () => {

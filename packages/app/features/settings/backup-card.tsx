@@ -23,7 +23,10 @@ export function BackupCard(): ReactNode {
   async function backUp(): Promise<void> {
     await nextPaint();
     store.set(reloadStoredAtom);
-    await files.give(`cost-splitter-backup-${today()}.json`, formatBackup(makeBackup(store.get)));
+    await files.give(
+      `${t`cost-splitter-backup-${{ date: today() }}`}.json`,
+      formatBackup(makeBackup(store.get)),
+    );
     setIsBackedUp(true);
   }
 
