@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { createMemoryStorage } from "@splitter/app/device/storage/memory";
 import { useLocales } from "expo-localization";
 import backup2 from "../../fixtures/backup-v2.json";
@@ -90,3 +91,18 @@ test("unreadable data can be deleted only once a backup holds it", async () => {
   expect(devices.files.give.mock.lastCall[1]).toContain("{oops");
   expectText("No saved calculations yet");
 });
+
+test.each([
+  ["fr-FR", "Dishes"],
+  ["ja-JP", "料理"],
+])(
+  "with the locales that Android adds for kanji, a phone set to %s shows %s",
+  async (own, title) => {
+    const plugin = readFileSync("apps/expo/plugins/with-japanese-glyphs.js", "utf8");
+    const added = [...plugin.matchAll(/\.plus\("(.*?)"\)/g)].map(([, tag]) => tag);
+    expect(added).toContain("ja-JP");
+    useLocales.mockReturnValue([own, ...added].map((tag) => ({ languageCode: tag.slice(0, 2) })));
+    await openApp();
+    expectText(title);
+  },
+);
