@@ -153,3 +153,20 @@ test("a failed save is spoken, and its cause is logged", async () => {
       within(screen.UNSAFE_getAllByProps({ "aria-live": "polite" })[0]).getByText(message),
     ).toBeOnTheScreen();
 });
+
+if (Platform.OS === "ios") {
+  test.each([
+    ["Ingredient", "fl", /Flour/, "Flour"],
+    ["Unit", "こ", "Save and add another", ""],
+  ])(
+    "a composition in %s that ends after a tap does not undo it",
+    async (label, text, name, left) => {
+      await openNewRow();
+      await type({ Ingredient: "Tofu", "Price paid": "100" });
+      await type({ [label]: text });
+      input(label).isComposing = true;
+      await tap(name);
+      expect([input(label).isComposing, input(label).text]).toEqual([false, left]);
+    },
+  );
+}

@@ -10,9 +10,18 @@ function createInput() {
     text: "",
     focus() {
       if (keyboard.focused === input) return;
-      keyboard.focused?.props.onBlur();
+      const left = keyboard.focused;
+      // RCTBackedTextInputDelegateAdapter.mm sends a pending change first, and both come later.
+      if (left?.isComposing) setTimeout(left.endComposition, 0, left.text);
+      else left?.props.onBlur();
       keyboard.focused = input;
       input.props.onFocus();
+    },
+    isFocused: () => keyboard.focused === input,
+    endComposition(text) {
+      input.isComposing = false;
+      input.props.onChangeText(text);
+      input.props.onBlur();
     },
     enter(text) {
       Object.assign(input, { text, selection: undefined });

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { type ReactNode, type Ref, useState } from "react";
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
 import { Platform, TextInput, type TextInputProps, View } from "react-native";
 import { KeyboardIcon } from "../icons";
 import { languageFont } from "../theme/language-font";
@@ -73,14 +73,17 @@ export function TextField({
   impliedValue = "",
   onChangeText,
   onFocus,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
   const { isSecondTap } = useDoubleTapGuard();
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
   const [isFocused, setIsFocused] = useState(false);
   const [showsLetters, setShowsLetters] = useState(false);
   const selects = selectsText ?? numeric;
-  const { textProps, noteTyped, endTyping } = useInputText(
+  const { textProps, isTyping, noteTyped, endTyping } = useInputText(
     isFocused ? value : value || impliedValue,
     selects && isFocused,
   );
@@ -103,6 +106,7 @@ export function TextField({
             </Text>
           )}
           <TextInput
+            ref={input}
             aria-label={label}
             {...ariaValidity(validity)}
             autoComplete="off"
@@ -115,6 +119,8 @@ export function TextField({
             {...inputProps}
             {...textProps}
             onChangeText={(text) => {
+              // iOS reports a composition as it loses the focus, after whatever the tap did.
+              if (Platform.OS === "ios" && !isTyping && !input.current?.isFocused()) return;
               noteTyped(text);
               onChangeText(text);
             }}

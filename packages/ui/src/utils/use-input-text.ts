@@ -7,6 +7,8 @@ type Typing = { before: string; text: string; look: string };
 
 type InputText = {
   textProps: Pick<TextInputProps, "value" | "defaultValue" | "selection">;
+  /** The input shows what the user typed, and not what the app has put there since. */
+  isTyping: boolean;
   noteTyped: (text: string) => void;
   endTyping: () => void;
 };
@@ -39,6 +41,7 @@ export function useInputText(value: string, selects: boolean): InputText {
   const text = typing && Platform.OS !== "web" ? { defaultValue: typing.before } : { value };
   return {
     textProps: { ...text, selection },
+    isTyping: typing !== undefined,
     noteTyped: (typed) => setTyping({ before: typing?.before ?? value, text: typed, look }),
     endTyping: () => setTyping(undefined),
   };
