@@ -6,6 +6,7 @@ import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardProvider,
+  KeyboardStickyView,
 } from "react-native-keyboard-controller";
 import { setUp, storeOf, storeOfSpending } from "../../party";
 import {
@@ -76,13 +77,12 @@ describe("a field shows what will be saved", () => {
 
 test("a form's buttons stay above the keyboard, and its fields scroll clear of both", async () => {
   await openNewRow();
-  const avoiding = within(screen.UNSAFE_getByType(KeyboardProvider))
-    .UNSAFE_getAllByType(KeyboardAvoidingView)
-    .at(-1);
-  expect(avoiding.props.behavior).toBe("padding");
-  expect(avoiding.props.enabled).not.toBe(false);
-  expect(within(avoiding).getByText("Save and add another")).toBeOnTheScreen();
-  const scrolling = within(avoiding).UNSAFE_getByType(KeyboardAwareScrollView);
+  const app = within(screen.UNSAFE_getByType(KeyboardProvider));
+  expect(within(app.UNSAFE_getByType(KeyboardStickyView)).getByText("Save")).toBeOnTheScreen();
+  // Inside one of these, it would make room for the keyboard a second time.
+  for (const avoiding of app.UNSAFE_getAllByType(KeyboardAvoidingView))
+    expect(within(avoiding).UNSAFE_queryByType(KeyboardAwareScrollView)).toBeNull();
+  const scrolling = app.UNSAFE_getByType(KeyboardAwareScrollView);
   expect(scrolling.props.bottomOffset).toBeGreaterThan(0);
   expect(within(scrolling).getByLabelText("Amount used")).toBeOnTheScreen();
 });

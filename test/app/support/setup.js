@@ -23,6 +23,7 @@ jest.mock("react-native/Libraries/Components/TextInput/TextInput", () => require
 jest.mock("react-native-keyboard-controller", () => ({
   KeyboardProvider: ({ children }) => children,
   KeyboardAvoidingView: ({ children }) => children,
+  KeyboardStickyView: ({ children }) => children,
   KeyboardAwareScrollView: ({ children }) => children,
 }));
 

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "../utils/keyboard";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "../utils/keyboard";
 import { PageFooter } from "./page";
 
 /** Enough for the rest of an input's frame and its error. */
@@ -11,6 +12,7 @@ type FormScrollProps = { footer: ReactNode; children: ReactNode };
 /** A form's body and footer. The field being typed in stays above both footer and keyboard. */
 export function FormScroll({ footer, children }: FormScrollProps): ReactNode {
   const [footerHeight, setFooterHeight] = useState(0);
+  const insets = useSafeAreaInsets();
   return (
     <>
       <KeyboardAwareScrollView
@@ -19,9 +21,11 @@ export function FormScroll({ footer, children }: FormScrollProps): ReactNode {
       >
         <View className="gap-4 px-4 pt-1 pb-4">{children}</View>
       </KeyboardAwareScrollView>
-      <PageFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
-        {footer}
-      </PageFooter>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <PageFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          {footer}
+        </PageFooter>
+      </KeyboardStickyView>
     </>
   );
 }

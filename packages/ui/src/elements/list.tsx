@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { type ReactNode, type Ref, useLayoutEffect, useRef } from "react";
 import { View, type ViewProps } from "react-native";
+import { KeyboardAvoidingView } from "../utils/keyboard";
 
 export type ListHandle<Item> = FlashListRef<Item>;
 export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<ListHandle<Item>> };
@@ -28,14 +29,17 @@ function Cell({ onLayout, ...props }: ViewProps): ReactNode {
 /** Rows are recycled, so they must keep no state of their own. */
 export function List<Item>(props: ListProps<Item>): ReactNode {
   return (
-    <FlashList
-      contentContainerStyle={PADDING}
-      drawDistance={200}
-      CellRendererComponent={Cell}
-      ItemSeparatorComponent={RowGap}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_ANCHORING}
-      {...props}
-    />
+    // Android is edge-to-edge, so there too the window does not shrink for the keyboard.
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+      <FlashList
+        contentContainerStyle={PADDING}
+        drawDistance={200}
+        CellRendererComponent={Cell}
+        ItemSeparatorComponent={RowGap}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_ANCHORING}
+        {...props}
+      />
+    </KeyboardAvoidingView>
   );
 }

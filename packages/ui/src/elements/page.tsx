@@ -4,7 +4,6 @@ import { useWindowDimensions, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BackIcon } from "../icons";
 import { PHONE_WIDTH } from "../theme/tokens";
-import { KeyboardAvoidingView } from "../utils/keyboard";
 import { mergeClasses } from "../utils/merge-classes";
 import { Button } from "./button";
 import { Caption, Heading, TextBlock } from "./text";
@@ -25,7 +24,7 @@ type PageProps = {
   children: ReactNode;
 };
 
-/** Every screen's frame: inside the safe area, above the keyboard, and no wider than a phone. */
+/** Every screen's frame: inside the safe area, and no wider than a phone. */
 export function Page({ title, subtitle, onBack, headerActions, children }: PageProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
@@ -34,28 +33,25 @@ export function Page({ title, subtitle, onBack, headerActions, children }: PageP
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
-      {/* Android is edge-to-edge, so there too the window does not shrink for the keyboard. */}
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="w-full max-w-phone flex-1 self-center">
-          <View className="min-h-16 flex-row flex-wrap content-center items-center px-2 pt-3 pb-2">
-            <TextBlock isLimited>
-              {onBack && (
-                <Button label={t`Back`} icon={BackIcon} iconOnly variant="ghost" onPress={onBack} />
-              )}
-              <View className={onBack ? "shrink grow basis-28 pr-1" : "max-w-full grow pl-2"}>
-                <Heading level={1} numberOfLines={2}>
-                  {title}
-                </Heading>
-                {subtitle !== undefined && <Caption numberOfLines={2}>{subtitle}</Caption>}
-              </View>
-              {headerActions && (
-                <View className="ml-auto shrink flex-row flex-wrap">{headerActions}</View>
-              )}
-            </TextBlock>
-          </View>
-          {children}
+      <View className="w-full max-w-phone flex-1 self-center">
+        <View className="min-h-16 flex-row flex-wrap content-center items-center px-2 pt-3 pb-2">
+          <TextBlock isLimited>
+            {onBack && (
+              <Button label={t`Back`} icon={BackIcon} iconOnly variant="ghost" onPress={onBack} />
+            )}
+            <View className={onBack ? "shrink grow basis-28 pr-1" : "max-w-full grow pl-2"}>
+              <Heading level={1} numberOfLines={2}>
+                {title}
+              </Heading>
+              {subtitle !== undefined && <Caption numberOfLines={2}>{subtitle}</Caption>}
+            </View>
+            {headerActions && (
+              <View className="ml-auto shrink flex-row flex-wrap">{headerActions}</View>
+            )}
+          </TextBlock>
         </View>
-      </KeyboardAvoidingView>
+        {children}
+      </View>
     </View>
   );
 }

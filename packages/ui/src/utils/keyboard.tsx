@@ -2,4 +2,5 @@ export {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardProvider,
+  KeyboardStickyView,
 } from "react-native-keyboard-controller";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { ScrollView, type ScrollViewProps } from "react-native";
 
 export { Fragment as KeyboardProvider } from "react";
-export { KeyboardAvoidingView } from "react-native";
+export { View as KeyboardAvoidingView, View as KeyboardStickyView } from "react-native";
 
 /** A browser leaves a focused input where it is, even half hidden or pushed out of view. */
 function reveal(): void {
