@@ -139,3 +139,17 @@ test("the store recovers from a bad checksum, and a failed removal throws", () =
   expect(() => mmkvStorage.remove("absent")).not.toThrow();
   expect(() => mmkvStorage.remove("stuck")).toThrow();
 });
+
+if (Platform.OS === "android") {
+  test("a backup is saved into the folder that is picked, and a cancel is no failure", async () => {
+    const { Directory, Paths } = require("expo-file-system");
+    const pick = jest.spyOn(Directory, "pickDirectoryAsync").mockResolvedValue(Paths.document);
+    expect(await files.saveToFolder("kept.json", '"餃子"')).toBe(true);
+    expect(new File(Paths.document, "kept.json").textSync()).toBe('"餃子"');
+
+    pick.mockRejectedValue({ code: "ERR_PICKER_CANCELLED" });
+    expect(await files.saveToFolder("kept.json", "")).toBe(false);
+    pick.mockRejectedValue(new Error("No access"));
+    await expect(files.saveToFolder("kept.json", "")).rejects.toThrow("No access");
+  });
+}

@@ -106,3 +106,12 @@ test.each([
     expectText(title);
   },
 );
+
+test("where a backup can be saved to Files, it is called saved only once it is", async () => {
+  devices.files.saveToFolder = jest.fn().mockResolvedValueOnce(false).mockResolvedValue(true);
+  await openApp("/settings", version1);
+  await taps("Back up", "Send to another app", "Back up", "Save to Files");
+  expectNoText("Backup saved");
+  await taps("Back up", "Save to Files");
+  expectText("Backup saved");
+});
