@@ -53,7 +53,10 @@ describe.each(["light", "dark"])("in %s", (scheme) => {
     const raise = () => button(`Raise ratio for ${name}`);
     expect(raise()).toHaveStyle({ minWidth: 44, minHeight: 44 });
     expect(field(`Ratio for ${name}`)).toHaveStyle({ width: 44, color: colors.foreground });
-    expect(field(`Ratio for ${name}`)).toHaveProp("textAlign", "center");
+    // On Android, a drag that starts on centred text would not scroll the form.
+    const ratio = field(`Ratio for ${name}`);
+    expect([ratio.props.textAlign, styleOf(ratio).textAlign]).toEqual([undefined, undefined]);
+    expect(styleOf(ratio).paddingLeft).toBeGreaterThan(15);
     fireEvent(raise(), "pressIn");
     expect(styleOf(raise()).opacity).toBeCloseTo(0.7);
     fireEvent(button("Calculate"), "pressIn");

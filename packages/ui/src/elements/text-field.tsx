@@ -1,9 +1,11 @@
 import { t } from "@lingui/core/macro";
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
-import { Platform, TextInput, type TextInputProps, View } from "react-native";
+import { Platform, TextInput, type TextInputProps, type TextStyle, View } from "react-native";
 import { KeyboardIcon } from "../icons";
 import { languageFont } from "../theme/language-font";
+import { useTextScale } from "../theme/text-scale";
 import { useTheme } from "../theme/theme-scope";
+import { TYPE_SCALE } from "../theme/tokens";
 import { focusWithoutCaret } from "../utils/focus";
 import { mergeClasses } from "../utils/merge-classes";
 import { useInputText } from "../utils/use-input-text";
@@ -15,11 +17,20 @@ import { Text } from "./text";
 /** Keypads with digits, "/", "-", "+" and "*". The plain number pads have none of the signs. */
 const KEYPAD = Platform.select({ ios: "numbers-and-punctuation", android: "phone-pad" } as const);
 
+const DIGITS_EMS = 2.75;
+
 const NUMERIC: TextInputProps = {
   keyboardType: KEYPAD,
   autoCorrect: false,
   autoCapitalize: "none",
 };
+
+/** Centres a short number by padding. Android takes any drag on centred text for its own scrolling. */
+function centred(text: string, textScale: number): TextStyle {
+  const em = TYPE_SCALE.base.fontSize * textScale;
+  const spare = [...text].reduce((left, sign) => left - (sign === "." ? 0.3 : 0.6), DIGITS_EMS);
+  return { width: DIGITS_EMS * em, paddingLeft: (Math.max(0, spare) * em) / 2 };
+}
 
 export type TextFieldProps = FieldProps &
   Pick<
@@ -77,6 +88,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
+  const textScale = useTextScale();
   const { isSecondTap } = useDoubleTapGuard();
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current as TextInput, []);
@@ -135,9 +147,13 @@ export function TextField({
             }}
             className={mergeClasses(
               "min-h-11 w-0 grow self-stretch px-3 py-1 font-sans text-[1rem]",
-              digitsWide && "w-[2.75rem] px-0 text-center font-semibold",
+              digitsWide && "px-0 font-semibold",
             )}
-            style={{ color: colors.foreground, ...languageFont() }}
+            style={{
+              color: colors.foreground,
+              ...languageFont(),
+              ...(digitsWide && centred(value, textScale)),
+            }}
           />
           {suffix !== undefined && suffix !== "" && (
             <Text color="subtle" numberOfLines={1} className="max-w-[40%] pr-3">
