@@ -1,4 +1,5 @@
 // What a phone does to inputs, taps and screen readers, which a browser does not show.
+import { Picker } from "@react-native-picker/picker";
 import { act, screen, within } from "@testing-library/react-native";
 import { useSyncExternalStore } from "react";
 import { AccessibilityInfo, Platform, useColorScheme } from "react-native";
@@ -11,6 +12,7 @@ import {
 import { setUp, storeOf, storeOfSpending } from "../../party";
 import {
   button,
+  choose,
   expectNoText,
   expectText,
   focusedLabel,
@@ -169,4 +171,14 @@ if (Platform.OS === "ios") {
       expect([input(label).isComposing, input(label).text]).toEqual([false, left]);
     },
   );
+}
+
+if (Platform.OS === "android") {
+  test("the focus moves on only once the buyer picker's dialog has gone", async () => {
+    await openNewRow();
+    await choose("Choose the buyer", "Someone new…");
+    expect(focusedLabel()).toBe("Ingredient");
+    act(() => screen.UNSAFE_getByType(Picker).props.onBlur());
+    expect(focusedLabel()).toBe("Buyer");
+  });
 }

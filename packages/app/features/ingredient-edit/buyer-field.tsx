@@ -16,7 +16,7 @@ import {
 import { router } from "expo-router";
 import { atom, useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 import { useEditor, useFormPart } from "./editor";
 import { RowTextField } from "./row-text-field";
 
@@ -41,11 +41,7 @@ export function BuyerField({ opensReceipt }: { opensReceipt: boolean }): ReactNo
     people,
     ({ id, name }) => ({ value: id, label: name }),
     known?.id ?? "",
-    (id) => {
-      setBuyer(people.find((person) => person.id === id)?.name ?? "");
-      // On iOS the wheel is still turning, and its sheet covers the fields.
-      if (Platform.OS !== "ios") editor.focusStart();
-    },
+    (id) => setBuyer(people.find((person) => person.id === id)?.name ?? ""),
     FIRST_BUYERS,
   );
 
@@ -73,6 +69,7 @@ export function BuyerField({ opensReceipt }: { opensReceipt: boolean }): ReactNo
               choices={[{ value: "", label: t`Someone new…` }, ...choices]}
               value={known?.id ?? ""}
               onChange={onChange}
+              onChosen={editor.focusStart}
             />
           )
         }

@@ -26,7 +26,13 @@ export function SelectControl(props: SelectControlProps): ReactNode {
         iconOnly={props.arrowOnly}
         onPress={() => setIsOpen(true)}
       />
-      <Modal transparent animationType="fade" visible={isOpen} onRequestClose={close}>
+      <Modal
+        transparent
+        animationType="fade"
+        visible={isOpen}
+        onRequestClose={close}
+        onDismiss={props.onChosen}
+      >
         <Tappable accessible={false} onPress={close} className="flex-1 bg-scrim" />
         <View className="bg-card px-4 pt-2" style={{ paddingBottom: insets.bottom }}>
           <View className="flex-row items-center justify-between">

@@ -29,7 +29,14 @@ export function SelectControl(props: SelectControlProps): ReactNode {
           : controlFrame(props)
       }
     >
-      <SelectOptions {...props} style={SELECT_CSS as TextStyle} />
+      <SelectOptions
+        {...props}
+        onChange={(value) => {
+          props.onChange(value);
+          props.onChosen?.();
+        }}
+        style={SELECT_CSS as TextStyle}
+      />
       <View className="pointer-events-none absolute right-3">
         <Icon glyph={ChevronDownIcon} color="subtle" />
       </View>

@@ -8,6 +8,8 @@ export type SelectControlProps = Validity & {
   choices: readonly Choice<string>[];
   value: string;
   onChange: (value: string) => void;
+  /** After a choice, once the picker has gone. Focus asked for any sooner may raise no keyboard. */
+  onChosen?: () => void;
   /** Only the arrow, to stand inside the frame of a field that shows the choice. */
   arrowOnly?: boolean;
 };
@@ -19,9 +21,11 @@ export function SelectOptions({
   value,
   onChange,
   errorId,
-  arrowOnly: _,
+  arrowOnly: _arrowOnly,
+  onChosen: _onChosen,
   ...look
-}: SelectControlProps & Pick<PickerProps, "style" | "itemStyle" | "dropdownIconColor">): ReactNode {
+}: SelectControlProps &
+  Pick<PickerProps, "style" | "itemStyle" | "dropdownIconColor" | "onBlur">): ReactNode {
   return (
     <Picker
       accessibilityLabel={label}
