@@ -1,7 +1,8 @@
 // A phone compiles classes to styles by other code than a browser does.
 import { PALETTES } from "@splitter/ui/src/theme/tokens";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { processColor, StyleSheet, useColorScheme } from "react-native";
+import { useLocales } from "expo-localization";
+import { Platform, processColor, StyleSheet, useColorScheme } from "react-native";
 import version1 from "../../fixtures/store-v1.json";
 import { partySetUp } from "../../party";
 import { button, field, openApp, tap } from "../support/app";
@@ -75,5 +76,26 @@ describe.each(["light", "dark"])("in %s", (scheme) => {
     expect(screen.getByTestId("picture", { hidden: true })).toHaveStyle({
       backgroundColor: PALETTES.light.background,
     });
+    // iOS captures a rounded border wrongly unless the view clips.
+    const styles = screen
+      .getByTestId("picture", { hidden: true })
+      .findAll(({ type }) => type === "View")
+      .map(styleOf);
+    expect(
+      styles.filter(
+        (style) => style.borderRadius && style.borderWidth && style.overflow !== "hidden",
+      ),
+    ).toEqual([]);
   });
 });
+
+if (Platform.OS === "ios") {
+  test("Hiragino has a line of one and a half times its size", async () => {
+    useLocales.mockReturnValue([{ languageCode: "ja" }]);
+    await openApp("/result", STORE);
+    const looks = screen.root.findAll(({ type }) => type === "Text").map(styleOf);
+    expect(
+      new Set(looks.map((look) => `${look.fontFamily} ${look.lineHeight / look.fontSize}`)),
+    ).toEqual(new Set(["Hiragino Sans 1.5"]));
+  });
+}

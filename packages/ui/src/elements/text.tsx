@@ -68,12 +68,12 @@ export function Text(own: TextProps): ReactNode {
       className={mergeClasses(textStyles({ size: step, strong }), className)}
       style={{
         color: colors[color],
-        ...languageFont(),
         ...(maxScale && limitedSize(TYPE_SCALE[step], maxScale)),
         // A browser's capture lays out tabular figures but draws proportional ones.
         ...(pictureScale
           ? { fontSize: fontSize * pictureScale, lineHeight: lineHeight * pictureScale }
           : tabular && TABULAR),
+        ...languageFont(fontSize * (pictureScale ?? 1)),
       }}
     />
   );
