@@ -181,4 +181,15 @@ if (Platform.OS === "android") {
     act(() => screen.UNSAFE_getByType(Picker).props.onBlur());
     expect(focusedLabel()).toBe("Buyer");
   });
+
+  test.each(["Price paid", "Percent off"])(
+    "%s has a way to the letters, for 半額",
+    async (label) => {
+      await openNewRow();
+      await tap("% off");
+      await type({ [label]: "3" });
+      await tap("Type letters");
+      expect(input(label).props.keyboardType).toBe("default");
+    },
+  );
 }

@@ -20,6 +20,7 @@ export function PriceField(): ReactNode {
           field="price"
           next="bought"
           numeric
+          takesLetters
           prefix="¥"
           note={<FinalPrice />}
           className="shrink grow basis-[10rem]"
@@ -29,6 +30,7 @@ export function PriceField(): ReactNode {
             field="percentOff"
             next="bought"
             numeric
+            takesLetters
             autoFocus={!openedWithIt}
             className="max-w-full basis-[7rem]"
           />

@@ -127,6 +127,7 @@ function ReceiptForm({ lines, openRowId }: { lines: Purchase[]; openRowId?: stri
         ref={input}
         label={t`Printed total`}
         numeric
+        takesLetters
         prefix="¥"
         enterKeyHint="done"
         value={text}
