@@ -79,6 +79,7 @@ test("a full store fails the save, and a retry works once there is room", async 
   });
   await expectSaveToFail(app);
   await expect(app.text(/^Storage is full\. Back up/)).toBeVisible();
+  await expect(app.text(/^Storage is full/)).toHaveCSS("color", "rgb(255, 255, 255)");
   await page.evaluate(() => localStorage.removeItem("filler"));
   await app.tap("Save");
   await expect(app.text("No ingredients yet")).toBeVisible();
@@ -126,7 +127,7 @@ for (const hearsOtherTab of [true, false]) {
   });
 }
 
-test("a toast stays clear of the notch and the header, and each failure shows one", async ({
+test("a toast stays between the notch and the content, and each failure shows one", async ({
   page,
   context,
   app,
@@ -141,11 +142,9 @@ test("a toast stays clear of the notch and the header, and each failure shows on
   });
   await expectSaveToFail(app);
   const toast = page.locator("[data-sonner-toast][data-removed=false]");
-  const back = await app.button("Back").boundingBox();
-  expect(back.y).toBeGreaterThanOrEqual(47);
-  await expect
-    .poll(async () => (await toast.boundingBox()).y)
-    .toBeGreaterThan(back.y + back.height);
+  await expect.poll(async () => (await toast.boundingBox()).y).toBe(47 + 8);
+  const { y, height } = await toast.boundingBox();
+  expect(y + height).toBeLessThanOrEqual((await app.text("Dish name").boundingBox()).y);
 
   await page.waitForFunction(() => document.querySelector("[data-removed=true]"));
   await page.keyboard.press("Enter");

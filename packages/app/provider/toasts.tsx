@@ -1,26 +1,29 @@
-import { HEADER_HEIGHT, useTheme } from "@splitter/ui";
+import { LIMITED_TEXT_SCALE, useTheme } from "@splitter/ui";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
 
 export { toast } from "sonner-native";
 
-/** Under the header, where the keyboard cannot cover a toast. */
+/** Over the header, clear of totals, main actions and the keyboard. Taps pass through to Back. */
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const { scheme } = useTheme();
-  const insets = useSafeAreaInsets();
   return (
     <GestureHandlerRootView>
       {children}
-      <Toaster
-        position="top-center"
-        theme={scheme}
-        duration={3000}
-        offset={insets.top + HEADER_HEIGHT}
-        // The overlay would keep VoiceOver from the screen beneath it.
-        fullWindowOverlay={false}
-      />
+      <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+        <Toaster
+          position="top-center"
+          theme={scheme}
+          invert
+          duration={3000}
+          maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
+          toastOptions={{ style: { minHeight: 52, paddingVertical: 4, borderRadius: 8 } }}
+          // The overlay would keep VoiceOver from the screen beneath it.
+          fullWindowOverlay={false}
+        />
+      </View>
     </GestureHandlerRootView>
   );
 }

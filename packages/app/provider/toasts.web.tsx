@@ -1,19 +1,20 @@
 import { useLingui } from "@lingui/react/macro";
-import { HEADER_HEIGHT, useTheme } from "@splitter/ui";
+import { LIMITED_TEXT_SCALE, useTheme } from "@splitter/ui";
 import type { CSSProperties, ReactNode } from "react";
 import { Toaster } from "sonner";
 
 export { toast } from "sonner";
 
-const UNDER_HEADER = { top: `calc(env(safe-area-inset-top) + ${HEADER_HEIGHT}px)` };
+const OVER_HEADER = { top: "calc(env(safe-area-inset-top) + 8px)", left: 8, right: 8 };
 const LOOK: CSSProperties = {
   fontFamily: "Inter, system-ui, sans-serif",
-  fontSize: "0.875rem",
+  fontSize: `min(0.8125rem, ${13 * LIMITED_TEXT_SCALE}px)`,
   fontWeight: 600,
   color: "var(--background)",
   background: "var(--foreground)",
   border: "none",
-  padding: "12px 16px",
+  minHeight: 52,
+  padding: "4px 12px",
   pointerEvents: "none",
 };
 
@@ -29,9 +30,9 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
         duration={3000}
         visibleToasts={1}
         customAriaLabel={t`Notifications`}
-        offset={UNDER_HEADER}
-        mobileOffset={UNDER_HEADER}
-        toastOptions={{ style: LOOK }}
+        offset={OVER_HEADER}
+        mobileOffset={OVER_HEADER}
+        toastOptions={{ style: LOOK, descriptionClassName: "!text-background" }}
       />
     </>
   );

@@ -30,6 +30,6 @@ export * from "./text/isolate";
 export * from "./theme/font-faces";
 export { useTextScale } from "./theme/text-scale";
 export * from "./theme/theme-scope";
-export { TYPE_SCALE } from "./theme/tokens";
+export { LIMITED_TEXT_SCALE, TYPE_SCALE } from "./theme/tokens";
 export { KeyboardProvider } from "./utils/keyboard";
 export * from "./utils/use-short-choices";

@@ -8,9 +8,6 @@ import { mergeClasses } from "../utils/merge-classes";
 import { Button } from "./button";
 import { Caption, Heading, TextBlock } from "./text";
 
-/** With a subtitle, at the usual text size. */
-export const HEADER_HEIGHT = 64;
-
 /** How wide a page's content is, inside its padding. */
 export function useContentWidth(): number {
   return Math.min(useWindowDimensions().width, PHONE_WIDTH) - 32;
