@@ -1,5 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
-import { partyStore } from "../test/party";
+import { partyStore, setUp } from "../test/party";
 import { expect, test } from "./support/app";
 import { findClipped } from "./support/clipping";
 import { hardStore } from "./support/hard-names";
@@ -13,6 +13,15 @@ function photographer(page) {
     count += 1;
     await page.screenshot({ path: test.info().outputPath(`${count}.png`), scale: "css" });
   };
+}
+
+async function shrinkScreen(page, textSize) {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.addInitScript((size) => {
+    document.addEventListener("readystatechange", () =>
+      document.documentElement.style.setProperty("font-size", size),
+    );
+  }, textSize);
 }
 
 for (const language of ["en", "ja"]) {
@@ -57,12 +66,7 @@ for (const language of ["en", "ja"]) {
         app,
       }) => {
         test.slow();
-        await page.setViewportSize({ width: 320, height: 568 });
-        await page.addInitScript((size) => {
-          document.addEventListener("readystatechange", () =>
-            document.documentElement.style.setProperty("font-size", size),
-          );
-        }, textSize);
+        await shrinkScreen(page, textSize);
         const photograph = photographer(page);
         await tour({ page, app, store: hardStore(4), language }, async (state) => {
           await photograph();
@@ -123,6 +127,23 @@ test("a dialog's buttons stay in view, however long its text", async ({ page, ap
   await app.tap("Delete dish");
   for (const name of ["Cancel", "Delete"])
     await expect(app.button(name)).toBeInViewport({ ratio: 0.99 });
+});
+
+test("at 200% text, Add dish, the rounding unit and Restore's warning are all in view", async ({
+  page,
+  app,
+}) => {
+  await shrinkScreen(page, "200%");
+  await app.open();
+  await expect(app.button("Add dish")).toBeInViewport({ ratio: 1 });
+
+  await app.open("/calculate", setUp(partyStore, 1000));
+  // Its longest choice is about seven ems wide, beside the arrow.
+  expect((await page.getByRole("combobox").boundingBox()).width).toBeGreaterThan(7 * 32 + 48);
+
+  await app.open("/settings");
+  await app.pickFile("Restore", await (await app.download("Back up")).path());
+  await expect(app.text("It replaces everything on this device.")).toBeInViewport({ ratio: 1 });
 });
 
 test("a party is recorded, settled and deleted by keyboard alone", async ({ page, app }) => {

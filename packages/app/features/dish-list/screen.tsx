@@ -7,10 +7,8 @@ import { links } from "@splitter/app/navigation/links";
 import {
   Button,
   EmptyState,
-  HistoryIcon,
   Page,
   PageFooter,
-  ParticipantsIcon,
   PlusIcon,
   PotIcon,
   SettingsIcon,
@@ -39,14 +37,12 @@ export function DishListScreen(): ReactNode {
         <>
           <Button
             label={t`Participants`}
-            icon={ParticipantsIcon}
             variant="ghost"
             compact
             onPress={() => router.navigate(links.participants)}
           />
           <Button
             label={t`History`}
-            icon={HistoryIcon}
             variant="ghost"
             compact
             onPress={() => router.navigate(links.history)}
