@@ -27,6 +27,7 @@
       /* A field that is scrolled to brings its label, frame and error along. */
       #root input {
         scroll-margin: 28px 0 16px;
+        text-overflow: ellipsis;
       }
       #root input[aria-invalid="true"] {
         scroll-margin-bottom: 52px;

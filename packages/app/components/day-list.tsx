@@ -30,7 +30,7 @@ export function DayList({ renderRow, ...listProps }: DayListProps): ReactNode {
     <SearchableList
       {...listProps}
       label={t`Search dishes`}
-      placeholder={t`Search by dish, month or year`}
+      placeholder={t`Dish, month or year`}
       fullHeight={rowCount * ROW_HEIGHT}
       keyExtractor={({ id }) => id}
       getItemType={({ dish }) => (dish ? "dish" : "day")}

@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import {
   EmptyState,
+  Icon,
   List,
   type ListHandle,
   type ListProps,
@@ -44,6 +45,7 @@ export function SearchableList<Item>({
           label={label}
           hideLabel
           placeholder={placeholder}
+          leading={<Icon glyph={SearchIcon} color="subtle" className="-mr-1 pl-3" />}
           enterKeyHint="search"
           className="px-4 pb-2"
           value={query}

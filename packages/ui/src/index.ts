@@ -31,5 +31,6 @@ export * from "./theme/font-faces";
 export { useTextScale } from "./theme/text-scale";
 export * from "./theme/theme-scope";
 export { LIMITED_TEXT_SCALE, TYPE_SCALE } from "./theme/tokens";
+export * from "./theme/use-large-text";
 export { KeyboardProvider } from "./utils/keyboard";
 export * from "./utils/use-short-choices";

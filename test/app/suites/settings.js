@@ -5,7 +5,17 @@ import backup2 from "../../fixtures/backup-v2.json";
 import version1 from "../../fixtures/store-v1.json";
 import { storeOfSpending } from "../../party";
 import { sampleStore } from "../../sample-store";
-import { button, choose, expectText, openApp, restartApp, tap, taps, type } from "../support/app";
+import {
+  button,
+  choose,
+  expectNoText,
+  expectText,
+  openApp,
+  restartApp,
+  tap,
+  taps,
+  type,
+} from "../support/app";
 import { devices, seed } from "../support/devices";
 
 const offer = (text, byteCount = text.length) =>

@@ -52,13 +52,14 @@ export function AddPeople({ newNameAtom }: AddPeopleProps): ReactNode {
               }
             />
           ))}
-          <Button
-            label={t`Add everyone`}
-            disabled={shown.every(({ id }) => listedById.has(id))}
-            variant="ghost"
-            compact
-            onPress={() => editDraft((draft) => addParticipants(draft, idsOf(shown)))}
-          />
+          {shown.some(({ id }) => !listedById.has(id)) && (
+            <Button
+              label={t`Add everyone`}
+              variant="ghost"
+              compact
+              onPress={() => editDraft((draft) => addParticipants(draft, idsOf(shown)))}
+            />
+          )}
         </WrapRow>
       )}
       <AddByName

@@ -23,7 +23,7 @@ export function DayChoiceRow({ date }: { date: string }): ReactNode {
   const isPartly = tickedCount > 0 && tickedCount < count;
   return (
     <CheckRow checked={isPartly ? "mixed" : tickedCount > 0} onToggle={toggle} className="flex-1">
-      <FigureRow figure={total}>
+      <FigureRow figure={total} isLimited>
         <Text strong>{formatDate(date)}</Text>
       </FigureRow>
       <Caption>

@@ -15,7 +15,7 @@ import {
   type RoundingUnit,
   type Shift,
 } from "@splitter/core";
-import { Button, Caption, LiveText, SelectControl, Text } from "@splitter/ui";
+import { Button, Caption, LiveText, SelectControl, Text, useLargeText } from "@splitter/ui";
 import { type Getter, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -65,12 +65,13 @@ export function RoundingEffect(): ReactNode {
   const which = useDraft();
   const { mostYen, harsh, gentlerUnit } = useDerived((get) => findEffect(get, which));
   const choose = useChooseUnit();
+  const isLarge = useLargeText();
   const amount = formatYen(mostYen);
   if (!harsh || !gentlerUnit) {
     return (
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 pt-2">
         <Text aria-hidden size="sm" strong color="primary">{t`Rounding unit`}</Text>
-        {mostYen > 0 && <Caption>{t`Moves nobody by more than ${amount}`}</Caption>}
+        {mostYen > 0 && !isLarge && <Caption>{t`Moves nobody by more than ${amount}`}</Caption>}
       </View>
     );
   }

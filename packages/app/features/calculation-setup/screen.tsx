@@ -5,7 +5,7 @@ import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { trySaving } from "@splitter/app/feedback/try-saving";
 import { useDerived } from "@splitter/app/hooks/use-derived";
 import { idsOf } from "@splitter/core";
-import { Button, FormScroll, Page, usePrompt } from "@splitter/ui";
+import { Button, Caption, FormScroll, Page, useLargeText, usePrompt } from "@splitter/ui";
 import { router } from "expo-router";
 import { atom, useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
@@ -26,14 +26,18 @@ export function CalculationSetupScreen(): ReactNode {
 function SetupPage(): ReactNode {
   // What stands in "Add someone new". Calculate looks at it, so that nobody is forgotten there.
   const [newNameAtom] = useState(() => atom(""));
+  const subtitle = useSubtitle();
+  // It then scrolls with the form, which the header would leave no room.
+  const isLarge = useLargeText();
   return (
     <Page
       title={t`Calculation setup`}
-      subtitle={useSubtitle()}
+      subtitle={isLarge ? undefined : subtitle}
       onBack={() => router.dismiss()}
       headerActions={<StartOverButton />}
     >
       <FormScroll footer={<CalculateFooter newNameAtom={newNameAtom} />}>
+        {isLarge && subtitle && <Caption isLimited>{subtitle}</Caption>}
         <DraftNotice />
         <PaymentsSection />
         <RecentDishes />

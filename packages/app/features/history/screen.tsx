@@ -20,7 +20,7 @@ export function HistoryScreen(): ReactNode {
     <Page title={t`History`} onBack={() => router.dismissTo(links.dishes)}>
       <SearchableList
         label={t`Search History`}
-        placeholder={t`Search by dish, person, month or year`}
+        placeholder={t`Dish, person, month or year`}
         query={query}
         onQueryChange={setQuery}
         fullHeight={bills.length * ROW_HEIGHT}

@@ -109,7 +109,7 @@ function ReceiptLink({ isDisabled }: { isDisabled: boolean }): ReactNode {
       className="-mt-[20px] -mb-1 min-h-11 max-w-full flex-row items-center pt-[20px] pb-1 active:opacity-70"
       onPress={() => router.push(links.receipt(buyerId, date, rowId))}
     >
-      <Caption strong tabular color="primary" className="shrink">
+      <Caption strong tabular isLimited color="primary" className="shrink">
         <ReceiptTotal />
       </Caption>
       <Icon glyph={ChevronRightIcon} color="primary" size={16} />

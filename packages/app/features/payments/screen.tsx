@@ -65,7 +65,9 @@ function StillOwed({ bill }: { bill: Bill }): ReactNode {
       {owed.length === 0 && <Caption>{t`Nobody owes anything.`}</Caption>}
       <TransferRows
         transfers={nameTransfers(bill.standing.lines, owed)}
-        describe={({ payer, receiver }) => t`${payer} pays ${receiver}`}
+        describe={({ payer, receiver }) =>
+          t({ context: "beside a button", message: `${payer} pays ${receiver}` })
+        }
         renderButton={({ payer, receiver, amount, ...transfer }) => (
           <Button
             label={t`Mark as paid`}
@@ -90,7 +92,10 @@ function AlreadyPaid({ bill }: { bill: Bill }): ReactNode {
       <TransferRows
         transfers={nameTransfers(bill.standing.lines, bill.payments)}
         describe={({ payer, receiver, createdAt }) =>
-          joinFacts(t`${payer} paid ${receiver}`, formatDay(createdAt))
+          joinFacts(
+            t({ context: "beside a button", message: `${payer} paid ${receiver}` }),
+            formatDay(createdAt),
+          )
         }
         renderButton={({ id, payer, receiver, amount }) => (
           <Button

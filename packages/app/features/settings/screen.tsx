@@ -20,7 +20,7 @@ export function SettingsScreen(): ReactNode {
           label={t`Language`}
           // Each language goes by its own name, so that anyone can find theirs.
           choices={[
-            { value: "device", label: t`Same as this device` },
+            { value: "device", label: t`Automatic` },
             { value: "en", label: "English" },
             { value: "ja", label: "日本語" },
           ]}

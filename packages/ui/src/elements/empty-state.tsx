@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useTextScale } from "../theme/text-scale";
-import { LIMITED_TEXT_SCALE } from "../theme/tokens";
+import { useLargeText } from "../theme/use-large-text";
 import { type Glyph, Icon } from "./icon";
 import { Heading, Text, TextBlock } from "./text";
 
@@ -9,7 +8,7 @@ type EmptyStateProps = { icon: Glyph; title: string; message: string; children?:
 
 /** At a large text size the picture gives way, so that the button stays on a small screen. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
-  const isLarge = useTextScale() > LIMITED_TEXT_SCALE;
+  const isLarge = useLargeText();
   return (
     <View className={isLarge ? "items-center gap-2 p-2" : "items-center gap-2 px-4 py-8"}>
       {!isLarge && (

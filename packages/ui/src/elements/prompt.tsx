@@ -76,15 +76,15 @@ function PromptDialog({
               aria-modal
               className="shrink rounded-lg border border-border bg-card px-4 pt-6 pb-4"
             >
-              <ScrollView tabIndex={0} contentContainerClassName="gap-2">
-                <AlertDialog.Title asChild>
-                  <Heading>{title}</Heading>
-                </AlertDialog.Title>
-                <AlertDialog.Description asChild>
-                  <Text color="subtle">{message}</Text>
-                </AlertDialog.Description>
-              </ScrollView>
               <TextBlock isLimited>
+                <ScrollView tabIndex={0} contentContainerClassName="gap-2">
+                  <AlertDialog.Title asChild>
+                    <Heading>{title}</Heading>
+                  </AlertDialog.Title>
+                  <AlertDialog.Description asChild>
+                    <Text color="subtle">{message}</Text>
+                  </AlertDialog.Description>
+                </ScrollView>
                 {warning && (
                   <Text size="sm" strong color="destructive" className="mt-3">
                     {warning}
