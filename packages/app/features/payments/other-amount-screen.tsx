@@ -40,7 +40,7 @@ function PaymentForm({ bill }: { bill: Bill }): ReactNode {
   const { lines, dishes } = bill.standing;
   const addPayment = useSetAtom(addPaymentAtom);
   const [receiver, ...more] = lines.filter(({ balanceYen }) => balanceYen > 0);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, trigger, formState } = useForm({
     resolver: zodResolver(paymentFormSchema),
     mode: "onChange",
     delayError: ERROR_DELAY_MS,
@@ -50,13 +50,13 @@ function PaymentForm({ bill }: { bill: Bill }): ReactNode {
       amount: "",
     },
   });
-  const from = useController({ control, name: "from", rules: { deps: "to" } });
+  const from = useController({ control, name: "from" });
   const to = useController({ control, name: "to" });
   const finish = useLeaveGuard(formState.isDirty);
   // Fixed for the form's life, so that saving twice records one payment.
-  const [id] = useState(newId);
+  const [paymentId] = useState(newId);
   const save = handleSubmit((transfer) => {
-    if (trySaving(() => addPayment(bill.id, transfer, id))) finish(links.payments(bill.id));
+    if (trySaving(() => addPayment(bill.id, transfer, paymentId))) finish(links.payments(bill.id));
   });
 
   const choices = [
@@ -75,13 +75,16 @@ function PaymentForm({ bill }: { bill: Bill }): ReactNode {
           choices={choices}
           value={from.field.value}
           error={from.fieldState.error?.message}
-          onChange={from.field.onChange}
+          onChange={(id) => {
+            from.field.onChange(id);
+            if (to.field.value) trigger("to");
+          }}
         />
         <Select
           label={t`To`}
           choices={choices}
           value={to.field.value}
-          error={to.field.value || formState.isSubmitted ? to.fieldState.error?.message : undefined}
+          error={to.fieldState.error?.message}
           onChange={to.field.onChange}
         />
         <FormTextField
