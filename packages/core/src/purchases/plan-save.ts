@@ -180,13 +180,17 @@ export function planSave(form: RowForm, book: PurchaseBook): SavePlan {
 }
 
 /** What the form's buyer bought that day, with this row as it is typed. */
-export function receiptTotalWith(form: RowForm, { save }: SavePlan, book: PurchaseBook): number {
+export function receiptTotalWith(
+  form: RowForm,
+  { priceYen }: SavePlan,
+  book: PurchaseBook,
+): number {
   const date = book.dateOf(form.dishId);
-  const lines = receiptOf(book, book.findBuyer(form.buyer)?.id, date);
-  if (!save) return sumOfPrices(lines);
-  const purchaseId = purchaseIdOf(save.row);
-  const [first = save.row] = book.rowsOfPurchase(purchaseId);
-  const isOfThatDay = first.id === form.rowId || book.dateOf(first.dishId) === date;
-  const others = lines.filter(([row]) => purchaseIdOf(row) !== purchaseId);
-  return sumOfPrices(isOfThatDay ? [...others, [save.row]] : others);
+  const stored = form.isSeparate ? undefined : book.findRow(form.rowId);
+  const [first] = stored ? book.rowsOfPurchase(purchaseIdOf(stored)) : [];
+  const others = receiptOf(book, book.findBuyer(form.buyer)?.id, date).filter(
+    ([row]) => row !== first,
+  );
+  const isOfThatDay = !first || first === stored || book.dateOf(first.dishId) === date;
+  return sumOfPrices(others) + (isOfThatDay ? (priceYen ?? 0) : 0);
 }
