@@ -1,4 +1,3 @@
-import "./speed-ups";
 import "react-native-gesture-handler/jestSetup";
 
 // Every test gets new in-memory devices from ./devices, through these modules.
