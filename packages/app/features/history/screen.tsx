@@ -3,6 +3,7 @@ import { billsAtom } from "@splitter/app/atoms/bills";
 import { EmptyList } from "@splitter/app/components/empty-list";
 import { SearchableList } from "@splitter/app/components/searchable-list";
 import { StorageNotice } from "@splitter/app/components/storage-notice";
+import { useFirstFew } from "@splitter/app/hooks/use-first-few";
 import { links } from "@splitter/app/navigation/links";
 import { searchBills } from "@splitter/core";
 import { HistoryIcon, Page } from "@splitter/ui";
@@ -16,6 +17,7 @@ const ROW_HEIGHT = 110;
 export function HistoryScreen(): ReactNode {
   const bills = useAtomValue(billsAtom);
   const [query, setQuery] = useState("");
+  const drawn = useFirstFew(searchBills(bills, query), 2);
   return (
     <Page title={t`History`} onBack={() => router.dismissTo(links.dishes)}>
       <SearchableList
@@ -24,7 +26,7 @@ export function HistoryScreen(): ReactNode {
         query={query}
         onQueryChange={setQuery}
         fullHeight={bills.length * ROW_HEIGHT}
-        data={searchBills(bills, query)}
+        data={drawn}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <HistoryRow bill={item} />}
         ListHeaderComponent={

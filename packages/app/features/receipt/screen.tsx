@@ -3,6 +3,7 @@ import { purchaseBookAtom } from "@splitter/app/atoms/ingredients";
 import { nameOfAtom } from "@splitter/app/atoms/participants";
 import { DeadEnd } from "@splitter/app/components/dead-end";
 import { ERROR_DELAY_MS } from "@splitter/app/forms/form-text-field";
+import { useFirstFew } from "@splitter/app/hooks/use-first-few";
 import { links } from "@splitter/app/navigation/links";
 import { formatDay, joinFacts } from "@splitter/app/wording/formats";
 import { describeInputProblem } from "@splitter/app/wording/input-problems";
@@ -33,6 +34,8 @@ import { type ReactNode, useEffect, useRef, useState } from "react";
 import { type TextInput, View } from "react-native";
 import { LineRow } from "./line-row";
 import { MatchFooter } from "./match-footer";
+
+const LINES_IN_VIEW = 11;
 
 /** `row` is the one whose form this was opened from. */
 type Params = { buyer?: string; date?: string; row?: string };
@@ -85,6 +88,7 @@ function ReceiptForm({ lines, openRowId }: { lines: Purchase[]; openRowId?: stri
   const ticked = lines.filter((line) => !untickedIds.includes(idOf(line)));
   const plan = planMatch(ticked, text, book);
   const count = ticked.length;
+  const drawn = useFirstFew(lines, LINES_IN_VIEW);
 
   function open(line: Purchase): void {
     if (line.some(({ id }) => id === openRowId)) router.dismiss();
@@ -99,7 +103,7 @@ function ReceiptForm({ lines, openRowId }: { lines: Purchase[]; openRowId?: stri
     <FormScroll footer={<MatchFooter plan={plan} onProblem={showProblem} />}>
       <View>
         <ShowMore
-          items={lines}
+          items={drawn}
           firstCount={50}
           renderItem={(line) => {
             const [first] = line;
