@@ -86,6 +86,12 @@ test("a long list can be searched, and shows a new dish on return, whatever its 
   await app.fill({ "Search dishes": "ＤＩＳＨ 17" });
   await expect(app.button(/^Dish 17/).first()).toBeVisible();
   await expect(app.button(/^Dish (?!1?17)/)).toHaveCount(0);
+  const lastDay = page.getByRole("heading", { name: "Sep 30, 2024" }).locator("../..");
+  await app.fill({ "Search dishes": "sep" });
+  const wholeDay = await lastDay.textContent();
+  await app.fill({ "Search dishes": "dish 199" });
+  await expect(app.button(/^Dish /)).toHaveCount(1);
+  await expect(lastDay).toHaveText(wholeDay);
 
   for (const [name, date] of [
     ["Old soup", "2024-02-02"],

@@ -7,6 +7,11 @@ const MONTHS =
   "january february march april may june july august september october november december".split(
     " ",
   );
+/** As a date is shown: "Mar 14," */
+const MONTH_AND_DAY = new RegExp(
+  `\\b(${MONTHS.flatMap((name) => [name, name.slice(0, 3)]).join("|")}) (\\d\\d?)\\b,?`,
+  "gi",
+);
 
 /** For stored names, which are searched again at every keystroke. */
 export const foldStoredName: (name: string) => string = cached(foldForSearch);
@@ -15,8 +20,10 @@ export const foldStoredName: (name: string) => string = cached(foldForSearch);
 const spellingsOf = cached((date: string): ReadonlySet<string> => {
   const [year, month = 1, day] = date.split("-").map(Number);
   const name = MONTHS[month - 1] ?? "";
+  const names = [...name].map((_, index) => name.slice(0, index + 3));
   return new Set([
-    ...[...name].map((_, index) => name.slice(0, index + 3)),
+    ...names,
+    ...names.map((start) => `${start}/${day}`),
     ...[`${year}`, `${year}年`, `${month}月`, `${year}年${month}月`, `${year}/${month}`],
     ...[`${month}月${day}日`, `${year}年${month}月${day}日`],
     ...[`${month}/${day}`, `${year}/${month}/${day}`],
@@ -32,6 +39,7 @@ function search<Item>(
   termsOf: (item: Item) => Terms,
 ): readonly Item[] {
   const words = query
+    .replace(MONTH_AND_DAY, "$1/$2")
     .split(/\s+/)
     .map(foldForSearch)
     .filter(Boolean)
