@@ -12,10 +12,12 @@ import {
 } from "@splitter/app/atoms/participants";
 import { settingsAtom } from "@splitter/app/atoms/settings";
 import {
+  accountsOf,
   addParticipants,
   changeBetween,
   removeParticipant,
   savedResult,
+  setEqual,
   setPaysWith,
   setRatioText,
   untickDishes,
@@ -73,6 +75,18 @@ describe("payments", () => {
     expect(correction.transfers()).toEqual(["B>A 1400", "D>A 1400", "C>A 400"]);
   });
 
+  test("money within a family is not counted as paid", () => {
+    correction.edit(setPaysWith, "C", "B");
+    correction.save();
+    me.pay(curry, "C", "B", 1000);
+    me.pay(curry, "C", "A", 300);
+    expect(accountsOf(savedResult(me.bill(curry)))[1]).toMatchObject({
+      toPayYen: 1700,
+      hasPaidYen: 300,
+      hasReceivedYen: 0,
+    });
+  });
+
   test("they are between people of the bill, and go only with it", () => {
     me.cook("nabe", "2026-04-11", "A", 1000);
     const nabe = me.settle(["nabe"], "E");
@@ -104,6 +118,12 @@ describe("a dish that another bill holds", () => {
     expect(fresh.calculate().kind).toBe("show-result");
     fresh.save();
     expect([me.bills().length, correction.calculate().kind]).toEqual([2, "show-result"]);
+  });
+
+  test("is asked about afresh once it has been unticked", () => {
+    fresh.tick("curry").chargeAgain();
+    fresh.edit(untickDishes, ["curry"]);
+    expect(fresh.tick("curry").kind).toBe("other-bill");
   });
 
   test("is passed over when it is ticked along with others", () => {
@@ -185,6 +205,12 @@ test("a correction has its own unit, and starts over from the standing version",
   expect(me.get(settingsAtom).lastRoundingUnit).toBe(100);
   me.set(startOverAtom, correction.which);
   expect(me.bill(curry).standing).toMatchObject(correction.calculation());
+});
+
+test("a choice that moves no money yet is still saved", () => {
+  correction.edit(setEqual, "curry", true);
+  correction.save();
+  expect(me.bill(curry).standing.equalDishIds).toEqual(["curry"]);
 });
 
 test("a stop straight after a save leaves no draft to save again, even once its bill is deleted", () => {

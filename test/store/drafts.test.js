@@ -53,6 +53,12 @@ test("editing a receipt can add a buyer, and takes nobody out", () => {
   expect(Object.keys(draft.ratios())).toEqual([..."ABCE"]);
 });
 
+test("moving someone's only row to an unticked dish does not take them out", () => {
+  me.cook("cake", "2026-03-14", "E", 500);
+  me.buy("cake", "curry", "A", 3000);
+  expect(draft.ratios()).toEqual({ A: 1, B: 2.5, C: 0.5 });
+});
+
 test("an equal dish is saved as one, and its correction starts as one", () => {
   me.cook("rent", "2026-03-14", "A", 3000);
   draft.tick("rent");

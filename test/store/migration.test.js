@@ -78,6 +78,12 @@ describe("the step to format 3", () => {
     expect(me.draft().calculation()).toBeUndefined();
   });
 
+  test("takes no notice of a tick on a version that had been replaced", () => {
+    const data = named("store-v2-correction.json");
+    data.settings.setup.paid[`${data.calculations[0].id}:1`] = true;
+    expect(open(data).bills()[0].payments).toHaveLength(2);
+  });
+
   test("turns an unsaved party into the new bill's draft", () => {
     const me = open(named("store-v2-unsaved-party.json"));
     expect(me.draft().transfers()).toEqual(["A>B 1300", "C>B 600"]);

@@ -90,6 +90,14 @@ describe("a row that is typed like another", () => {
     expect(me.rows[1].purchaseId).toBe(answers[0] === "samePurchase" ? "r1" : undefined);
   });
 
+  test("is asked about whatever tax is on", () => {
+    me.begin("salad")
+      .tax(8)
+      .type({ ...onions, used: "1" })
+      .save("samePurchase");
+    expect(me.costs()).toEqual([200, 100]);
+  });
+
   test("is not asked about again, but is when an edit first makes it alike", () => {
     me.add("salad", { ...onions, price: "30" });
     me.reopen(me.rows[1]).type({ price: "300" }).save("anotherPack");
