@@ -122,7 +122,7 @@ test("Calculate again names a deleted dish and a deleted guest before it goes on
   seed(storeOf([..."ABC"], [CURRY]));
   await restartApp();
   await taps(/Open the bill/, "Calculate again");
-  expectText("D (deleted)");
+  expectText("D (deleted)", "Deleted since this bill was saved: Cake");
   await tap("Calculate");
   expectText(
     "The ¥600 for Cake (deleted) comes off the bill.\nD has been deleted, but is still charged.",

@@ -1,7 +1,7 @@
 import { plural, t } from "@lingui/core/macro";
-import { daysAtom, dishesAtom } from "@splitter/app/atoms/dishes";
+import { daysAtom, dishByIdAtom, dishesAtom } from "@splitter/app/atoms/dishes";
 import { links } from "@splitter/app/navigation/links";
-import { formatDateRange } from "@splitter/app/wording/formats";
+import { formatDateRange, formatNames } from "@splitter/app/wording/formats";
 import { Button, Caption, Text } from "@splitter/ui";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
@@ -27,6 +27,8 @@ export function RecentDishes(): ReactNode {
   const others = (unbilled.length > 0 ? unbilled : days).slice(0, MOST_OTHER_DAYS);
   const shown = days.filter((day) => own.includes(day) || others.includes(day));
 
+  const dishById = useAtomValue(dishByIdAtom);
+  const deleted = bill?.standing.dishes.filter(({ dishId }) => !dishById.has(dishId)) ?? [];
   const unseen = ticked.filter((dish) => !shown.some(([date]) => date === dish.date));
   const unseenCount = unseen.length;
   const dates = formatDateRange(unseen);
@@ -40,6 +42,9 @@ export function RecentDishes(): ReactNode {
           isNext={index === 0 && ticked.length === 0}
         />
       ))}
+      {deleted.length > 0 && (
+        <Caption>{t`Deleted since this bill was saved: ${{ dishNames: formatNames(deleted, 5) }}`}</Caption>
+      )}
       {count === 0 && <Caption>{t`There are no dishes to tick.`}</Caption>}
       {unseenCount > 0 && (
         <Text size="sm" strong>
