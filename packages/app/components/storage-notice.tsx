@@ -14,7 +14,7 @@ import type { LostRecord } from "@splitter/app/atoms/stored/lost-records";
 import type { StoredKey } from "@splitter/app/atoms/stored/slots";
 import { trySaving } from "@splitter/app/feedback/try-saving";
 import { useDerived } from "@splitter/app/hooks/use-derived";
-import { formatDate, joinFacts, joinSentences } from "@splitter/app/wording/formats";
+import { formatDate, joinSentences, joinWithDots } from "@splitter/app/wording/formats";
 import { formatYen, parsePrice } from "@splitter/core";
 import { Button, Notice, ShowMore, Text } from "@splitter/ui";
 import { type Getter, useAtomValue, useSetAtom } from "jotai";
@@ -57,12 +57,12 @@ function describeRecord(get: Getter, key: StoredKey, { field }: LostRecord): str
 
   if (key === "calculations") return date ? t`The bill for ${date}` : "";
   if (key === "payments")
-    return joinFacts(payer && receiver && t`${payer} paid ${receiver}`, amount);
-  if (key !== "ingredients") return joinFacts(name, date);
+    return joinWithDots(payer && receiver && t`${payer} paid ${receiver}`, amount);
+  if (key !== "ingredients") return joinWithDots(name, date);
   // The twin of a doubled row is intact, and must not be entered again.
   const twin = get(purchaseBookAtom).findRow(field("id") ?? "");
   if (twin && twin.name === name) return "";
-  return joinFacts(name, get(dishNameOfAtom)(field("dishId") ?? ""), buyer, amount);
+  return joinWithDots(name, get(dishNameOfAtom)(field("dishId") ?? ""), buyer, amount);
 }
 
 function LostLine({ of, record }: { of: StoredKey; record: LostRecord }): ReactNode {

@@ -13,7 +13,7 @@ import {
   countParticipants,
   formatNames,
   formatTime,
-  joinFacts,
+  joinWithDots,
 } from "./formats";
 
 const NAMED_ROWS = 3;
@@ -40,8 +40,8 @@ function describeContents({ dishes, ingredients, participants, calculations }: L
   const count = calculations.length;
   const saved = plural(count, { one: "# saved calculation", other: "# saved calculations" });
   return [
-    joinFacts(countDishes(dishes.length), countIngredients(ingredients.length)),
-    joinFacts(countParticipants(participants.length), saved),
+    joinWithDots(countDishes(dishes.length), countIngredients(ingredients.length)),
+    joinWithDots(countParticipants(participants.length), saved),
   ].join("\n");
 }
 

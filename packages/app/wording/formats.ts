@@ -48,9 +48,9 @@ export function formatNames(named: readonly { name: string }[], limit?: number):
   );
 }
 
-/** Sets separate facts side by side. Each is a whole message, or a user's text. */
-export function joinFacts(...facts: (string | false | undefined)[]): string {
-  return facts.flatMap((fact) => (fact ? isolate(fact) : [])).join(" · ");
+/** "Aki · 2 of 3". Each part is a whole message, or a user's text. */
+export function joinWithDots(...parts: (string | false | undefined)[]): string {
+  return parts.flatMap((part) => (part ? isolate(part) : [])).join(" · ");
 }
 
 /** Whole sentences as one paragraph. */

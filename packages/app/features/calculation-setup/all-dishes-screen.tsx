@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { dishesAtom } from "@splitter/app/atoms/dishes";
 import { DayList, underDays } from "@splitter/app/components/day-list";
 import { links } from "@splitter/app/navigation/links";
-import { countDishes, joinFacts } from "@splitter/app/wording/formats";
+import { countDishes, joinWithDots } from "@splitter/app/wording/formats";
 import { formatYen, searchDishes } from "@splitter/core";
 import { Button, Page, PageFooter, Text } from "@splitter/ui";
 import { router } from "expo-router";
@@ -55,7 +55,7 @@ function AllDishesPage(): ReactNode {
       />
       <PageFooter>
         <Text size="sm" strong tabular className="text-right">
-          {joinFacts(countDishes(ticked.length), formatYen(spending.totalYen))}
+          {joinWithDots(countDishes(ticked.length), formatYen(spending.totalYen))}
         </Text>
         <Button label={t`Done`} onPress={backToSetup} />
       </PageFooter>

@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { useDerived } from "@splitter/app/hooks/use-derived";
-import { formatDate, joinFacts } from "@splitter/app/wording/formats";
+import { formatDate, joinWithDots } from "@splitter/app/wording/formats";
 import { describeWhoHad } from "@splitter/app/wording/sharing";
 import type { Dish } from "@splitter/core";
 import {
@@ -66,7 +66,7 @@ function DishOfDay({ dish }: { dish: Dish }): ReactNode {
       <View className="flex-row items-center pl-3">
         <DishChoiceRow
           dish={dish}
-          note={isTicked && !isOpen ? joinFacts(isEqual && t`Split equally`, whoHad) : undefined}
+          note={isTicked && !isOpen ? joinWithDots(isEqual && t`Split equally`, whoHad) : undefined}
         />
         <View className="w-11">
           {isTicked && (

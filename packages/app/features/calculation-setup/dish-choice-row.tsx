@@ -1,7 +1,7 @@
 import { plural, t } from "@lingui/core/macro";
 import { daysAtom } from "@splitter/app/atoms/dishes";
 import { useDishTotal } from "@splitter/app/hooks/use-dish-total";
-import { countDishes, formatDate, joinFacts } from "@splitter/app/wording/formats";
+import { countDishes, formatDate, joinWithDots } from "@splitter/app/wording/formats";
 import { type Dish, idsOf } from "@splitter/core";
 import { Caption, CheckRow, FigureRow, Text } from "@splitter/ui";
 import { useAtomValue } from "jotai";
@@ -27,7 +27,7 @@ export function DayChoiceRow({ date }: { date: string }): ReactNode {
         <Text strong>{formatDate(date)}</Text>
       </FigureRow>
       <Caption>
-        {joinFacts(
+        {joinWithDots(
           isPartly ? t`${tickedCount} of ${count} dishes` : countDishes(count),
           isBilled && t`In another bill`,
           skipperCount > 0 &&

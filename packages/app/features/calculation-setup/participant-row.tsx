@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { formatNames, joinFacts } from "@splitter/app/wording/formats";
+import { formatNames, joinWithDots } from "@splitter/app/wording/formats";
 import { markName } from "@splitter/app/wording/sharing";
 import { formatYen, type ListedParticipant } from "@splitter/core";
 import { Caption, Disclosure, DisclosureArrow, Text } from "@splitter/ui";
@@ -52,7 +52,7 @@ function ShareText({ participantId }: { participantId: string }): ReactNode {
   const share = formatYen(line.shareYen);
   const name =
     line.paysWithId && lines.find((each) => each.participantId === line.paysWithId)?.nameSnapshot;
-  return name ? joinFacts(share, t`with ${name}`) : share;
+  return name ? joinWithDots(share, t`with ${name}`) : share;
 }
 
 function Skips({ participant }: ParticipantProps): ReactNode {

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { nameOfAtom } from "@splitter/app/atoms/participants";
 import { links } from "@splitter/app/navigation/links";
 import { describeMatchPart, formatAmount, formatUsage } from "@splitter/app/wording/amounts";
-import { joinFacts } from "@splitter/app/wording/formats";
+import { joinWithDots } from "@splitter/app/wording/formats";
 import { formatYen, type Ingredient, usedCostYen } from "@splitter/core";
 import { Caption, FigureRow, Tappable, Text } from "@splitter/ui";
 import { router } from "expo-router";
@@ -29,7 +29,7 @@ export function IngredientRow({ row }: { row: Ingredient }): ReactNode {
       <FigureRow figure={formatYen(usedCostYen([row]))}>
         <Text>{row.name}</Text>
       </FigureRow>
-      <Caption>{joinFacts(buyer, ...describeAmounts(row), describeMatchPart(row))}</Caption>
+      <Caption>{joinWithDots(buyer, ...describeAmounts(row), describeMatchPart(row))}</Caption>
     </Tappable>
   );
 }

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { purchaseBookAtom } from "@splitter/app/atoms/ingredients";
 import { nameOfAtom } from "@splitter/app/atoms/participants";
 import { links } from "@splitter/app/navigation/links";
-import { joinFacts } from "@splitter/app/wording/formats";
+import { joinWithDots } from "@splitter/app/wording/formats";
 import {
   formatYen,
   groupBy,
@@ -60,7 +60,7 @@ export function TotalsCard({
           <Tappable
             key={id}
             role="button"
-            aria-label={joinFacts(nameOf(id), formatYen(yen), t`Receipt`)}
+            aria-label={joinWithDots(nameOf(id), formatYen(yen), t`Receipt`)}
             className="-mr-1 min-h-11 flex-row items-center gap-1 active:opacity-70"
             onPress={() => openReceipt(id, bought)}
           >

@@ -4,7 +4,7 @@ import { daysAtom } from "@splitter/app/atoms/dishes";
 import { useDishTotal } from "@splitter/app/hooks/use-dish-total";
 import { links } from "@splitter/app/navigation/links";
 import { describeOwed } from "@splitter/app/wording/bills";
-import { formatDate, formatNames, joinFacts } from "@splitter/app/wording/formats";
+import { formatDate, formatNames, joinWithDots } from "@splitter/app/wording/formats";
 import { type Bill, idsOf } from "@splitter/core";
 import { Caption, ChevronRightIcon, FigureRow, Heading, Icon, Tappable } from "@splitter/ui";
 import { router } from "expo-router";
@@ -52,7 +52,7 @@ function BillLink({ bill, isWholeDay, children }: BillLinkProps): ReactNode {
       {children}
       <View className="flex-row items-center">
         <Caption strong color={color} className="shrink">
-          {isWholeDay ? (news ?? t`Open the bill`) : joinFacts(t`Bill for ${dishNames}`, news)}
+          {isWholeDay ? (news ?? t`Open the bill`) : joinWithDots(t`Bill for ${dishNames}`, news)}
         </Caption>
         <Icon glyph={ChevronRightIcon} color={color} size={16} />
       </View>

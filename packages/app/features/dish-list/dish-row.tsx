@@ -1,6 +1,6 @@
 import { useDishTotal } from "@splitter/app/hooks/use-dish-total";
 import { links } from "@splitter/app/navigation/links";
-import { countIngredients, formatDay, joinFacts } from "@splitter/app/wording/formats";
+import { countIngredients, formatDay, joinWithDots } from "@splitter/app/wording/formats";
 import type { Dish } from "@splitter/core";
 import { Caption, FigureRow, Tappable, Text } from "@splitter/ui";
 import { router } from "expo-router";
@@ -25,7 +25,7 @@ export function DishRow({ dish }: { dish: Dish }): ReactNode {
         <Text strong color={heldId === dish.id ? "destructive" : "foreground"}>
           {dish.name}
         </Text>
-        <Caption>{joinFacts(formatDay(dish.date), countIngredients(rowCount))}</Caption>
+        <Caption>{joinWithDots(formatDay(dish.date), countIngredients(rowCount))}</Caption>
       </FigureRow>
     </Tappable>
   );

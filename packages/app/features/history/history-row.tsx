@@ -9,7 +9,7 @@ import {
   formatDateRange,
   formatNames,
   formatTime,
-  joinFacts,
+  joinWithDots,
 } from "@splitter/app/wording/formats";
 import { markName } from "@splitter/app/wording/sharing";
 import { type Bill, formatYen } from "@splitter/core";
@@ -64,7 +64,7 @@ export function HistoryRow({ bill }: { bill: Bill }): ReactNode {
   const time = formatTime(standing.createdAt);
   const total = formatYen(standing.totalYen);
   const owed = describeOwed(bill);
-  const about = joinFacts(
+  const about = joinWithDots(
     countParticipants(standing.lines.length),
     bill.versions.length > 1 ? t`Corrected ${time}` : t`Saved ${time}`,
   );
@@ -97,7 +97,7 @@ export function HistoryRow({ bill }: { bill: Bill }): ReactNode {
           onPress={() =>
             confirmDelete({
               title: t`Delete the bill for ${dates}?`,
-              message: [dishList, joinFacts(total, about), "", t`Its dishes stay.`].join("\n"),
+              message: [dishList, joinWithDots(total, about), "", t`Its dishes stay.`].join("\n"),
               warning: describeLoss(bill) || undefined,
               remove: () => deleteBill(bill.id),
             })

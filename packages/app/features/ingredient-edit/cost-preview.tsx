@@ -3,7 +3,7 @@ import { dishNameOfAtom } from "@splitter/app/atoms/dishes";
 import { purchaseBookAtom } from "@splitter/app/atoms/ingredients";
 import { useDerived } from "@splitter/app/hooks/use-derived";
 import { describeChanges, formatAmount } from "@splitter/app/wording/amounts";
-import { joinFacts } from "@splitter/app/wording/formats";
+import { joinWithDots } from "@splitter/app/wording/formats";
 import {
   formatQuantity,
   formatYen,
@@ -51,7 +51,7 @@ function previewOf(get: Getter, { planAtom }: Editor): Preview | undefined {
   return {
     formula: t`Used cost = ${price} × ${used} ÷ ${bought}`,
     cost: formatYen(usedCostYen([row])),
-    details: joinFacts(
+    details: joinWithDots(
       ...conversions.map(
         ({ typed, quantity }) => `${typed} = ${formatAmount(quantity, unit, "as-is")}`,
       ),

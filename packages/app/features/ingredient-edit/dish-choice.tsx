@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { daysAtom, dishByIdAtom, dishesAtom, saveDishAtom } from "@splitter/app/atoms/dishes";
 import { newId } from "@splitter/app/atoms/new-id";
 import { NameForm } from "@splitter/app/components/name-form";
-import { formatDate, joinFacts } from "@splitter/app/wording/formats";
+import { formatDate, joinWithDots } from "@splitter/app/wording/formats";
 import { type Dish, findByName, parseFoodName } from "@splitter/core";
 import {
   Button,
@@ -93,7 +93,7 @@ export function DishPicker(): ReactNode {
       ...all.filter((dish) => dish.date === ownDate),
       ...all.filter((dish) => dish.date !== ownDate),
     ],
-    (dish) => ({ value: dish.id, label: joinFacts(dish.name, formatDate(dish.date)) }),
+    (dish) => ({ value: dish.id, label: joinWithDots(dish.name, formatDate(dish.date)) }),
     dishId,
     (id) => send({ kind: "choose-dish", dishId: id }),
     FIRST_DISHES,

@@ -8,7 +8,7 @@ import {
   formatUsage,
   listDishesOf,
 } from "@splitter/app/wording/amounts";
-import { joinFacts } from "@splitter/app/wording/formats";
+import { joinWithDots } from "@splitter/app/wording/formats";
 import { createSuggester, formatYen, type Ingredient, type Suggestion } from "@splitter/core";
 import { OptionCard } from "@splitter/ui";
 import { atom, useAtomValue, useStore } from "jotai";
@@ -71,7 +71,9 @@ function SuggestionCard({ row, leftover }: Suggestion): ReactNode {
       title={row.name}
       figure={formatYen(row.priceYen)}
       detail={
-        leftover ? joinFacts(source, buyer) : joinFacts(describeLastUse(row), describePrice(row))
+        leftover
+          ? joinWithDots(source, buyer)
+          : joinWithDots(describeLastUse(row), describePrice(row))
       }
       isStressed={hasSome}
       onPress={pick}

@@ -6,7 +6,7 @@ import { StorageNotice } from "@splitter/app/components/storage-notice";
 import { trySaving } from "@splitter/app/feedback/try-saving";
 import { links } from "@splitter/app/navigation/links";
 import { type NamedTransfer, nameTransfers } from "@splitter/app/wording/bills";
-import { formatDateRange, formatDay, joinFacts } from "@splitter/app/wording/formats";
+import { formatDateRange, formatDay, joinWithDots } from "@splitter/app/wording/formats";
 import { type Bill, formatYen, stillOwed, sumOfTransfers } from "@splitter/core";
 import {
   Button,
@@ -92,7 +92,7 @@ function AlreadyPaid({ bill }: { bill: Bill }): ReactNode {
       <TransferRows
         transfers={nameTransfers(bill.standing.lines, bill.payments)}
         describe={({ payer, receiver, createdAt }) =>
-          joinFacts(
+          joinWithDots(
             t({ context: "beside a button", message: `${payer} paid ${receiver}` }),
             formatDay(createdAt),
           )

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { dishNameOfAtom } from "@splitter/app/atoms/dishes";
 import { describePrice, listDishesOf } from "@splitter/app/wording/amounts";
-import { joinFacts } from "@splitter/app/wording/formats";
+import { joinWithDots } from "@splitter/app/wording/formats";
 import { formatYen, type Purchase, unmatchedYenOf } from "@splitter/core";
 import { Caption, CheckRow, Tappable, Text } from "@splitter/ui";
 import { useAtomValue } from "jotai";
@@ -32,7 +32,7 @@ export function LineRow({ line, priceYen, isTicked, onToggle, onOpen }: LineRowP
         <View className="shrink grow basis-[7rem]">
           <Text color={isTicked ? "foreground" : "subtle"}>{first.name}</Text>
           <Caption>
-            {isTicked ? joinFacts(dishNames, describePrice(first)) : t`On another receipt`}
+            {isTicked ? joinWithDots(dishNames, describePrice(first)) : t`On another receipt`}
           </Caption>
         </View>
         <View className="ml-auto max-w-full flex-row flex-wrap items-center justify-end gap-x-1">

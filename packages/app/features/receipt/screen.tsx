@@ -5,7 +5,7 @@ import { DeadEnd } from "@splitter/app/components/dead-end";
 import { ERROR_DELAY_MS } from "@splitter/app/forms/form-text-field";
 import { useFirstFew } from "@splitter/app/hooks/use-first-few";
 import { links } from "@splitter/app/navigation/links";
-import { formatDay, joinFacts } from "@splitter/app/wording/formats";
+import { formatDay, joinWithDots } from "@splitter/app/wording/formats";
 import { describeInputProblem } from "@splitter/app/wording/input-problems";
 import {
   formatYen,
@@ -61,7 +61,7 @@ export function ReceiptScreen(): ReactNode {
   return (
     <Page
       title={t`Receipt`}
-      subtitle={joinFacts(name, formatDay(date))}
+      subtitle={joinWithDots(name, formatDay(date))}
       onBack={() => router.dismiss()}
     >
       <ReceiptForm key={`${buyer} ${date}`} lines={lines} openRowId={row} />

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { joinFacts } from "@splitter/app/wording/formats";
+import { joinWithDots } from "@splitter/app/wording/formats";
 import { describeWhoHad } from "@splitter/app/wording/sharing";
 import { formatYen, priceDishes, type UnsavedCalculation } from "@splitter/core";
 import { FigureRow, isolate, ShowMore, Text, TextBlock, useTheme } from "@splitter/ui";
@@ -35,7 +35,7 @@ export function DishTable({ calculation, firstCount }: DishTableProps): ReactNod
           firstCount={firstCount}
           renderItem={(dish) => {
             const amount = formatYen(dish.portionYen);
-            const note = joinFacts(
+            const note = joinWithDots(
               dish.isEqual && t`Split equally: ${amount} a person`,
               describeWhoHad(sharers, dish.dishId),
             );
@@ -93,7 +93,7 @@ function DishRow({ name, totalYen, portionYen, widths }: DishRowProps): ReactNod
     <View
       accessible
       role="group"
-      aria-label={joinFacts(name, total, portion)}
+      aria-label={joinWithDots(name, total, portion)}
       className="flex-row items-center"
     >
       <Text className="flex-1">{isolate(name)}</Text>

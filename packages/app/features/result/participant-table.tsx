@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { joinFacts } from "@splitter/app/wording/formats";
+import { joinWithDots } from "@splitter/app/wording/formats";
 import { type Account, accountsOf, type CalcLine, formatYen, type Result } from "@splitter/core";
 import { isolate, Text, TextBlock } from "@splitter/ui";
 import type { ReactNode } from "react";
@@ -49,7 +49,7 @@ function labelFigures({ paidYen, shareYen }: Figures): string[] {
 
 /** A household's rows as a screen reader says them, since that sees no columns. */
 export function describeAccount(account: Account): string {
-  return joinFacts(
+  return joinWithDots(
     ...[account.head, ...account.others].flatMap(({ nameSnapshot, ratio, ...figures }) => [
       nameSnapshot,
       t`Ratio ${ratio}`,
@@ -132,7 +132,7 @@ export function AccountRows({
     <>
       {handedOver && (
         <Text size="2xs" color={lifted?.color ?? "subtle"} className="-mb-0.5 text-right">
-          {joinFacts(handedOver, lifted?.label)}
+          {joinWithDots(handedOver, lifted?.label)}
         </Text>
       )}
       <Row

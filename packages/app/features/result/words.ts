@@ -1,7 +1,7 @@
 import { plural, t } from "@lingui/core/macro";
 import type { DishState } from "@splitter/app/atoms/dishes";
 import type { NamedTransfer } from "@splitter/app/wording/bills";
-import { formatList, formatTime, joinFacts, joinSentences } from "@splitter/app/wording/formats";
+import { formatList, formatTime, joinSentences, joinWithDots } from "@splitter/app/wording/formats";
 import { describeShift, markName } from "@splitter/app/wording/sharing";
 import {
   type Account,
@@ -83,7 +83,7 @@ export function describeHandedOver({ hasPaidYen, hasReceivedYen }: Account): str
   const paid = formatYen(hasPaidYen);
   const received = formatYen(hasReceivedYen);
   return (
-    joinFacts(
+    joinWithDots(
       hasPaidYen > 0 && t`Already paid ${paid}`,
       hasReceivedYen > 0 && t`Already received ${received}`,
     ) || undefined
