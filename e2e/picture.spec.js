@@ -273,3 +273,25 @@ for (const [payer, receiver] of [
     expect(lefts).toEqual([...lefts].sort((a, b) => a - b));
   });
 }
+
+test("the image draws Arabic words whole, and every bracket in its own place", async ({
+  page,
+  app,
+}) => {
+  await page.addInitScript(() => {
+    const { fillText } = CanvasRenderingContext2D.prototype;
+    window.drawn = [];
+    CanvasRenderingContext2D.prototype.fillText = function (text, x, y) {
+      window.drawn.push({ text, x, right: x + this.measureText(text).width });
+      fillText.call(this, text, x, y);
+    };
+  });
+  const dishes = [{ name: "「鍋」（辛口）", ingredients: [{ buyer: "Aki", priceYen: 900 }] }];
+  await app.open("/result", setUp(storeOf(["Aki", "أحمد بن علي"], dishes)));
+  await app.saveImage();
+  const drawn = await page.evaluate(() => window.drawn);
+  const words = drawn.flatMap(({ text }) => text.match(/\p{sc=Arabic}+/gu) ?? []);
+  expect(new Set(words)).toEqual(new Set(["أحمد", "بن", "علي"]));
+  const [closing, opening] = [..."」（"].map((sign) => drawn.find(({ text }) => text === sign));
+  expect(opening.x).toBeGreaterThanOrEqual(closing.right - 0.5);
+});

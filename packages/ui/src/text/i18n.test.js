@@ -1,7 +1,7 @@
 import { i18n } from "./i18n";
 import { isolate } from "./isolate";
 
-const apart = (text) => `\u200e\u2068${text}\u2069`;
+const apart = (text) => `\u200e\u2068${text}\u200b\u2069`;
 
 i18n.loadAndActivate({ locale: "en", messages: { pays: [["payer"], " pays ", ["receiver"]] } });
 
