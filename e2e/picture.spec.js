@@ -94,6 +94,13 @@ const SIZES = [
   { name: "1 person", store: setUp(storeOfSpending({ Aki: 1000 })), text: "Only one participant" },
   { name: "2 long names", store: setUp(hardStore(2), 100), text: "¥79,999,972" },
   { name: "30 long names", store: setUp(hardStore(30), 100), text: "Sum of ratios: 30" },
+  {
+    name: "8 people, corrected",
+    store: partySetUp,
+    text: "Still owed",
+    tallest: 2.2,
+    isCorrected: true,
+  },
   { name: "8 people", store: partySetUp, text: "Rounded to ¥100", tallest: 2.2 },
   {
     name: "8 in families, corrected",

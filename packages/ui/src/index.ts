@@ -28,7 +28,7 @@ export * from "./icons";
 export * from "./text/i18n";
 export * from "./text/isolate";
 export * from "./theme/font-faces";
-export { useTextScale } from "./theme/text-scale";
+export { useTextLength, useTextScale } from "./theme/text-scale";
 export * from "./theme/theme-scope";
 export { LIMITED_TEXT_SCALE, TYPE_SCALE } from "./theme/tokens";
 export * from "./theme/use-large-text";

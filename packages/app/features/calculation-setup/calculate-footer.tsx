@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { dishByIdAtom } from "@splitter/app/atoms/dishes";
 import type { DraftAtoms } from "@splitter/app/atoms/drafts";
-import { Button, FooterNote, LiveText, useTextScale, WrapRow } from "@splitter/ui";
+import { Button, FooterNote, LiveText, useTextLength, WrapRow } from "@splitter/ui";
 import { type Atom, atom, type Getter, useAtomValue, useStore } from "jotai";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
@@ -34,7 +34,7 @@ export function CalculateFooter({ newNameAtom }: { newNameAtom: Atom<string> }):
   const store = useStore();
   const which = useDraft();
   const { calculate } = useQuestions();
-  const textScale = useTextScale();
+  const pickerWidth = useTextLength(PICKER_WIDTH);
   // It holds translated text, so it lasts only as long as the screen.
   const [obstacleAtom] = useState(() =>
     atom((get) => describeObstacle(get, which, get(newNameAtom).trim())),
@@ -62,7 +62,7 @@ export function CalculateFooter({ newNameAtom }: { newNameAtom: Atom<string> }):
         )}
       </FooterNote>
       <WrapRow>
-        <View className="shrink grow" style={{ flexBasis: PICKER_WIDTH * textScale }}>
+        <View className="shrink grow" style={{ flexBasis: pickerWidth }}>
           <RoundingPicker />
         </View>
         <Button label={t`Calculate`} className="grow basis-32" onPress={showResult} />

@@ -24,9 +24,11 @@ export function DayChoiceRow({ date }: { date: string }): ReactNode {
   return (
     <CheckRow checked={isPartly ? "mixed" : tickedCount > 0} onToggle={toggle} className="flex-1">
       <FigureRow figure={total} isLimited>
-        <Text strong>{formatDate(date)}</Text>
+        <Text strong isLimited>
+          {formatDate(date)}
+        </Text>
       </FigureRow>
-      <Caption>
+      <Caption isLimited>
         {joinWithDots(
           isPartly ? t`${tickedCount} of ${count} dishes` : countDishes(count),
           isBilled && t`In another bill`,

@@ -30,7 +30,7 @@ export function ParticipantTable({ result, renderAccount }: ParticipantTableProp
         <View
           key={account.head.participantId}
           testID="result-line"
-          className="border-border border-t"
+          className="border-border border-t pb-0.5"
         >
           {renderAccount({ account, widths })}
         </View>
@@ -69,40 +69,42 @@ type RowProps = Pick<AccountProps, "widths"> & {
   balance?: ReactNode;
 };
 
+/** A name that does not fit beside its figures takes a line of its own, and is not broken up. */
 function Row({ name, tag, figures, widths, arrow, balance }: RowProps): ReactNode {
+  const isMember = !balance;
   return (
     <>
       <View
-        className={widths ? "flex-row items-center" : "flex-row flex-wrap items-center gap-x-2"}
+        className={
+          isMember
+            ? "flex-row flex-wrap items-center gap-x-2 pl-3"
+            : "flex-row flex-wrap items-center gap-x-2"
+        }
       >
-        <View
-          className={
-            widths
-              ? "flex-1 flex-row items-center gap-0.5"
-              : "shrink grow basis-28 flex-row items-center gap-0.5"
-          }
-        >
-          <Text strong={Boolean(balance)} className={balance ? "shrink" : "shrink pl-3"}>
+        <View className="max-w-full flex-row items-center gap-0.5">
+          <Text strong={!isMember} className="shrink">
             {tag ? `${isolate(name)} ${tag}` : isolate(name)}
           </Text>
           {arrow}
         </View>
-        {widths && (
-          <>
-            <Cell width={widths[0]}>{formatYen(figures.paidYen)}</Cell>
-            <Cell width={widths[1]}>{formatYen(figures.shareYen)}</Cell>
-          </>
-        )}
-        <View style={{ width: widths?.[2] }} className="ml-auto max-w-full">
-          {balance}
+        <View className="ml-auto max-w-full flex-row items-center">
+          {widths && (
+            <>
+              <Cell>{formatYen(figures.paidYen)}</Cell>
+              <Cell width={widths[1]}>{formatYen(figures.shareYen)}</Cell>
+            </>
+          )}
+          <View style={{ width: widths?.[2] }} className="shrink">
+            {balance}
+          </View>
         </View>
       </View>
       {!widths && (
         <View
-          className={balance ? "flex-row flex-wrap gap-x-3" : "flex-row flex-wrap gap-x-3 pl-3"}
+          className={isMember ? "flex-row flex-wrap gap-x-3 pl-8" : "flex-row flex-wrap gap-x-3"}
         >
           {labelFigures(figures).map((figure) => (
-            <Text key={figure} tabular color="subtle" className="max-w-full">
+            <Text key={figure} tabular isLimited color="subtle" className="max-w-full">
               {figure}
             </Text>
           ))}

@@ -15,7 +15,8 @@ import { footnoteOf } from "./words";
 /** How much a picture holds. Each is tried in turn, until one is short enough. */
 export const EXTENTS = ["whole", "without-dishes", "transfers-only"] as const;
 
-const MOST_CLOSE_TRANSFERS = 12;
+/** With more transfers and payments than this, rows tighten to keep the picture short. */
+const MOST_CLOSE_TRANSFERS = 10;
 
 export type SheetRequest = { extent: (typeof EXTENTS)[number]; onDrawn: (view: View) => void };
 
@@ -54,7 +55,9 @@ export function PictureSheet({
         <TextBlock size="xs">
           <TransfersCard
             result={result}
-            density={result.owed.length > MOST_CLOSE_TRANSFERS ? "tight" : "close"}
+            density={
+              result.owed.length + result.payments.length > MOST_CLOSE_TRANSFERS ? "tight" : "close"
+            }
           />
           {/* The table says what each has paid or received, which a list would only repeat. */}
           {extent === "transfers-only" ? (

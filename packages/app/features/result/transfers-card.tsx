@@ -9,7 +9,7 @@ import { describeCorrection, describeReplaced, describeTransfer, verdictOf } fro
 
 const DENSITIES = {
   roomy: { words: "md", figure: "lg", padding: "py-2" },
-  close: { words: "sm", figure: "base", padding: "py-0.5" },
+  close: { words: "sm", figure: "md", padding: "py-0.5" },
   tight: { words: "xs", figure: "sm", padding: "py-0" },
 } as const;
 

@@ -69,7 +69,7 @@ export function Chips<Value extends string | number>({
   children,
 }: ChipsProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} className="max-w-full flex-row flex-wrap gap-2">
+    <View role="radiogroup" aria-label={label} className="max-w-full flex-row flex-wrap gap-1.5">
       {choices.map((choice) => (
         <Chip
           key={choice.value}

@@ -58,7 +58,7 @@ export function Field({
       {/* With `false` the row stays, so that the control is not mounted again. */}
       {beside !== undefined ? (
         <View className="flex-row flex-wrap items-center gap-2">
-          <View className="shrink grow basis-[5.5rem]">{control}</View>
+          <View className="shrink grow basis-[5rem]">{control}</View>
           {beside}
         </View>
       ) : (

@@ -36,7 +36,7 @@ export function Page({ title, subtitle, onBack, headerActions, children }: PageP
             {onBack && (
               <Button label={t`Back`} icon={BackIcon} iconOnly variant="ghost" onPress={onBack} />
             )}
-            <View className={onBack ? "shrink grow basis-28 pr-1" : "max-w-full grow pl-2"}>
+            <View className={onBack ? "shrink grow basis-20 pr-1" : "max-w-full grow pl-2"}>
               <Heading level={1} numberOfLines={2}>
                 {title}
               </Heading>

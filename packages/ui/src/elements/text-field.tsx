@@ -1,9 +1,9 @@
 import { t } from "@lingui/core/macro";
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
-import { Platform, TextInput, type TextInputProps, type TextStyle, View } from "react-native";
+import { Platform, TextInput, type TextInputProps, View } from "react-native";
 import { KeyboardIcon } from "../icons";
 import { languageFont } from "../theme/language-font";
-import { useTextScale } from "../theme/text-scale";
+import { useTextLength } from "../theme/text-scale";
 import { useTheme } from "../theme/theme-scope";
 import { TYPE_SCALE } from "../theme/tokens";
 import { focusWithoutCaret } from "../utils/focus";
@@ -17,7 +17,7 @@ import { Text } from "./text";
 /** Keypads with digits, "/", "-", "+" and "*". The plain number pads have none of the signs. */
 const KEYPAD = Platform.select({ ios: "numbers-and-punctuation", android: "phone-pad" } as const);
 
-const DIGITS_EMS = 2.75;
+const DIGITS_WIDTH = 44;
 
 const NUMERIC: TextInputProps = {
   keyboardType: KEYPAD,
@@ -25,11 +25,10 @@ const NUMERIC: TextInputProps = {
   autoCapitalize: "none",
 };
 
-/** Centres a short number by padding. Android takes any drag on centred text for its own scrolling. */
-function centred(text: string, textScale: number): TextStyle {
-  const em = TYPE_SCALE.base.fontSize * textScale;
-  const spare = [...text].reduce((left, sign) => left - (sign === "." ? 0.3 : 0.6), DIGITS_EMS);
-  return { width: DIGITS_EMS * em, paddingLeft: (Math.max(0, spare) * em) / 2 };
+/** Android takes any drag on centre-aligned text for its own, and the form would not scroll. */
+function paddingToCentre(text: string): number {
+  const ems = [...text].reduce((sum, sign) => sum + (sign === "." ? 0.3 : 0.6), 0);
+  return Math.max(0, DIGITS_WIDTH - ems * TYPE_SCALE.base.fontSize) / 2;
 }
 
 export type TextFieldProps = FieldProps &
@@ -88,7 +87,10 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
-  const textScale = useTextScale();
+  const digitsStyle = {
+    width: useTextLength(DIGITS_WIDTH),
+    paddingLeft: useTextLength(paddingToCentre(value)),
+  };
   const { isSecondTap } = useDoubleTapGuard();
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current as TextInput, []);
@@ -152,7 +154,7 @@ export function TextField({
             style={{
               color: colors.foreground,
               ...languageFont(),
-              ...(digitsWide && centred(value, textScale)),
+              ...(digitsWide && digitsStyle),
             }}
           />
           {suffix !== undefined && suffix !== "" && (

@@ -1,8 +1,13 @@
-import { type TextStyle, useWindowDimensions } from "react-native";
+import { type DimensionValue, type TextStyle, useWindowDimensions } from "react-native";
 
 /** The user's text size, where 1 is the usual one. */
 export function useTextScale(): number {
   return useWindowDimensions().fontScale;
+}
+
+/** A length that grows with the user's text size. */
+export function useTextLength(points: number): DimensionValue {
+  return points * useTextScale();
 }
 
 /** A phone needs no style for this: it has `maxFontSizeMultiplier`. */

@@ -3,6 +3,10 @@ export function useTextScale(): number {
   return Number.parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
 }
 
+export function useTextLength(points: number): string {
+  return `${points / 16}rem`;
+}
+
 export function limitedSize(
   usual: { fontSize: number; lineHeight: number },
   maxScale: number,
