@@ -109,7 +109,8 @@ test("a billed dish is asked about, passed over with its day, and marked if char
 
   await taps("Back", "Calculate");
   await tap(/Mar 14/, "checkbox");
-  expectText("1 dish is left out, as it is in another bill", "1 of 2 dishes");
+  expectText("1 dish is left out, as it is in another bill");
+  expect(checkbox(/Mar 14/)).toHaveTextContent("Mar 14, 2026¥6001 of 2 dishes");
   await tap(/Mar 14/, "checkbox");
   expect(checkbox(/Cake/)).not.toBeChecked();
   await tap(/Curry/, "checkbox");

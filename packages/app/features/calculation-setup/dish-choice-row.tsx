@@ -10,11 +10,12 @@ import { useDraft } from "./draft-scope";
 import { useTicks } from "./use-ticks";
 
 export function DayChoiceRow({ date }: { date: string }): ReactNode {
-  const { listedAtom, otherBillAtom } = useDraft();
+  const { listedAtom, otherBillAtom, tickedIdsAtom } = useDraft();
   const dishes = useAtomValue(daysAtom).get(date) ?? [];
   const ids = idsOf(dishes);
   const { tickedCount, toggle } = useTicks(dishes);
-  const { total } = useDishTotal(ids);
+  const tickedIds = useAtomValue(tickedIdsAtom);
+  const { total } = useDishTotal(tickedCount > 0 ? ids.filter((id) => tickedIds.has(id)) : ids);
   const isBilled = ids.every(useAtomValue(otherBillAtom));
   const skipperCount = useAtomValue(listedAtom).filter(({ skippedDishIds }) =>
     skippedDishIds.some((id) => ids.includes(id)),

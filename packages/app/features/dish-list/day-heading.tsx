@@ -46,7 +46,7 @@ function BillLink({ bill, isWholeDay, children }: BillLinkProps): ReactNode {
   return (
     <Tappable
       role="button"
-      className="min-h-11 justify-center px-4 py-2 active:opacity-70"
+      className="min-h-11 justify-center px-4 py-3 active:opacity-70"
       onPress={() => router.navigate(links.saved(bill.standing.id))}
     >
       {children}
