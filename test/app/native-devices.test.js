@@ -117,6 +117,10 @@ test("a capture is made in the way that works for a tall view, and an empty one 
   expect((await capture()).isEmpty).toBe(true);
 });
 
+test("a Japanese file name is percent-encoded, or Android could not tell its type", async () => {
+  expect((await photos.capture(1, "割り勘-2026-03-14")).uri).toMatch(/\/[\w%-]+\.png$/);
+});
+
 test.each([2, 2.625, 2.75, 3, 3.5])("at density %d the picture has 1,080 px or more", (density) => {
   jest.spyOn(PixelRatio, "get").mockReturnValue(density);
   expect(photos.layoutWidth * density).toBeGreaterThanOrEqual(1080);

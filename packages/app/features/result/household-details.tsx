@@ -60,7 +60,7 @@ function PaidFor({ calculation, line }: LineProps): ReactNode {
   const bought = groups.flatMap(({ rows }) => rows);
   const isAsSaved =
     usedCostYen(bought) === Math.round(line.paidYen) &&
-    !bought.some(({ updatedAt }) => createdAt && updatedAt > createdAt);
+    !bought.some(({ updatedAt }) => createdAt && Date.parse(updatedAt) > Date.parse(createdAt));
 
   if (line.paidYen === 0) return null;
   if (!isAsSaved)
