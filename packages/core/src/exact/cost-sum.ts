@@ -1,5 +1,6 @@
 import type { Usage } from "../model";
 import { type Fraction, fromQuantity } from "./fraction";
+import { signOfSum } from "./sign-of-sum";
 
 /**
  * The used costs of some rows, added up. A double answers nearly every question about the
@@ -33,10 +34,19 @@ export function sumCosts(rows: readonly Usage[]): CostSum {
     count: rows.length,
     estimate: yen + partOfYen,
     exactTerms: () => {
-      terms ??= toExactTerms(rows);
+      terms ??= collapsed(toExactTerms(rows), yen + partOfYen);
       return terms;
     },
   };
+}
+
+/** One term for a sum that is exactly a whole or a half yen, so that this is proved only once. */
+function collapsed(terms: Fraction[], estimate: number): Fraction[] {
+  const halves = Math.round(2 * estimate);
+  if (Math.abs(2 * estimate - halves) > 1e-6) return terms;
+  const gap = new Map([[2n, BigInt(-halves)]]);
+  for (const { top, bottom } of terms) gap.set(bottom, (gap.get(bottom) ?? 0n) + top);
+  return signOfSum(gap) === 0 ? [{ top: BigInt(halves), bottom: 2n }] : terms;
 }
 
 /** Prices are added per pair of quantities first, which keeps BigInt work off most rows. */
