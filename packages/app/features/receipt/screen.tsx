@@ -35,7 +35,7 @@ import { type TextInput, View } from "react-native";
 import { LineRow } from "./line-row";
 import { MatchFooter } from "./match-footer";
 
-const LINES_IN_VIEW = 11;
+const LINE_HEIGHT = 61;
 
 /** `row` is the one whose form this was opened from. */
 type Params = { buyer?: string; date?: string; row?: string };
@@ -88,7 +88,7 @@ function ReceiptForm({ lines, openRowId }: { lines: Purchase[]; openRowId?: stri
   const ticked = lines.filter((line) => !untickedIds.includes(idOf(line)));
   const plan = planMatch(ticked, text, book);
   const count = ticked.length;
-  const drawn = useFirstFew(lines, LINES_IN_VIEW);
+  const drawn = useFirstFew(lines, 5);
 
   function open(line: Purchase): void {
     if (line.some(({ id }) => id === openRowId)) router.dismiss();
@@ -101,7 +101,8 @@ function ReceiptForm({ lines, openRowId }: { lines: Purchase[]; openRowId?: stri
 
   return (
     <FormScroll footer={<MatchFooter plan={plan} onProblem={showProblem} />}>
-      <View>
+      {/* Room is kept for the lines to come, so that the total below them does not jump. */}
+      <View style={{ paddingBottom: (lines.length - drawn.length) * LINE_HEIGHT }}>
         <ShowMore
           items={drawn}
           firstCount={50}
