@@ -113,7 +113,7 @@ function describeChange(before: UnsavedCalculation, after: UnsavedCalculation): 
     case "rounding":
       return t`The rounding changed.`;
     case "nothing":
-      return t`No amount changed.`;
+      return t`Nobody's share changed.`;
   }
 }
 
