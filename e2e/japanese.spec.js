@@ -39,7 +39,7 @@ test("the whole job is done in Japanese, and meets no English", async ({ page, a
   expect(picture.suggestedFilename()).toBe("割り勘-2026-03-14.png");
   await picture.saveAs(test.info().outputPath("picture.png"));
   await expect(app.text("画像を保存しました")).toBeVisible();
-  await app.tap("テキストをコピー");
+  await app.tap("文面をコピー");
   await expect(app.text("コピーしました")).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     "2026年3月14日：カレー\n合計 ¥2,000\n\nけん が あき に ¥1,000 払う\n\n各自の負担額\nあき：¥1,000\nけん：¥1,000",
