@@ -17,7 +17,7 @@ type DeadEndProps = {
 export function DeadEnd({ pageTitle, title, message, wayBack, children }: DeadEndProps): ReactNode {
   return (
     <Page title={pageTitle ?? t`Not found`}>
-      <ScrollView>
+      <ScrollView contentContainerClassName="px-4">
         {children}
         <EmptyState icon={AlertIcon} title={title} message={message}>
           <Button

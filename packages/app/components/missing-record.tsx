@@ -23,7 +23,7 @@ export function MissingRecord({
       title={t`This can't be shown`}
       message={t`It may be among the data that could not be read.`}
     >
-      <StorageNotice concerns={{ [of]: true }} className="mx-4" />
+      <StorageNotice concerns={{ [of]: true }} />
     </DeadEnd>
   );
 }
