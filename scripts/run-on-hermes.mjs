@@ -21,9 +21,17 @@ const { code } = transformSync(bundle.text, {
   presets: [["@react-native/babel-preset", { enableBabelRuntime: false }]],
 });
 
+// What the app's engine has and this one lacks.
+const PRELUDE = `
+var console = { log: print };
+Object.defineProperty(Array.prototype, "at", {
+  value: function (index) { return this[index < 0 ? this.length + index : index]; },
+});
+`;
+
 mkdirSync(".out", { recursive: true });
 const script = path.join(".out", `hermes-${path.basename(process.argv[2])}`);
-writeFileSync(script, `var console = { log: print };\n${code}`);
+writeFileSync(script, PRELUDE + code);
 const engine = path.join(
   "node_modules/hermes-engine-cli",
   ENGINE_FOLDERS[process.platform],
