@@ -3,6 +3,7 @@ import {
   foldName,
   formatBackup,
   ingredientSchema,
+  matchTotal,
   parseAmounts,
   parseBackup,
   parsePrice,
@@ -16,6 +17,7 @@ import paymentCases from "./cases/payments.json";
 import receipts from "./cases/receipts.json";
 import settlementCases from "./cases/settlement.json";
 import typed from "./cases/typed-input.json";
+import version2 from "./fixtures/backup-v2-unsaved-correction.json";
 import version1 from "./fixtures/store-v1.json";
 import { largeCases } from "./large-cases";
 import { sampleStore } from "./sample-store";
@@ -46,6 +48,8 @@ for (const [boughtText, usedText, part] of receipts.amounts) {
   const { bought, used } = parseAmounts({ bought: boughtText, used: usedText, unit: "" });
   check(usedText, used.ok ? Number((used.value / bought.value).toFixed(12)) : null, part);
 }
+for (const { prices, totalYen, expected } of receipts.totals)
+  check(`a total of ${totalYen}`, matchTotal(prices, totalYen), expected);
 for (const [a, b] of typed.sameName) check(a, foldName(a), foldName(b));
 
 const { ingredients } = sampleStore({ dishCount: 500, rowsPerDish: 50, peopleCount: 30 });
@@ -58,6 +62,12 @@ const backup = parseBackup(
   formatBackup({ ...version1, savedAt: "2026-03-15T00:00:00Z", unread: {} }),
 );
 check("a format 1 backup", backup.value.ingredients.filter((row) => row.purchaseId).length, 4);
+const { payments } = parseBackup(JSON.stringify(version2)).value;
+check(
+  "a format 2 backup",
+  payments.map(({ amountYen }) => amountYen),
+  [1000, 1500],
+);
 
 console.log(`hermes: ${passed} passed, ${failed} failed`);
 if (failed > 0) throw new Error("Some cases fail on Hermes");
