@@ -1,9 +1,10 @@
 // Bringing a receipt's lines to its printed total, which coupons and tills' rounding move.
+
 import type { Ingredient } from "../model";
 import { type Parsed, refuse } from "../parsing/parsed";
 import { parsePrice } from "../parsing/price";
 import { type PurchaseBook, receiptOf } from "./book";
-import { isSameRow, type Purchase, purchaseIdOf } from "./purchase";
+import { isSameRow, type Purchase, purchaseIdOf, unmatchedYenOf } from "./purchase";
 
 /**
  * Scales whole-yen prices in proportion so that they sum to the total. Each is rounded down, and
@@ -21,10 +22,6 @@ export function matchTotal(prices: readonly number[], totalYen: number): number[
   const ranked = [...lines].sort((a, b) => b.remainder - a.remainder || a.place - b.place);
   for (const line of ranked.slice(0, spareYen)) line.yen += 1;
   return lines.map(({ yen }) => yen);
-}
-
-export function unmatchedYenOf({ unmatchedYen, priceYen }: Ingredient): number {
-  return unmatchedYen ?? priceYen;
 }
 
 export function unmatched(row: Ingredient): Ingredient {

@@ -6,7 +6,7 @@ import { parsePrice } from "../parsing/price";
 import { convert } from "../parsing/units";
 import { rescale, usedCostYen } from "../used-cost";
 import { type PurchaseBook, receiptOf, sumOfPrices } from "./book";
-import { unmatched, unmatchedYenOf } from "./match";
+import { unmatched } from "./match";
 import {
   inPurchase,
   isSameRow,
@@ -15,6 +15,7 @@ import {
   purchaseIdOf,
   quantityLeft,
   shareOut,
+  unmatchedYenOf,
 } from "./purchase";
 import { asAnotherPack, readForm, type TypedRow } from "./read-form";
 import type { RowForm } from "./row-form";

@@ -61,9 +61,14 @@ export function isConsistent(rows: readonly Ingredient[]): boolean {
   return figures.size === 1 && quantityLeft(rows[0]?.purchasedQty ?? 0, rows) >= 0;
 }
 
+/** The price with its tax, and before any match. */
+export function unmatchedYenOf(row: Pick<Ingredient, "priceYen" | "unmatchedYen">): number {
+  return row.unmatchedYen ?? row.priceYen;
+}
+
 /** The price after its discount, and before tax and any match. */
-export function netYenOf({ priceYen, unmatchedYen, preTaxYen, taxPercent }: Ingredient): number {
-  return (taxPercent && preTaxYen) ?? unmatchedYen ?? priceYen;
+export function netYenOf(row: Ingredient): number {
+  return (row.taxPercent && row.preTaxYen) ?? unmatchedYenOf(row);
 }
 
 /** The price as the receipt prints it. */

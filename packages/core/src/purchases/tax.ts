@@ -1,4 +1,5 @@
 import type { Ingredient, TaxPercent } from "../model";
+import { unmatchedYenOf } from "./purchase";
 
 /**
  * A line's price with tax. A till adds tax once to each rate's subtotal and rounds down, so this
@@ -15,7 +16,7 @@ export function priceWithTax(
   for (const line of otherLines) {
     if (line.taxPercent !== percent || line.preTaxYen === undefined) continue;
     subtotal += line.preTaxYen;
-    charged += line.unmatchedYen ?? line.priceYen;
+    charged += unmatchedYenOf(line);
   }
   const exact = taxed(preTaxYen);
   return Math.floor(taxed(subtotal)) - charged > exact ? Math.ceil(exact) : Math.floor(exact);
