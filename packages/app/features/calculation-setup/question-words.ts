@@ -4,7 +4,7 @@ import type { DraftAnswer, DraftQuestion } from "@splitter/app/atoms/draft-steps
 import { type DraftAtoms, NEW_BILL } from "@splitter/app/atoms/drafts";
 import { formatDateRange, formatNames } from "@splitter/app/wording/formats";
 import { markName } from "@splitter/app/wording/sharing";
-import { formatYen } from "@splitter/core";
+import { datedDishesOf, formatYen } from "@splitter/core";
 import type { Answer, Question } from "@splitter/ui";
 import type { Getter } from "jotai";
 
@@ -51,8 +51,7 @@ export function wordQuestion(
       };
     }
     case "further-day": {
-      const { dishes, bill } = get(which.dataAtom);
-      const dates = formatDateRange([...dishes, ...(bill?.standing.dishes ?? [])]);
+      const dates = formatDateRange(datedDishesOf(get(which.dataAtom)));
       const newDates = formatDateRange(question.dishes);
       const dishNames = formatNames(question.dishes, NAMED_DISHES);
       return {

@@ -2,6 +2,7 @@ import { plural, t } from "@lingui/core/macro";
 import { daysAtom, dishByIdAtom, dishesAtom } from "@splitter/app/atoms/dishes";
 import { links } from "@splitter/app/navigation/links";
 import { formatDateRange, formatNames } from "@splitter/app/wording/formats";
+import { datedDishesOf } from "@splitter/core";
 import { Button, Caption, Text } from "@splitter/ui";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
@@ -16,12 +17,13 @@ const MOST_OTHER_DAYS = 2;
 /** The draft's own days and the latest without a bill, so that the people below stay close. */
 export function RecentDishes(): ReactNode {
   const { billId, dataAtom, otherBillAtom } = useDraft();
-  const { dishes: ticked, bill } = useAtomValue(dataAtom);
+  const data = useAtomValue(dataAtom);
+  const { dishes: ticked, bill } = data;
   const otherBillOf = useAtomValue(otherBillAtom);
   const days = [...useAtomValue(daysAtom)];
   const count = useAtomValue(dishesAtom).length;
 
-  const ownDates = new Set([...ticked, ...(bill?.standing.dishes ?? [])].map(({ date }) => date));
+  const ownDates = new Set(datedDishesOf(data).map(({ date }) => date));
   const own = days.filter(([date]) => ownDates.has(date)).slice(0, MOST_OWN_DAYS);
   const unbilled = days.filter(([, dishes]) => dishes.some(({ id }) => !otherBillOf(id)));
   const others = (unbilled.length > 0 ? unbilled : days).slice(0, MOST_OTHER_DAYS);

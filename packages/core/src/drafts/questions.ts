@@ -15,9 +15,15 @@ export function findOtherBill(
   return isAgreed ? undefined : bills.at(-1);
 }
 
+/** What gives a draft its days: the ticked dishes, and those of the bill that it corrects. */
+export function datedDishesOf({ dishes, bill }: DraftData): Pick<Dish, "date">[] {
+  return [...dishes, ...(bill?.standing.dishes ?? [])];
+}
+
 /** Those of the dishes being ticked that add a day to a draft that has one already. */
-export function dishesOfFurtherDays(ticking: readonly Dish[], { dishes, bill }: DraftData): Dish[] {
-  const dates = new Set([...dishes, ...(bill?.standing.dishes ?? [])].map(({ date }) => date));
+export function dishesOfFurtherDays(ticking: readonly Dish[], data: DraftData): Dish[] {
+  const { bill } = data;
+  const dates = new Set(datedDishesOf(data).map(({ date }) => date));
   if (dates.size === 0) return [];
   return ticking.filter(({ id, date }) => !dates.has(date) && !bill?.standing.dishIds.includes(id));
 }
