@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { dishByIdAtom } from "@splitter/app/atoms/dishes";
+import { dishNameOfAtom } from "@splitter/app/atoms/dishes";
 import type { DraftAtoms } from "@splitter/app/atoms/drafts";
 import { Button, FooterNote, LiveText, useTextLength, WrapRow } from "@splitter/ui";
 import { type Atom, atom, type Getter, useAtomValue, useStore } from "jotai";
@@ -24,7 +24,7 @@ function describeObstacle(get: Getter, which: DraftAtoms, name: string): string 
     case "bad-ratio":
       return t`Check the ratio for ${{ name: calculation.name }}`;
     case "dish-unshared": {
-      const dishName = get(dishByIdAtom).get(calculation.dishId)?.name ?? "";
+      const dishName = get(dishNameOfAtom)(calculation.dishId);
       return t`Nobody shares “${dishName}”. Say who had it, or untick it`;
     }
   }
