@@ -64,6 +64,11 @@ export function listDishesOf(
   return formatList([...new Set(rows.map(({ dishId }) => dishId))].map(dishNameOf), 4);
 }
 
+export function describeLeftover(quantity: number, unit: string, dishNames: string): string {
+  const amount = formatAmount(quantity, unit);
+  return quantity > 0 ? t`${amount} left from ${dishNames}` : t`None left from ${dishNames}`;
+}
+
 export function describeChanges(
   changes: readonly CostChange[],
   dishNameOf: (id: string) => string,

@@ -3,6 +3,7 @@ import { dishNameOfAtom } from "@splitter/app/atoms/dishes";
 import { ingredientsAtom, purchaseBookAtom } from "@splitter/app/atoms/ingredients";
 import { nameOfAtom } from "@splitter/app/atoms/participants";
 import {
+  describeLeftover,
   describePrice,
   formatAmount,
   formatUsage,
@@ -63,16 +64,14 @@ function SuggestionCard({ row, leftover }: Suggestion): ReactNode {
     editor.focus(leftover || store.get(editor.formAtom).price !== "" ? "used" : "price");
   }
 
-  const amount = formatAmount(leftover?.quantity ?? 0, row.unit);
   const hasSome = leftover !== undefined && leftover.quantity > 0;
-  const source = hasSome ? t`${amount} left from ${dishNames}` : t`None left from ${dishNames}`;
   return (
     <OptionCard
       title={row.name}
       figure={formatYen(row.priceYen)}
       detail={
         leftover
-          ? joinWithDots(source, buyer)
+          ? joinWithDots(describeLeftover(leftover.quantity, row.unit, dishNames), buyer)
           : joinWithDots(describeLastUse(row), describePrice(row))
       }
       isStressed={hasSome}

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { dishNameOfAtom } from "@splitter/app/atoms/dishes";
 import { purchaseBookAtom } from "@splitter/app/atoms/ingredients";
 import { nameOfAtom } from "@splitter/app/atoms/participants";
-import { formatAmount, listDishesOf } from "@splitter/app/wording/amounts";
+import { describeLeftover, formatAmount, listDishesOf } from "@splitter/app/wording/amounts";
 import { formatYen, type Purchase, purchaseIdOf, quantityLeft } from "@splitter/core";
 import { Button, Caption, Icon, LinkIcon, Text } from "@splitter/ui";
 import { useAtomValue } from "jotai";
@@ -39,15 +39,11 @@ function LeftoverText({ rows }: { rows: Purchase }): ReactNode {
   const dishNames = listDishesOf(rows, useAtomValue(dishNameOfAtom));
   const price = formatYen(priceYen);
   const bought = formatAmount(purchasedQty, unit);
-  const left = quantityLeft(purchasedQty, rows);
-  const amount = formatAmount(left, unit);
   return (
     <>
       <Text strong>{name}</Text>
       <Caption>{t`${buyer} bought ${bought} for ${price}`}</Caption>
-      <Caption>
-        {left > 0 ? t`${amount} left from ${dishNames}` : t`None left from ${dishNames}`}
-      </Caption>
+      <Caption>{describeLeftover(quantityLeft(purchasedQty, rows), unit, dishNames)}</Caption>
     </>
   );
 }
